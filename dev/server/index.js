@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { ConfigError } from '@curbloop/server/config.js';
+import { createDatabaseIfMissing } from './databases.js';
+import { resolveMapSettings } from './demo/mapData.js';
+import { seedDemoData } from './demo/seedDemoData.js';
+import { startDevServer } from './devServer.js';
+import { getDatabaseUrl } from './environment.js';
+
+async function main() {
+  const databaseUrl = getDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  const settings = {
+    ...(await resolveMapSettings(process.env)),
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+  };
+  const server = await startDevServer(settings, {
+    seedData: (startingServer) => seedDemoData(startingServer, process.env),
+  });
+  console.log(`API ready at ${server.url}`);
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await server.close();
+}
+
+try {
+  await main();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}

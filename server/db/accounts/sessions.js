@@ -1,0 +1,43 @@
+export function insertSession(db, { userId, createdAt }) {
+  return db.queryRow('INSERT INTO sessions (user_id, created_at) VALUES ($1, $2) RETURNING *', [
+    userId,
+    createdAt,
+  ]);
+}
+
+export function selectSessionUser(db, sessionId) {
+  return db.queryRow(
+    'SELECT * FROM users WHERE id = (SELECT user_id FROM sessions WHERE id = $1)',
+    [sessionId],
+  );
+}
+
+/** Locks the session that owns the refresh token, so that rotation and revocation take turns. */
+export function lockSessionByToken(db, tokenHash) {
+  return db.queryRow(
+    `SELECT * FROM sessions
+     WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = $1)
+     FOR UPDATE`,
+    [tokenHash],
+  );
+}
+
+export async function deleteSession(db, sessionId) {
+  await db.execute('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+export async function insertRefreshToken(db, { tokenHash, sessionId, expiresAt }) {
+  await db.execute(
+    'INSERT INTO refresh_tokens (token_hash, session_id, expires_at) VALUES ($1, $2, $3)',
+    [tokenHash, sessionId, expiresAt],
+  );
+}
+
+export function markRefreshTokenUsed(db, tokenHash, now) {
+  return db.queryRow(
+    `UPDATE refresh_tokens SET first_used_at = coalesce(first_used_at, $2)
+     WHERE token_hash = $1
+     RETURNING *`,
+    [tokenHash, now],
+  );
+}

@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createOidcIdentity } from './adapters/oidcIdentity.js';
+import { systemClock } from './adapters/systemClock.js';
+import { createApp } from './app.js';
+import { ConfigError, loadConfig } from './config.js';
+import { migrateDatabase } from './db/migrate.js';
+
+async function main() {
+  const config = loadConfig(process.env);
+  const redirectUris = ['app.curbloop://sign-in', `${config.publicUrl}/admin/sign-in`];
+  const adapters = {
+    clock: systemClock,
+    identity: createOidcIdentity({
+      ...config.oidc,
+      isRedirectUriAllowed: (redirectUri) => redirectUris.includes(redirectUri),
+    }),
+    // The card processor is chosen at release; see docs/payments.md.
+    paymentProcessor: null,
+    getPublicUrl: () => config.publicUrl,
+  };
+
+  await migrateDatabase(config.databaseUrl);
+  const app = await createApp({ config, adapters });
+  const httpServer = createServer(app.handleRequest);
+  app.attachSockets(httpServer);
+  await once(httpServer.listen(config.port), 'listening');
+  app.context.logger.info({ port: httpServer.address().port }, 'listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await app.close();
+}
+
+try {
+  await main();
+} catch (error) {
+  if (!(error instanceof ConfigError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

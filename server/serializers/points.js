@@ -1,0 +1,3 @@
+export function serializePointsEntry({ id, delta, reason, refId, createdAt }) {
+  return { id, delta, reason, refId, createdAt };
+}

@@ -1,0 +1,25 @@
+import { AuthenticationError } from '@curbloop/domain/errors.js';
+import { lockUsers, updateUserProfile } from '../../db/accounts/users.js';
+import { publishUserChange } from '../events.js';
+import { runInTransaction } from '../transaction.js';
+
+/**
+ * Locks the requesting user's row, so that their concurrent writes pass quota checks one at a time
+ * and none of them follows the deletion of their account. Lock users before any other row.
+ *
+ * @param {string[]} [otherUserIds] Other users whose rows the transaction changes.
+ * @returns The current row of the requesting user.
+ */
+export async function lockRequestingUser(transaction, userId, otherUserIds = []) {
+  const [user] = await lockUsers(transaction.db, [userId, ...otherUserIds]);
+  if (user.deletedAt) throw new AuthenticationError('session_revoked', `user ${userId} is deleted`);
+  return user;
+}
+
+export function updateProfile(context, user, changes) {
+  return runInTransaction(context, async (transaction) => {
+    await lockRequestingUser(transaction, user.id);
+    publishUserChange(transaction, user.id, 'me', user.id);
+    return updateUserProfile(transaction.db, user.id, changes);
+  });
+}

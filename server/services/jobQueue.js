@@ -1,0 +1,15 @@
+import { insertJob } from '../db/jobs.js';
+
+/**
+ * Adds a job in the caller's transaction. A job can run more than once, so it must be idempotent.
+ *
+ * @param {string} name A key of the task list in `jobs/index.js`.
+ * @param {object} payload Ids only.
+ * @param {Date} [options.runAt] A time on `context.clock`. The default is at once.
+ * @param {string} [options.jobKey] Replaces a waiting job that has the same key.
+ */
+export async function enqueueJob(context, name, payload, { runAt, jobKey } = {}) {
+  // The queue runs on the database's clock, so it receives a delay rather than a time.
+  const delayMs = runAt ? runAt - context.clock.now() : 0;
+  await insertJob(context.db, { name, payload: { ...payload, runAt }, delayMs, jobKey });
+}

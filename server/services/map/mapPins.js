@@ -1,0 +1,41 @@
+import { encodeCell } from '@curbloop/domain/map/cells.js';
+import { deleteMapPin, insertMapPin } from '../../db/map/mapPins.js';
+import { publishMapChange } from '../events.js';
+
+/** Takes an entity off the map. Does nothing if it has no pin. */
+export async function removeMapPin(transaction, id) {
+  const pin = await deleteMapPin(transaction.db, id);
+  if (pin) publishMapChange(transaction, pin.cell, id);
+}
+
+/**
+ * Puts an entity on the map, or replaces its pin. The caller holds the entity's row lock.
+ *
+ * @param {string} layer One of `PIN_LAYERS`.
+ * @param {object} content The entity as every user may see it, with `id`, `lat`, `lng` and, if it
+ *   expires, `expiresAt`.
+ * @param {string[]} [options.excludedUserIds] Users who do not see the pin.
+ * @param {boolean} [options.isZoneOnly] Counts a report toward its zone without showing its pin.
+ */
+export async function saveMapPin(
+  transaction,
+  layer,
+  content,
+  { excludedUserIds, isZoneOnly } = {},
+) {
+  const { id, lat, lng, expiresAt } = content;
+  const cell = encodeCell(content);
+  await removeMapPin(transaction, id);
+  await insertMapPin(transaction.db, {
+    id,
+    layer,
+    cell,
+    lat,
+    lng,
+    expiresAt,
+    reportType: layer === 'reports' ? content.type : null,
+    excludedUserIds,
+    content: isZoneOnly ? null : content,
+  });
+  publishMapChange(transaction, cell, id);
+}

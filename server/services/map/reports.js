@@ -1,0 +1,54 @@
+import { NotFoundError } from '@curbloop/domain/errors.js';
+import { encodeCell } from '@curbloop/domain/map/cells.js';
+import { MAX_REWARDED_REPORTS_PER_DAY, REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
+import { assertSafeSpeed } from '@curbloop/domain/speedCheck.js';
+import { addMilliseconds } from '@curbloop/domain/time.js';
+import { insertReport, selectLiveReport } from '../../db/map/reports.js';
+import { countEntriesSince } from '../../db/points.js';
+import { serializeReport } from '../../serializers/reports.js';
+import { lockRequestingUser } from '../accounts/users.js';
+import { notifyNearbyUsers } from '../notifications/notify.js';
+import { awardPoints } from '../points.js';
+import { getServiceDayStart } from '../serviceDay.js';
+import { runInTransaction } from '../transaction.js';
+import { saveMapPin } from './mapPins.js';
+
+async function rewardReport(transaction, { id, userId, type }) {
+  if (type !== 'empty') return { pointsEarned: 0, dailyLimitReached: false };
+
+  const since = getServiceDayStart(transaction);
+  const rewardCount = await countEntriesSince(transaction.db, { userId, reason: 'report', since });
+  if (rewardCount >= MAX_REWARDED_REPORTS_PER_DAY)
+    return { pointsEarned: 0, dailyLimitReached: true };
+
+  const pointsEarned = await awardPoints(transaction, { userId, reason: 'report', refId: id });
+  return { pointsEarned, dailyLimitReached: false };
+}
+
+export function createReport(context, user, input) {
+  assertSafeSpeed(input);
+  return runInTransaction(context, async (transaction) => {
+    await lockRequestingUser(transaction, user.id);
+    const createdAt = context.clock.now();
+    const report = await insertReport(transaction.db, {
+      ...input,
+      userId: user.id,
+      geohash: encodeCell(input),
+      createdAt,
+      expiresAt: addMilliseconds(createdAt, REPORT_LIFETIME_MS),
+    });
+    await saveMapPin(transaction, 'reports', serializeReport(report));
+    await notifyNearbyUsers(transaction, {
+      type: 'report',
+      authorId: user.id,
+      pin: serializeReport(report),
+    });
+    return { report, reward: await rewardReport(transaction, report) };
+  });
+}
+
+export async function getLiveReport(context, reportId) {
+  const report = await selectLiveReport(context.db, reportId, context.clock.now());
+  if (!report) throw new NotFoundError('report', reportId);
+  return report;
+}

@@ -1,0 +1,11 @@
+import { insertStaffAction } from '../../db/moderation/staffActions.js';
+
+/**
+ * Adds a row to the audit log, in the transaction of the action itself.
+ *
+ * @param {{ staffId: string, action: string, targetType: string, targetId: string, note?: string }} entry
+ *   `action` is a verb such as `verify`, and `targetType` an entity such as `listing`.
+ */
+export async function recordStaffAction(transaction, entry) {
+  await insertStaffAction(transaction.db, { ...entry, createdAt: transaction.clock.now() });
+}
