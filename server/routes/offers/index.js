@@ -1,1 +1,3 @@
-export const offerRoutes = [];
+import { vehicleRoutes } from './vehicles.js';
+
+export const offerRoutes = [...vehicleRoutes];
