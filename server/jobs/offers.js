@@ -1,1 +1,5 @@
-export const offerTasks = {};
+import { loadSettledOffer } from '../services/offers/settlement.js';
+
+export const offerTasks = {
+  expireOffer: (context, { offerId }) => loadSettledOffer(context, offerId),
+};

@@ -1,10 +1,4 @@
-import { requireSuccess } from '../../apiClient.js';
-
-/** The user's default vehicle. Adds one from `description` if they have none. */
-export async function ensureVehicle(user, description) {
-  const { items } = await requireSuccess(user.get('/vehicles'));
-  return items[0] ?? requireSuccess(user.post('/vehicles', description));
-}
+import { ensureVehicle } from '../../fixtures/offers.js';
 
 export async function seedVehicles(server, { seeker, leaver }) {
   await ensureVehicle(seeker, { make: 'Honda', model: 'Civic', colour: 'Red', plateLast3: '7KD' });
