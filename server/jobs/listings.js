@@ -1,1 +1,5 @@
-export const listingTasks = {};
+import { deletePhotoIfUnattached } from '../services/photos/photos.js';
+
+export const listingTasks = {
+  deletePhotoIfUnattached: (context, { photoId }) => deletePhotoIfUnattached(context, photoId),
+};

@@ -1,1 +1,5 @@
-export const listingRoutes = [];
+import { hostListingRoutes } from './listings.js';
+import { photoRoutes } from './photos.js';
+import { verificationRoutes } from './verification.js';
+
+export const listingRoutes = [...photoRoutes, ...hostListingRoutes, ...verificationRoutes];
