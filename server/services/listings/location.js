@@ -1,6 +1,7 @@
 import { extractStreetName } from '@curbloop/domain/rentals/listingAddress.js';
 import { chooseApproximatePosition } from '@curbloop/domain/rentals/listingPosition.js';
-import { find as findTimeZones } from 'geo-tz';
+// The default data set merges zones that agree since 1970, and calls Utrecht Europe/Brussels.
+import { find as findTimeZones } from 'geo-tz/all';
 
 /**
  * The columns that follow from a listing's address and pin.
