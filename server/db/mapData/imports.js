@@ -10,7 +10,7 @@ const MAP_TABLES = [
 ];
 
 export function selectMapImport(db) {
-  return db.queryRow({ name: 'selectMapImport', text: 'SELECT id, fingerprint FROM map_imports' });
+  return db.queryRow({ name: 'selectMapImport', text: 'SELECT id, file_hash FROM map_imports' });
 }
 
 /** Makes another import wait until this transaction ends. Reads are not blocked. */

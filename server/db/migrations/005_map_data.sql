@@ -4,8 +4,7 @@
 CREATE TABLE map_imports (
   -- Also the name of the directory that holds the routing tiles.
   id uuid PRIMARY KEY,
-  -- A hash of the file and the import options.
-  fingerprint text NOT NULL
+  file_hash text NOT NULL
 );
 CREATE UNIQUE INDEX map_imports_single_row ON map_imports ((true));
 
@@ -16,8 +15,10 @@ CREATE TABLE map_features (
   label text NOT NULL,
   -- The main name, then translations and other spellings.
   names text[] NOT NULL,
-  -- The town, district and state.
+  town text,
+  -- The district, the state and the city that the town adjoins.
   area_names text[] NOT NULL,
+  -- In lower case, without spaces or hyphens.
   postcodes text[] NOT NULL,
   street text,
   house_number text,
@@ -48,9 +49,8 @@ CREATE TABLE addresses (
 CREATE INDEX ON addresses USING spgist (point(lng, lat));
 
 CREATE TABLE roads (
-  -- NULL for an unnamed road.
-  street_id integer,
   name text,
+  label text,
   road_class text NOT NULL,
   polyline text NOT NULL,
   bounds box NOT NULL

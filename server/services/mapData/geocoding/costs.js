@@ -1,0 +1,32 @@
+/** What each difference between a query and a result adds to its cost. The lowest total ranks first. */
+export const COSTS = {
+  // How a typed word differs from a word of the name.
+  omittedAccent: 0.01,
+  abbreviation: 0.02,
+  differentSpelling: 0.2,
+  prefix: 0.45,
+  typo: 0.7,
+  prefixWithTypo: 1.15,
+
+  // How the name as a whole was typed.
+  alternativeName: 0.15,
+  reorderedWords: 0.2,
+  omittedGenericWord: 0.2,
+  omittedEnding: 0.45,
+  omittedWord: 0.55,
+
+  // What the query has besides the name.
+  townOrPostcode: 0.05,
+  area: 0.25,
+  numberVariant: 0.2,
+  missingNumber: 0.35,
+  postcodeAsName: 0.5,
+  unexplainedShortWord: 0.7,
+  unexplainedTrailingWord: 1,
+  unexplainedWord: 1.5,
+
+  // What the result is, and where.
+  prominentPlace: 0.03,
+  ordinaryPlace: 0.15,
+  distanceDoubling: 0.03,
+};

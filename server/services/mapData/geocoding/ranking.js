@@ -1,0 +1,172 @@
+import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
+import { COSTS } from './costs.js';
+import { isCovered, matchName, overlapsAny } from './nameMatching.js';
+import { NUMBER_MARKERS } from './vocabulary.js';
+import { hasDigit, transliterate } from './words.js';
+
+const MAX_SHORT_WORD_LENGTH = 2;
+const NEARBY_METERS = 500;
+const MIN_EXPLAINED_SHARE = 0.6;
+
+const numberMarkers = new Set(NUMBER_MARKERS.map(transliterate));
+
+// An interpretation is one reading of the query as a feature: its `cost` so far, and the `ranges` of
+// the query's words that it explains.
+
+function extendInterpretation(interpretation, cost, ranges) {
+  return {
+    ...interpretation,
+    cost: interpretation.cost + cost,
+    ranges: [...interpretation.ranges, ...ranges],
+  };
+}
+
+/** The number candidates that are not just a part of a longer number, such as "12" of "12/3". */
+function listWholeNumbers(query, usedRanges) {
+  return query.numbers.filter(
+    (number) =>
+      !overlapsAny(number, usedRanges) &&
+      (!number.isSuffix || isCovered(number.start - 1, usedRanges)) &&
+      (!number.hasSuffix || isCovered(number.end, usedRanges)),
+  );
+}
+
+function explainHouseNumber(interpretation, query, feature) {
+  for (const number of listWholeNumbers(query, interpretation.ranges)) {
+    const address = feature.addresses.find(({ queryKey }) => queryKey === number.key);
+    if (address) {
+      return {
+        ...extendInterpretation(interpretation, address.isExact ? 0 : COSTS.numberVariant, [
+          number,
+        ]),
+        address,
+      };
+    }
+  }
+  return interpretation;
+}
+
+function explainMissingNumber(interpretation, query, feature) {
+  if (feature.type !== 'street' || interpretation.address) return interpretation;
+  const numbers = listWholeNumbers(query, interpretation.ranges).filter(({ start }) =>
+    hasDigit(query.words[start].text),
+  );
+  const shortestNumber = numbers.findLast(({ start }) => start === numbers[0].start);
+  if (!shortestNumber) return interpretation;
+  return {
+    ...extendInterpretation(interpretation, COSTS.missingNumber, [shortestNumber]),
+    isHouseNumberMissing: true,
+  };
+}
+
+function findPostcode(query, feature, usedRanges) {
+  return query.phrases.findLast(
+    (phrase) => feature.postcodes.includes(phrase.text) && !overlapsAny(phrase, usedRanges),
+  );
+}
+
+function explainPostcode(interpretation, query, feature) {
+  const phrase = findPostcode(query, feature, interpretation.ranges);
+  return phrase
+    ? extendInterpretation(interpretation, COSTS.townOrPostcode, [phrase])
+    : interpretation;
+}
+
+function explainSurroundings(interpretation, query, feature) {
+  const placeAddress = feature.type === 'place' ? [feature.street, feature.houseNumber] : [];
+  let extended = interpretation;
+  for (const name of [...placeAddress, feature.town, ...feature.areaNames].filter(Boolean)) {
+    const match = matchName(query, name, extended.ranges);
+    if (!match || match.cost > COSTS.typo) continue;
+    const baseCost = name === feature.town ? COSTS.townOrPostcode : COSTS.area;
+    extended = extendInterpretation(extended, baseCost + match.cost, match.ranges);
+  }
+  return extended;
+}
+
+/** Words after the name cost less, as they are often a state or a country that the map lacks. */
+function getUnexplainedCost(word, isAfterName) {
+  if (numberMarkers.has(word.text) && !word.isGeneric) return 0;
+  if (word.text.length <= MAX_SHORT_WORD_LENGTH) return COSTS.unexplainedShortWord;
+  return isAfterName ? COSTS.unexplainedTrailingWord : COSTS.unexplainedWord;
+}
+
+/** Explains the rest of the query after `nameMatch`. Returns null when too little of it fits. */
+function interpretQuery(nameMatch, query, feature) {
+  let interpretation = nameMatch;
+  for (const explain of [
+    explainHouseNumber,
+    explainPostcode,
+    explainSurroundings,
+    explainMissingNumber,
+  ]) {
+    interpretation = explain(interpretation, query, feature);
+  }
+
+  const unexplainedWords = query.words.filter(
+    (word, index) => !isCovered(index, interpretation.ranges),
+  );
+  const nameWords = query.words.filter(
+    (word, index) => isCovered(index, nameMatch.ranges) && !word.isGeneric,
+  );
+  const isPlausible =
+    nameMatch.isComplete ||
+    nameWords.length >= (nameWords.length + unexplainedWords.length) * MIN_EXPLAINED_SHARE;
+  if (!isPlausible) return null;
+
+  const wordsAfterName = query.words.slice(Math.max(...nameMatch.ranges.map((range) => range.end)));
+  const cost = unexplainedWords.reduce(
+    (sum, word) => sum + getUnexplainedCost(word, wordsAfterName.includes(word)),
+    0,
+  );
+  return extendInterpretation(interpretation, cost, []);
+}
+
+function listNameMatches(query, feature) {
+  const matches = feature.names.map((name, index) => {
+    const match = matchName(query, name);
+    return match && extendInterpretation(match, index === 0 ? 0 : COSTS.alternativeName, []);
+  });
+  // A postcode and a house number are a whole address in some countries.
+  const postcode = feature.type === 'street' && findPostcode(query, feature, []);
+  if (postcode) matches.push({ cost: COSTS.postcodeAsName, ranges: [postcode], isComplete: false });
+  return matches.filter(Boolean);
+}
+
+function getTypeCost({ type, isProminent }) {
+  if (type === 'street') return 0;
+  return isProminent ? COSTS.prominentPlace : COSTS.ordinaryPlace;
+}
+
+function createResult({ cost, address, isHouseNumberMissing }, feature, biasPosition) {
+  const { label, houseNumber, lat, lng } = address ?? feature;
+  const distanceMeters = calculateDistanceMeters(biasPosition, { lat, lng });
+  return {
+    type: address ? 'address' : feature.type,
+    label,
+    street: feature.street,
+    houseNumber,
+    isHouseNumberMissing,
+    lat,
+    lng,
+    cost:
+      cost +
+      getTypeCost(feature) +
+      COSTS.distanceDoubling * Math.log2(1 + distanceMeters / NEARBY_METERS),
+  };
+}
+
+/**
+ * Turns the rows of `selectSearchCandidates` into results with a `cost`, best first. A feature gives
+ * one result for each of its names that fits.
+ */
+export function rankFeatures(features, query, biasPosition) {
+  return features
+    .flatMap((feature) =>
+      listNameMatches(query, feature)
+        .map((nameMatch) => interpretQuery(nameMatch, query, feature))
+        .filter(Boolean)
+        .map((interpretation) => createResult(interpretation, feature, biasPosition)),
+    )
+    .sort((first, second) => first.cost - second.cost);
+}

@@ -1,0 +1,122 @@
+import { encodePolyline } from '@curbloop/domain/mapData/polyline.js';
+import { insertMapRows } from '../../../db/mapData/imports.js';
+import { indexByHouseNumber } from '../geocoding/houseNumbers.js';
+import { listIndexTerms } from '../geocoding/searchTerms.js';
+import { expandUmlauts, transliterate } from '../geocoding/words.js';
+import { listDistinct } from './collections.js';
+import { createAddressFormatter, formatLabel } from './labels.js';
+import { createNearestFinder } from './spatial.js';
+import { assembleStreets, listRoadPoints } from './streets.js';
+import { createTownFinder } from './towns.js';
+
+const MAX_LOT_STREET_DISTANCE_METERS = 200;
+
+/** People type a whole postcode, or only its first part: "3511" of "3511 AB", "SW1A" of "SW1A 2AA". */
+function listPostcodeForms(postcode) {
+  const [firstPart = ''] = /^\d{4,}|^\w{3,}/.exec(postcode) ?? [];
+  return [postcode, firstPart].map(transliterate);
+}
+
+/** The columns that streets and places share. `addresses` supply the postcodes and districts. */
+function createFeatureRow({ names, town, lat, lng, addresses }, { findMainCity }) {
+  return {
+    names: listDistinct([...names, ...names.map(expandUmlauts)]),
+    town: town ?? null,
+    area_names: listDistinct([
+      findMainCity({ lat, lng }),
+      ...addresses.flatMap(({ district, state }) => [district, state]),
+    ]).filter((name) => name !== town),
+    postcodes: listDistinct(
+      listDistinct(addresses.map((address) => address.postcode)).flatMap(listPostcodeForms),
+    ),
+    lat,
+    lng,
+  };
+}
+
+function createStreetRow(street, townFinder) {
+  return {
+    ...createFeatureRow(street, townFinder),
+    type: 'street',
+    label: formatLabel(street.names[0], street.town),
+    street: street.names[0],
+    house_number: null,
+    is_prominent: false,
+  };
+}
+
+function createPlaceRow(place, townFinder, formatAddress) {
+  const town = place.isSettlement ? place.names[0] : (place.city ?? townFinder.findTown(place));
+  return {
+    ...createFeatureRow({ ...place, town, addresses: [place] }, townFinder),
+    type: 'place',
+    label: formatLabel(place.names[0], formatAddress(place.street, place.houseNumber), town),
+    street: place.street,
+    house_number: place.houseNumber,
+    is_prominent: place.isProminent,
+  };
+}
+
+function* generateTermRows(featureRows) {
+  for (const feature of featureRows) {
+    for (const [term, priority] of listIndexTerms(feature)) {
+      yield { term, priority, feature_id: feature.id, lat: feature.lat, lng: feature.lng };
+    }
+  }
+}
+
+function* generateAddressRows(streets, formatAddress) {
+  for (const [streetId, { names, town, addresses }] of streets.entries()) {
+    for (const [key, { houseNumber, lat, lng }] of indexByHouseNumber(addresses)) {
+      const label = formatLabel(formatAddress(names[0], houseNumber), town);
+      yield { street_id: streetId, number_key: key, house_number: houseNumber, label, lat, lng };
+    }
+  }
+}
+
+function* generateRoadRows(roads, { findTown }) {
+  for (const { names, roadClass, points } of roads) {
+    const [name = null] = names;
+    const lats = points.map((point) => point.lat);
+    const lngs = points.map((point) => point.lng);
+    yield {
+      name,
+      label: name && formatLabel(name, findTown(points[Math.floor(points.length / 2)])),
+      road_class: roadClass,
+      polyline: encodePolyline(points),
+      bounds: `(${Math.min(...lngs)},${Math.min(...lats)}),(${Math.max(...lngs)},${Math.max(...lats)})`,
+    };
+  }
+}
+
+function createLotRows({ lots, roads }) {
+  const findRoadPoint = createNearestFinder(
+    listRoadPoints(roads.filter((road) => road.roadClass !== 'path')),
+  );
+  return lots.map(({ name, hasFee, capacity, lat, lng }) => {
+    const street = findRoadPoint({ lat, lng }, MAX_LOT_STREET_DISTANCE_METERS)?.street ?? null;
+    return { name, street, has_fee: hasFee, capacity, lat, lng };
+  });
+}
+
+/** Writes the result of `readExtract` to the emptied map tables, and returns the counts. */
+export async function insertExtract(db, extract) {
+  const townFinder = createTownFinder(extract);
+  const formatAddress = createAddressFormatter(extract.roads);
+  const streets = assembleStreets(extract, townFinder.findTown);
+  // Streets come first, so a street's index is its feature id.
+  const featureRows = [
+    ...streets.map((street) => createStreetRow(street, townFinder)),
+    ...extract.places.map((place) => createPlaceRow(place, townFinder, formatAddress)),
+  ].map((row, id) => ({ id, ...row }));
+
+  await insertMapRows(db, 'map_features', featureRows);
+  await insertMapRows(db, 'search_terms', generateTermRows(featureRows));
+  await insertMapRows(db, 'roads', generateRoadRows(extract.roads, townFinder));
+  return {
+    streetCount: streets.length,
+    placeCount: extract.places.length,
+    addressCount: await insertMapRows(db, 'addresses', generateAddressRows(streets, formatAddress)),
+    lotCount: await insertMapRows(db, 'public_lots', createLotRows(extract)),
+  };
+}
