@@ -1,13 +1,7 @@
-import { getGreatCircleBearing } from 'geolib';
-import { calculateDistanceMeters, offsetPosition } from '../map/geometry.js';
+import { calculateDistanceMeters } from '../map/geometry.js';
 import { MAX_FIX_ERROR_METERS } from '../map/reports.js';
 import { SECOND_MS, toEpochMs } from '../time.js';
-import {
-  ARRIVAL_RADIUS_METERS,
-  HOLD_DURATION_MS,
-  MAX_SEEKER_POSITION_AGE_MS,
-  VISIBLE_APPROACH_METERS,
-} from './limits.js';
+import { ARRIVAL_RADIUS_METERS, HOLD_DURATION_MS, MAX_SEEKER_POSITION_AGE_MS } from './limits.js';
 
 /** A fix that is too coarse for a report is no evidence of arrival either. */
 export function isAtSpot(position, spot) {
@@ -22,22 +16,6 @@ export function isSeekerAtSpot(offer, now, seekerPosition) {
   if (seekerPosition) return isAtSpot(seekerPosition, offer);
   if (!offer.seekerProgress?.hasArrived) return false;
   return toEpochMs(now) - toEpochMs(offer.seekerProgress.updatedAt) <= MAX_SEEKER_POSITION_AGE_MS;
-}
-
-/** The end of a route that the leaver may see: its last `VISIBLE_APPROACH_METERS`. */
-export function trimToApproach(routePoints) {
-  let remainingMeters = VISIBLE_APPROACH_METERS;
-  for (let index = routePoints.length - 1; index > 0; index -= 1) {
-    const [segmentStart, segmentEnd] = routePoints.slice(index - 1, index + 1);
-    const segmentMeters = calculateDistanceMeters(segmentStart, segmentEnd);
-    if (segmentMeters > remainingMeters) {
-      const bearingDegrees = getGreatCircleBearing(segmentEnd, segmentStart);
-      const cutPoint = offsetPosition(segmentEnd, remainingMeters, bearingDegrees);
-      return [cutPoint, ...routePoints.slice(index)];
-    }
-    remainingMeters -= segmentMeters;
-  }
-  return routePoints;
 }
 
 /**

@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { calculateDistanceMeters, offsetPosition } from '../../map/geometry.js';
-import {
-  findAcceptWarning,
-  isAtSpot,
-  isSeekerAtSpot,
-  trimToApproach,
-} from '../../offers/handoff.js';
+import { offsetPosition } from '../../map/geometry.js';
+import { findAcceptWarning, isAtSpot, isSeekerAtSpot } from '../../offers/handoff.js';
 import { isOfferOverdue } from '../../offers/lifecycle.js';
 
 const SPOT = { lat: 39.29, lng: -76.61 };
@@ -49,21 +44,6 @@ describe('isOfferOverdue', () => {
 
   it('is false for an offer that has ended', () => {
     assert.equal(isOfferOverdue({ status: 'completed', expiresAt: NOON }, NOON), false);
-  });
-});
-
-describe('trimToApproach', () => {
-  const corner = offsetPosition(SPOT, 300, 0);
-
-  it('cuts a route inside the segment where 500 m remain', () => {
-    const approach = trimToApproach([offsetPosition(corner, 900, 90), corner, SPOT]);
-
-    assert.equal(Math.round(calculateDistanceMeters(approach[0], corner)), 200);
-    assert.deepEqual(approach.slice(1), [corner, SPOT]);
-  });
-
-  it('keeps all of a shorter route', () => {
-    assert.deepEqual(trimToApproach([corner, SPOT]), [corner, SPOT]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
+import { slicePathEnd } from '@curbloop/domain/map/paths.js';
 import { decodePolyline, encodePolyline } from '@curbloop/domain/mapData/polyline.js';
-import { isAtSpot, trimToApproach } from '@curbloop/domain/offers/handoff.js';
+import { isAtSpot } from '@curbloop/domain/offers/handoff.js';
 import { assertOfferAccepted, assertSeekerRole } from '@curbloop/domain/offers/lifecycle.js';
 import { VISIBLE_APPROACH_METERS } from '@curbloop/domain/offers/limits.js';
 import { updateSeekerProgress } from '../../db/offers/offers.js';
@@ -30,14 +31,13 @@ async function planRemainingRoute({ routePlanner }, position, spot) {
 
 /** What the leaver may know about the seeker's route. Nothing else about the route is stored. */
 function createSeekerProgress(route, updatedAt) {
-  const { distanceMeters, durationSeconds, polyline, isEstimate, hasArrived } = route;
+  const { distanceMeters, durationSeconds: etaSeconds, polyline, isEstimate, hasArrived } = route;
   const isNearby = distanceMeters <= VISIBLE_APPROACH_METERS;
   // The end of a straight line points at the seeker, and the ETA gives the distance along it.
   const isApproachVisible = isNearby || !isEstimate;
   const approachPolyline = isApproachVisible
-    ? encodePolyline(trimToApproach(decodePolyline(polyline)))
+    ? encodePolyline(slicePathEnd(decodePolyline(polyline), VISIBLE_APPROACH_METERS))
     : null;
-  const etaSeconds = Math.round(durationSeconds);
   return { etaSeconds, isEstimate, hasArrived, isNearby, approachPolyline, updatedAt };
 }
 
