@@ -48,7 +48,9 @@ const listingStatusSchema = z.enum(['pending_verification', 'verified', 'rejecte
 const listingTextSchema = createTextSchema({ maxLength: MAX_LISTING_TEXT_LENGTH });
 
 export const createListingSchema = coordinatesSchema.extend({
-  title: createTextSchema({ minLength: 1, maxLength: MAX_TITLE_LENGTH }),
+  title: createTextSchema({ minLength: 1, maxLength: MAX_TITLE_LENGTH }).overwrite((title) =>
+    title.replace(/\s+/g, ' '),
+  ),
   address: createTextSchema({ minLength: 1, maxLength: MAX_ADDRESS_LENGTH }),
   photoIds: createPhotoIdsSchema({ minCount: 1, maxCount: MAX_LISTING_PHOTOS }),
   pricePerHourCents: z.int().min(1).max(MAX_PRICE_PER_HOUR_CENTS),

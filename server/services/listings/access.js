@@ -1,6 +1,7 @@
 import { NotFoundError } from '@curbloop/domain/errors.js';
 import { lockListing, selectListing } from '../../db/listings/listings.js';
 import { lockRequestingUser } from '../accounts/users.js';
+import { getDriverAccess } from '../bookings/listingAccess.js';
 
 /** @throws {NotFoundError} For a missing or erased listing. */
 export function requireListing(listing, listingId) {
@@ -25,6 +26,9 @@ export async function getListingForViewer(context, user, listingId) {
   };
   if (access.isOwn || access.isStaff) return { listing, access };
 
-  if (!listing.isPublished) throw new NotFoundError('listing', listingId);
-  return { listing, access };
+  const driverAccess = await getDriverAccess(context, user.id, listingId);
+  if (!listing.isPublished && !driverAccess.canSeeAddress) {
+    throw new NotFoundError('listing', listingId);
+  }
+  return { listing, access: { ...access, ...driverAccess } };
 }

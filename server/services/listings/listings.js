@@ -7,6 +7,7 @@ import {
   MAX_LISTINGS_PER_HOST,
 } from '@curbloop/domain/rentals/listings.js';
 import { DateTime } from 'luxon';
+import { hasUnfinishedBookings } from '../../db/bookings/slots.js';
 import {
   insertListing,
   markListingSubmitted,
@@ -38,6 +39,16 @@ function assertChargeablePrice(context, pricePerHourCents) {
   if (pricePerHourCents < minPricePerHourCents) {
     throw new ValidationError(
       `pricePerHourCents: must be at least ${minPricePerHourCents}; received ${pricePerHourCents}`,
+    );
+  }
+}
+
+/** Every booking write locks the host's row, so the answer holds until the transaction ends. */
+async function assertNoUnfinishedBookings(transaction, listingId) {
+  if (await hasUnfinishedBookings(transaction.db, listingId, transaction.clock.now())) {
+    throw new RuleError(
+      'listing_has_bookings',
+      `listing ${listingId} cannot change its address or pin, or be deleted, until its bookings end`,
     );
   }
 }
@@ -86,6 +97,7 @@ export function editListing(context, user, listingId, changes) {
     const current = await lockOwnListing(transaction, user, listingId);
     let content = { ...current, ...changes };
     if (isLocationChanged(current, content)) {
+      await assertNoUnfinishedBookings(transaction, listingId);
       const hostListings = await selectHostListings(db, user.id);
       content = { ...content, ...(await resolveLocation(transaction, content, hostListings)) };
     }
@@ -133,6 +145,7 @@ export function setBlockedDates(context, user, listingId, dates) {
 export async function deleteListing(context, user, listingId) {
   await runInTransaction(context, async (transaction) => {
     await lockOwnListing(transaction, user, listingId);
+    await assertNoUnfinishedBookings(transaction, listingId);
     await eraseListing(transaction, listingId);
   });
 }
