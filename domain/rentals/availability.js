@@ -23,6 +23,13 @@ export const availabilitySchema = z
 
 export const blockedDatesSchema = z.array(z.iso.date()).max(MAX_BLOCKED_DATES);
 
+/** The availability that has `timeWindow` on each of `weekdays` and is closed on the others. */
+export function createWeeklyAvailability(weekdays, timeWindow) {
+  return Object.fromEntries(
+    WEEKDAYS.map((weekday) => [weekday, weekdays.includes(weekday) ? [timeWindow] : []]),
+  );
+}
+
 /** Milliseconds from midnight to the `HH:MM` time. */
 export function parseClockTime(time) {
   const [hours, minutes] = time.split(':').map(Number);

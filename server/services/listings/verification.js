@@ -18,6 +18,7 @@ import { createPage } from '../pagination.js';
 import { awardPoints } from '../points.js';
 import { runInTransaction } from '../transaction.js';
 import { requireListing } from './access.js';
+import { geocodeListingAddress } from './location.js';
 import { syncListingPin } from './publication.js';
 
 const MAX_NEARBY_LISTINGS = 10;
@@ -38,7 +39,7 @@ export async function listVerificationQueue(context, pageQuery) {
   for (const listing of page.items) {
     items.push({
       listing,
-      geocodedAddress: null,
+      geocodedAddress: await geocodeListingAddress(context, listing),
       nearbyListings: await findNearbyListings(context, listing),
     });
   }

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { before, describe, it } from 'node:test';
 import { uploadTestPhoto, verifyListing } from '@curbloop/dev/fixtures/listings.js';
+import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { getMapAround, getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import { createPendingListing, createVerifiedListing } from '../support/listings.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
-await startTestServer();
+const server = await startTestServer();
 const admin = await createTestUser({ role: 'admin' });
 
 function postVerification(user, { id, revision }) {
@@ -172,5 +173,38 @@ describe('GET /moderation/listings', () => {
     const { items } = (await admin.get(`/moderation/listings?limit=1&cursor=${nextCursor}`)).body;
 
     assert.equal(items[0].id, (await getQueueItems())[1].id);
+  });
+});
+
+describe('with map data', () => {
+  let house;
+
+  before(async () => {
+    await seedMapData(server);
+    [house] = (await admin.get('/geocode?query=12+Maple+Street')).body.items;
+  });
+
+  it("gives staff the pin's distance from the geocoded address", async () => {
+    const { listing } = await createPendingListing({
+      address: '12 Maple Street',
+      ...offsetPosition(house, 80, 90),
+    });
+
+    assert.equal((await getQueueItem(listing)).geocodedAddress.distanceMeters, 80);
+  });
+
+  it('tells staff when the address is not on the map', async () => {
+    const { listing } = await createPendingListing({ address: '3 Quixotic Zigzag' });
+
+    assert.equal((await getQueueItem(listing)).geocodedAddress, null);
+  });
+
+  it('takes the public street name from the map rather than from the typed address', async () => {
+    const { listing } = await createPendingListing({
+      address: '12 maple st',
+      ...offsetPosition(house, 5, 90),
+    });
+
+    assert.equal(listing.streetName, 'Maple Street');
   });
 });
