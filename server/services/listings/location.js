@@ -16,8 +16,10 @@ export async function geocodeListingAddress(context, { address, lat, lng }) {
 /** Prefers the map's name for the street, because that cannot hold anything that the host typed. */
 async function findStreetName(context, listing) {
   const match = await geocodeListingAddress(context, listing);
-  const isNearPin = match?.street && match.distanceMeters <= MAX_STREET_MATCH_METERS;
-  return isNearPin ? match.street : extractStreetName(listing.address);
+  const isSameStreet =
+    match?.street &&
+    (match.distanceMeters <= MAX_STREET_MATCH_METERS || listing.address.includes(match.street));
+  return isSameStreet ? match.street : extractStreetName(listing.address);
 }
 
 /**
