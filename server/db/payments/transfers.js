@@ -10,7 +10,7 @@ export function addTransferAmount(db, { bookingId, hostId, amountCents, dueAt })
 
 export function selectTransfer(db, transferId) {
   return db.queryRow(
-    `SELECT transfers.*, currency, driver_id
+    `SELECT transfers.*, currency
      FROM transfers JOIN bookings ON bookings.id = transfers.booking_id
      WHERE transfers.id = $1`,
     [transferId],
@@ -108,4 +108,16 @@ export function selectWeeklyEarnings(db, hostId, { now, timeZone, weekCount }) {
      ORDER BY week_start`,
     [hostId, now, timeZone, weekCount],
   );
+}
+
+/** The host's unpaid earnings, without those of bookings that are still to start. */
+export async function sumOwedEarnings(db, hostId, now) {
+  const row = await db.queryRow(
+    `SELECT coalesce(sum(transfers.amount_cents), 0)::bigint AS amount_cents
+     FROM transfers JOIN bookings ON bookings.id = transfers.booking_id
+     WHERE transfers.host_id = $1 AND transfers.status = 'pending'
+       AND NOT (bookings.status = 'confirmed' AND start > $2)`,
+    [hostId, now],
+  );
+  return row.amountCents;
 }
