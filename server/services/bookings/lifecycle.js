@@ -4,6 +4,7 @@ import {
   BOOKING_TRANSITIONS,
   canTransition,
   getNextDeadline,
+  getRefundDeadline,
   isOverdue,
 } from '@curbloop/domain/rentals/bookingRules.js';
 import {
@@ -81,6 +82,12 @@ async function confirmBooking(transaction, booking) {
   }
   await addEarnings(transaction, booking, booking.amountCents);
   await notifyParties(transaction, booking, 'confirmed');
+  await enqueueJob(
+    transaction,
+    'publishInstructions',
+    { bookingId: booking.id, driverId: booking.driverId },
+    { runAt: getRefundDeadline(booking) },
+  );
   return applyTransition(transaction, booking, 'confirm', { confirmedAt: transaction.clock.now() });
 }
 
