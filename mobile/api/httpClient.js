@@ -1,0 +1,130 @@
+import { MINUTE_MS, SECOND_MS } from '@curbloop/domain/time.js';
+import { randomUUID } from 'expo-crypto';
+import { jwtDecode } from 'jwt-decode';
+import { AppError } from '../utils/AppError.js';
+import { fetchJson } from './transport.js';
+
+const REFRESH_MARGIN_MS = 30 * SECOND_MS;
+const RETRY_WINDOW_MS = 10 * MINUTE_MS;
+
+function appendQuery(path, query = {}) {
+  const entries = Object.entries(query).filter(([, value]) => value != null);
+  return entries.length > 0 ? `${path}?${new URLSearchParams(entries)}` : path;
+}
+
+/** The app's one HTTP client. It holds the tokens, refreshes them, and tracks the server's clock. */
+export function createHttpClient({ apiUrl, tokenStore }) {
+  let tokens = null;
+  let pendingRefresh = null;
+  let clockOffsetMs = 0;
+  let handleSessionRefused;
+  // The last write that got no answer. Repeating it reuses its key, so that it is applied once.
+  let unansweredWrite = null;
+
+  function getServerTimeMs() {
+    return Date.now() + clockOffsetMs;
+  }
+
+  async function sendPublicRequest(method, path, body, headers) {
+    const response = await fetchJson(`${apiUrl}${path}`, { method, body, headers });
+    if (response.serverTimeMs) clockOffsetMs = response.serverTimeMs - Date.now();
+    if (response.status >= 400)
+      throw new AppError({ ...response.body.error, status: response.status });
+    return response.body;
+  }
+
+  async function saveTokens({ accessToken, refreshToken }) {
+    tokens = { accessToken, refreshToken };
+    await tokenStore.saveTokens(tokens);
+  }
+
+  async function requestNewTokens() {
+    const { refreshToken } = tokens;
+    try {
+      const session = await sendPublicRequest('POST', '/auth/refresh', { refreshToken });
+      // The user can sign out while the request is in flight.
+      if (tokens?.refreshToken === refreshToken) await saveTokens(session);
+      return session.accessToken;
+    } catch (error) {
+      if (error.status === 401 && tokens?.refreshToken === refreshToken) handleSessionRefused();
+      throw error;
+    } finally {
+      pendingRefresh = null;
+    }
+  }
+
+  /** A usable access token other than `refusedToken`. Concurrent callers share one refresh. */
+  async function getAccessToken(refusedToken) {
+    if (!tokens)
+      throw new AppError({ code: 'signed_out', message: 'no tokens are stored', status: 401 });
+    const { accessToken } = tokens;
+    const remainingMs = jwtDecode(accessToken).exp * SECOND_MS - getServerTimeMs();
+    if (accessToken !== refusedToken && remainingMs > REFRESH_MARGIN_MS) return accessToken;
+    pendingRefresh ??= requestNewTokens();
+    return pendingRefresh;
+  }
+
+  async function sendRequest(method, path, body, headers) {
+    function sendWithToken(accessToken) {
+      return sendPublicRequest(method, path, body, {
+        ...headers,
+        Authorization: `Bearer ${accessToken}`,
+      });
+    }
+
+    const accessToken = await getAccessToken();
+    try {
+      return await sendWithToken(accessToken);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      return sendWithToken(await getAccessToken(accessToken));
+    }
+  }
+
+  /** @param {object} [intent] Identifies a repeat when `body` differs between tries, as a GPS fix does. */
+  async function sendWrite(method, path, body = {}, intent = body) {
+    const signature =
+      intent instanceof FormData ? randomUUID() : JSON.stringify([method, path, intent]);
+    const isRetry =
+      unansweredWrite?.signature === signature &&
+      Date.now() - unansweredWrite.sentAtMs < RETRY_WINDOW_MS;
+    const write = isRetry
+      ? unansweredWrite
+      : { signature, key: randomUUID(), sentAtMs: Date.now() };
+    unansweredWrite = null;
+    try {
+      return await sendRequest(method, path, body, { 'Idempotency-Key': write.key });
+    } catch (error) {
+      if (error.isTransient) unansweredWrite = write;
+      throw error;
+    }
+  }
+
+  return {
+    apiUrl,
+    get: (path, query) => sendRequest('GET', appendQuery(path, query)),
+    post: (path, body, intent) => sendWrite('POST', path, body, intent),
+    put: (path, body) => sendWrite('PUT', path, body),
+    patch: (path, body) => sendWrite('PATCH', path, body),
+    delete: (path, body) => sendWrite('DELETE', path, body),
+    sendPublicRequest,
+    getAccessToken,
+    getServerTimeMs,
+    saveTokens,
+    /** @returns {Promise<boolean>} Whether tokens were stored. */
+    async restoreTokens() {
+      tokens = await tokenStore.loadTokens();
+      return tokens !== null;
+    },
+    /** @returns The tokens that were in use, if any. */
+    async clearTokens() {
+      const previousTokens = tokens;
+      tokens = null;
+      await tokenStore.clearTokens();
+      return previousTokens;
+    },
+    onSessionRefused(handler) {
+      handleSessionRefused = handler;
+    },
+  };
+}

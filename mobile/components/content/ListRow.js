@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../theme.js';
+import { Touchable } from '../controls/Touchable.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+
+/** `leading` and `trailing` are elements. With `onPress`, the row is a button with a chevron. */
+export function ListRow({ icon, leading, title, subtitle, trailing, isDestructive, onPress }) {
+  const color = isDestructive ? colors.destructive : undefined;
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={color} /> : leading}
+      <View style={styles.text}>
+        <AppText variant="strong" color={color}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  return (
+    <Touchable
+      label={[title, subtitle].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+      <Icon name="chevron-forward-outline" size={18} color={colors.secondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    minHeight: sizes.input,
+    paddingVertical: spacing.medium,
+  },
+  text: { flex: 1, gap: 2 },
+});

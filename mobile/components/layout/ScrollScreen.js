@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../theme.js';
+
+/** The body of a stack screen. `footer` stays above the keyboard and the home indicator. */
+export function ScrollScreen({ footer, children }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={styles.screen}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.section}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          !footer && { paddingBottom: insets.bottom + spacing.gutter },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.medium }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.card },
+  content: { flexGrow: 1, gap: spacing.large, padding: spacing.gutter },
+  footer: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.medium,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+});

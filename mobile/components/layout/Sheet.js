@@ -1,0 +1,79 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../../theme.js';
+import { AppText } from '../content/AppText.js';
+import { IconButton } from '../controls/IconButton.js';
+
+function Backdrop(props) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.3} />;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. `onClose` asks the parent to unmount it: on a
+ * swipe, a tap outside, the back button, or when its screen loses focus.
+ */
+export function Sheet({ title, onClose, children }) {
+  const modalRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isScreenFocused = useIsFocused();
+
+  useEffect(() => modalRef.current.present(), []);
+
+  useEffect(() => {
+    if (!isScreenFocused) onClose();
+  }, [isScreenFocused, onClose]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  // The modal also reports the end of the animation that follows an unmount. By then the parent
+  // may show another sheet, which `onClose` would close.
+  function handleDismiss() {
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default makes the sheet one accessibility element, which hides its controls on iOS.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      maxDynamicContentSize={height - insets.top - spacing.gutter}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close-outline" label="Close" variant="filled" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.sheet },
+  handle: { width: 40, backgroundColor: colors.primaryDisabled },
+  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  title: { flex: 1 },
+});

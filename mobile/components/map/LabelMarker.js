@@ -1,0 +1,74 @@
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../context/AdaptersContext.js';
+import { colors, radii, spacing, withAlpha } from '../../theme.js';
+import { AppText } from '../content/AppText.js';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const TEXT_PROPS = {
+  cluster: { variant: 'strong', color: colors.onPrimary },
+  price: { variant: 'label', color: colors.primary },
+  zone: { variant: 'tag' },
+};
+
+/** @param {'cluster' | 'price' | 'zone'} props.variant `onPress` receives `id`. */
+export const LabelMarker = memo(function LabelMarker({
+  id,
+  variant,
+  lat,
+  lng,
+  text,
+  label,
+  onPress,
+}) {
+  const { Marker } = useAdapters().maps;
+  const markerRef = useRef(null);
+  return (
+    <Marker
+      ref={markerRef}
+      accessibilityRole="button"
+      accessibilityLabel={label}
+      coordinate={{ latitude: lat, longitude: lng }}
+      anchor={CENTER_ANCHOR}
+      tracksViewChanges={false}
+      zIndex={variant === 'zone' ? 1 : 3}
+      onPress={() => onPress(id)}
+    >
+      {/* Android shows a bitmap of this view, which is redrawn after each new text is laid out. */}
+      <View
+        key={text}
+        collapsable={false}
+        onLayout={() => markerRef.current?.redraw()}
+        style={[styles.pill, styles[variant]]}
+      >
+        <AppText {...TEXT_PROPS[variant]} allowFontScaling={false} numberOfLines={1}>
+          {text}
+        </AppText>
+      </View>
+    </Marker>
+  );
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.small,
+    borderRadius: radii.control,
+  },
+  cluster: {
+    minWidth: 44,
+    height: 44,
+    borderWidth: 4,
+    borderColor: colors.pinBorder,
+    backgroundColor: colors.wordmark,
+  },
+  price: {
+    minWidth: 44,
+    height: 32,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.card,
+  },
+  zone: { height: 24, backgroundColor: withAlpha(colors.card, 0.85) },
+});

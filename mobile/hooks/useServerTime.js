@@ -1,0 +1,15 @@
+import { useEffect, useReducer } from 'react';
+import { useHttpClient } from '../context/ApiContext.js';
+
+/** The server's time in epoch milliseconds. The component renders again every `intervalMs`. */
+export function useServerTime(intervalMs) {
+  const httpClient = useHttpClient();
+  const [, requestRender] = useReducer((renderCount) => renderCount + 1, 0);
+
+  useEffect(() => {
+    const intervalId = setInterval(requestRender, intervalMs);
+    return () => clearInterval(intervalId);
+  }, [intervalMs]);
+
+  return httpClient.getServerTimeMs();
+}

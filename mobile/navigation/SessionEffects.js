@@ -1,0 +1,13 @@
+import { useBookingReminders } from '../hooks/bookings/useBookingReminders.js';
+import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery.js';
+import { useHandoffResume } from '../hooks/offers/useHandoffResume.js';
+import { useAchievementDialogs } from '../hooks/profile/useAchievementDialogs.js';
+
+/** Work that runs on every screen. It is a component so that its updates re-render nothing else. */
+export function SessionEffects() {
+  useAchievementDialogs();
+  useBookingReminders();
+  useHandoffResume();
+  useNotificationDelivery();
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookingsScreen() {
+  return null;
+}

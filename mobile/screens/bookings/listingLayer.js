@@ -1,0 +1,7 @@
+export const listingLayer = {
+  label: 'Rentals',
+  icon: 'home-outline',
+  getTitle: (pin) => pin.title,
+  getMarker: () => ({ kind: 'driveway' }),
+  Details: () => null,
+};

@@ -1,0 +1,19 @@
+import { listingLayer } from '../bookings/listingLayer.js';
+import { offerLayer } from '../offers/offerLayer.js';
+import { parkingInfoLayer } from '../parkingInfo/parkingInfoLayer.js';
+import { reportLayer } from '../reports/reportLayer.js';
+
+/**
+ * Each layer has a chip `label` and `icon`. A layer of pins also has:
+ * - `getTitle(pin)`: the sheet's title and the marker's accessibility label.
+ * - `getMarker(pin)`: `{ kind }` for a `PinMarker`, or `{ text }` for a price.
+ * - `Details`: the sheet's content, with the props `pin` and `onClose`.
+ * - `approximateRadiusMeters`, if its pins are drawn with a circle.
+ */
+export const MAP_LAYERS = {
+  reports: reportLayer,
+  offers: offerLayer,
+  listings: listingLayer,
+  parkingInfo: parkingInfoLayer,
+  zones: { label: 'Zones', icon: 'grid-outline' },
+};

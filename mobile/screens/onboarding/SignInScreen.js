@@ -1,0 +1,66 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from '../../components/content/AppText.js';
+import { Logo } from '../../components/content/Logo.js';
+import { Button } from '../../components/controls/Button.js';
+import { ErrorNotice } from '../../components/feedback/Notice.js';
+import { StreetScene } from '../../components/onboarding/StreetScene.js';
+import { useSignIn } from '../../hooks/account/useSignIn.js';
+import { colors, spacing } from '../../theme.js';
+
+export function SignInScreen() {
+  const signIn = useSignIn();
+  return (
+    <LinearGradient
+      colors={[colors.pinBorder, colors.card]}
+      locations={[0, 0.4]}
+      style={styles.screen}
+    >
+      <SafeAreaView style={styles.screen}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.brand}>
+            <Logo size={56} />
+            <AppText variant="wordmark" style={styles.wordmark}>
+              Curbloop
+            </AppText>
+          </View>
+          <StreetScene scene="offers" />
+          <View style={styles.text}>
+            <AppText role="heading" variant="display" isCentered>
+              Stop circling.
+            </AppText>
+            <AppText isCentered>
+              Free spots, handoffs and driveways, kept up to date by drivers near you.
+            </AppText>
+          </View>
+        </ScrollView>
+        <View style={styles.footer}>
+          <ErrorNotice error={signIn.error} />
+          <Button
+            label={signIn.isError ? 'Retry' : 'Sign in'}
+            isLoading={signIn.isPending}
+            onPress={signIn.mutate}
+          />
+          <AppText variant="caption" isCentered>
+            New here? You can create an account on the next page.
+          </AppText>
+        </View>
+      </SafeAreaView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.gutter, padding: spacing.gutter },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.medium,
+  },
+  wordmark: { fontSize: 28 },
+  text: { gap: spacing.small },
+  footer: { gap: spacing.medium, padding: spacing.gutter, paddingTop: spacing.small },
+});

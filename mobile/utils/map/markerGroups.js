@@ -1,0 +1,51 @@
+import { calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
+import Supercluster from 'supercluster';
+
+export const MAX_MARKER_GROUPS = 110;
+const TILE_SIZE = 256;
+const CLUSTER_RADIUS = 44;
+const MAX_ZOOM = 20;
+const WORLD_BBOX = [-180, -90, 180, 90];
+
+export function calculateZoom(bbox, viewWidth) {
+  const zoom = Math.log2((360 / calculateLongitudeSpan(bbox)) * (viewWidth / TILE_SIZE));
+  return Math.max(0, Math.min(MAX_ZOOM, Math.round(zoom)));
+}
+
+function toFeature(point) {
+  return {
+    type: 'Feature',
+    properties: point,
+    geometry: { type: 'Point', coordinates: [point.lng, point.lat] },
+  };
+}
+
+/**
+ * Groups the points that would overlap at `zoom`, into at most `MAX_MARKER_GROUPS` groups.
+ *
+ * @param {object[]} points Pins, which have a `layer`, and server clusters, which have a `count`.
+ * @returns {{ id: string, lat: number, lng: number, count: number, pins: object[] }[]}
+ */
+export function groupMarkers(points, zoom) {
+  const index = new Supercluster({
+    radius: CLUSTER_RADIUS,
+    extent: TILE_SIZE,
+    minZoom: zoom,
+    maxZoom: zoom,
+  });
+  const features = index.load(points.map(toFeature)).getClusters(WORLD_BBOX, zoom);
+  if (features.length > MAX_MARKER_GROUPS) return groupMarkers(points, zoom - 1);
+
+  return features.map((feature) => {
+    const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
+    const members = leaves.map((leaf) => leaf.properties);
+    const [lng, lat] = feature.geometry.coordinates;
+    return {
+      id: members.map((member) => member.id).sort()[0],
+      lat,
+      lng,
+      count: members.reduce((count, member) => count + (member.layer ? 1 : member.count), 0),
+      pins: members.filter((member) => member.layer),
+    };
+  });
+}
