@@ -1,13 +1,8 @@
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 
-let positionCount = 0;
-
-/** A position in New York's time zone, over 8 km from each other one that this function returns. */
-export function createUniquePosition() {
-  positionCount += 1;
-  return { lat: 36 + (positionCount % 30) / 10, lng: -82 + Math.floor(positionCount / 30) / 10 };
-}
+export { createUniquePosition };
 
 export function postReport(user, fields) {
   return requireSuccess(

@@ -1,0 +1,3 @@
+export function PreviewDateTimePicker() {
+  return null;
+}
