@@ -106,6 +106,8 @@ export default defineConfig([
   {
     files: ['{server,dev,e2e,bench}/**', '**/tests/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
+    // These rules guard the variables that Metro inlines, and Node reads them at run time.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['mobile/tests/**'],

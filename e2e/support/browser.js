@@ -1,0 +1,9 @@
+import { chromium } from 'playwright-core';
+import which from 'which';
+
+/** Starts `CHROMIUM_PATH`, or the `chromium` on the PATH. */
+export async function launchBrowser() {
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
+  });
+}

@@ -1,0 +1,2 @@
+globalThis.expo.modules.ExpoNotificationChannelManager = {};
+globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};

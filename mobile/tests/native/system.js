@@ -1,0 +1,34 @@
+import { AppState, Linking } from 'react-native';
+import { addDeviceListener, device } from './device.js';
+
+AppState.currentState = 'active';
+AppState.addEventListener = addDeviceListener;
+Linking.addEventListener = addDeviceListener;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-crypto/build/ExpoCrypto', () => {
+  const { createHash, randomFillSync, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm).update(text).digest(encoding),
+  };
+});
+
+globalThis.expo.modules.ExponentConstants = {
+  executionEnvironment: 'bare',
+  manifest: require('../../app.config.js'),
+};
+
+globalThis.expo.modules.ExpoSecureStore = {
+  getValueWithKeyAsync: async (key) => device.keychain.get(key) ?? null,
+  setValueWithKeyAsync: async (value, key) => device.keychain.set(key, value),
+  deleteValueWithKeyAsync: async (key) => device.keychain.delete(key),
+};
+
+// The preset's mocks imitate Expo Go, and the product is a standalone build.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));

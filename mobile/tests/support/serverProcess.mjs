@@ -1,0 +1,9 @@
+import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
+import { startScratchServer } from '@curbloop/dev/server/scratchServer.js';
+
+const { settings, hasDemoTown } = JSON.parse(process.argv[2]);
+const server = await startScratchServer(settings, {
+  seedData: hasDemoTown ? seedMapData : undefined,
+});
+process.once('disconnect', server.close);
+process.send({ url: server.url, mapCenter: server.context.config.mapCenter });
