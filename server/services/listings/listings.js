@@ -29,9 +29,9 @@ const DEFAULT_TITLE = 'Parking spot';
 
 export function getListingLimits({ paymentProcessor, config }) {
   if (!paymentProcessor) return { minPricePerHourCents: 1 };
-  const { minimumChargeCents } = paymentProcessor.getCurrencyRules(config.currency);
+  const { minChargeCents } = paymentProcessor.getCurrencyRules(config.currency);
   // Points can pay half of a one-hour booking, and the other half must still be chargeable.
-  return { minPricePerHourCents: 2 * minimumChargeCents };
+  return { minPricePerHourCents: 2 * minChargeCents };
 }
 
 function assertChargeablePrice(context, pricePerHourCents) {
