@@ -1,0 +1,18 @@
+import { Tag } from '../content/Tag.js';
+
+const STATUS_TAGS = {
+  pending_payment: { label: 'Awaiting payment', tone: 'warning' },
+  confirmed: { label: 'Confirmed', tone: 'info' },
+  active: { label: 'In progress', tone: 'success' },
+  completed: { label: 'Completed', tone: 'neutral' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  failed: { label: 'Not paid in time', tone: 'error' },
+};
+
+export function getStatusLabel(status) {
+  return STATUS_TAGS[status].label;
+}
+
+export function BookingStatusTag({ booking }) {
+  return <Tag {...STATUS_TAGS[booking.status]} />;
+}

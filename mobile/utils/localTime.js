@@ -1,0 +1,76 @@
+// A local timestamp, such as 2027-03-14T13:00:00-04:00, is what a clock at a listing shows. Its date
+// and time are displayed as written, whatever zone the phone is in.
+import { DAY_MS, MINUTE_MS, toEpochMs } from '@curbloop/domain/time.js';
+import { getLocales } from 'expo-localization';
+
+/** @returns {{ date: string, time: string }} `YYYY-MM-DD` and `HH:mm`. */
+export function readWallClock(localTimestamp) {
+  return { date: localTimestamp.slice(0, 10), time: localTimestamp.slice(11, 16) };
+}
+
+function readClockAtOffset(time, offsetMs) {
+  return readWallClock(new Date(toEpochMs(time) + offsetMs).toISOString());
+}
+
+function getDeviceOffsetMs(time) {
+  return -new Date(time).getTimezoneOffset() * MINUTE_MS;
+}
+
+function getOffsetMs(localTimestamp) {
+  return toEpochMs(`${localTimestamp.slice(0, 19)}Z`) - toEpochMs(localTimestamp);
+}
+
+/** `readWallClock` for this phone's own zone. */
+export function readDeviceClock(time) {
+  return readClockAtOffset(time, getDeviceOffsetMs(time));
+}
+
+/** "Sun, Mar 14" for `2027-03-14`. */
+export function formatLocalDate(date) {
+  return new Date(`${date}T00:00:00Z`).toLocaleDateString(getLocales()[0].languageTag, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
+}
+
+/** "1:00 PM" for `13:00`. */
+export function formatWallClockTime(time) {
+  return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(getLocales()[0].languageTag, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+}
+
+export function formatLocalTime(localTimestamp) {
+  return formatWallClockTime(readWallClock(localTimestamp).time);
+}
+
+/** "Today", "Tomorrow" or the date. */
+export function formatLocalDay(localTimestamp, nowMs) {
+  const { date } = readWallClock(localTimestamp);
+  const today = readClockAtOffset(nowMs, getOffsetMs(localTimestamp)).date;
+  const dayCount = (toEpochMs(date) - toEpochMs(today)) / DAY_MS;
+  return ['Today', 'Tomorrow'][dayCount] ?? formatLocalDate(date);
+}
+
+function formatZoneSuffix(localTimestamp) {
+  return getOffsetMs(localTimestamp) === getDeviceOffsetMs(localTimestamp) ? '' : ' local time';
+}
+
+/** "Today, 1:00 PM". */
+export function formatLocalDateTime(localTimestamp, nowMs) {
+  const time = formatLocalTime(localTimestamp) + formatZoneSuffix(localTimestamp);
+  return `${formatLocalDay(localTimestamp, nowMs)}, ${time}`;
+}
+
+/** "Today, 1:00 PM – 3:00 PM". The end has its own day if that differs. */
+export function formatLocalPeriod({ localStart, localEnd }, nowMs) {
+  const isOneDay = readWallClock(localStart).date === readWallClock(localEnd).date;
+  const end = isOneDay
+    ? formatLocalTime(localEnd) + formatZoneSuffix(localEnd)
+    : formatLocalDateTime(localEnd, nowMs);
+  return `${formatLocalDay(localStart, nowMs)}, ${formatLocalTime(localStart)} – ${end}`;
+}
