@@ -1,0 +1,55 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button.js';
+import { ErrorNotice, Notice, OfflineNotice } from '../../components/feedback/Notice.js';
+import { Rows } from '../../components/layout/Rows.js';
+import { MapDataCredit } from '../../components/map/MapDataCredit.js';
+import { AddressRow } from '../../components/search/AddressRow.js';
+import { useAddressSearch } from '../../hooks/search/useAddressSearch.js';
+import { colors, sizes, spacing } from '../../theme.js';
+
+export function AddressSuggestions({ text, biasPosition, maxCount, onSelect }) {
+  const { data: results, error, isPaused, refetch } = useAddressSearch(text, biasPosition);
+
+  if (isPaused) return <OfflineNotice action="search" />;
+  if (error) {
+    return (
+      <View style={styles.list}>
+        <ErrorNotice error={error} />
+        <Button label="Search again" variant="text" onPress={refetch} />
+      </View>
+    );
+  }
+  if (!results)
+    return (
+      <ActivityIndicator aria-label="Searching" color={colors.primary} style={styles.spinner} />
+    );
+  if (results.length === 0) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="search-outline"
+        message="No matches. Check the spelling, or try a nearby street."
+      />
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      <Rows>
+        {results.slice(0, maxCount).map((result) => (
+          <AddressRow
+            key={`${result.label} ${result.lat} ${result.lng}`}
+            result={result}
+            onSelect={onSelect}
+          />
+        ))}
+      </Rows>
+      <MapDataCredit />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.small },
+  spinner: { height: sizes.input },
+});
