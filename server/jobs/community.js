@@ -1,1 +1,4 @@
-export const communityTasks = {};
+import { mergeXpHistogram } from '../services/community/leaderboard.js';
+
+// The database trigger enqueue_xp_histogram_merge adds this job.
+export const communityTasks = { mergeXpHistogram };
