@@ -62,7 +62,7 @@ export const typography = {
 
 export const spacing = { tiny: 4, small: 8, medium: 12, large: 16, gutter: 20, section: 28 };
 
-export const radii = { card: 16, sheet: 20, control: 24 };
+export const radii = { photo: 12, card: 16, sheet: 20, control: 24 };
 
 export const sizes = {
   touchTarget: 44,

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../context/AdaptersContext.js';
+import { colors, radii, spacing } from '../../theme.js';
+import { Tag } from '../content/Tag.js';
+import { Touchable } from '../controls/Touchable.js';
+import { Photo } from './Photo.js';
+
+/** Swipeable photos at the parent's width. A tap opens the viewer. */
+export function PhotoGallery({ photoIds }) {
+  const { PagerView } = useAdapters();
+  const navigation = useNavigation();
+  const [pageIndex, setPageIndex] = useState(0);
+
+  return (
+    <View style={styles.frame}>
+      <PagerView
+        style={styles.page}
+        onPageSelected={(event) => setPageIndex(event.nativeEvent.position)}
+      >
+        {photoIds.map((photoId, index) => (
+          <Touchable
+            key={photoId}
+            label={`View photo ${index + 1} of ${photoIds.length}`}
+            onPress={() => navigation.navigate('PhotoViewer', { photoIds, index })}
+            style={styles.page}
+          >
+            <Photo photoId={photoId} style={styles.page} />
+          </Touchable>
+        ))}
+      </PagerView>
+      {photoIds.length > 1 && (
+        <View aria-hidden style={styles.counter}>
+          <Tag icon="images-outline" label={`${pageIndex + 1} / ${photoIds.length}`} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 3 / 2,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.input,
+  },
+  page: { width: '100%', height: '100%' },
+  counter: {
+    position: 'absolute',
+    right: spacing.medium,
+    bottom: spacing.medium,
+    pointerEvents: 'none',
+  },
+});
