@@ -16,10 +16,13 @@ export const reportFormSchema = z.object({
   spaces: z.int().min(1).max(MAX_REPORTED_SPACES).nullish(),
 });
 
-export const createReportSchema = positionSchema.extend({
+export const accuratePositionSchema = positionSchema.extend({
+  accuracyMeters: z.number().nonnegative().max(MAX_FIX_ERROR_METERS).nullish(),
+});
+
+export const createReportSchema = accuratePositionSchema.extend({
   ...reportFormSchema.shape,
   ...speedFields,
-  accuracyMeters: z.number().nonnegative().max(MAX_FIX_ERROR_METERS).nullish(),
 });
 
 export const reportSchema = coordinatesSchema.extend({

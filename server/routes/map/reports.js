@@ -1,4 +1,5 @@
 import {
+  accuratePositionSchema,
   createdReportSchema,
   createReportSchema,
   reportSchema,
@@ -6,6 +7,7 @@ import {
 import { idParamsSchema } from '@curbloop/domain/schemas.js';
 import { serializeReport } from '../../serializers/reports.js';
 import { createReport, getLiveReport } from '../../services/map/reports.js';
+import { recordReportOutcome } from '../../services/parking/outcomes.js';
 
 export const reportRoutes = [
   {
@@ -31,5 +33,16 @@ export const reportRoutes = [
     async handle(context, { params }) {
       return serializeReport(await getLiveReport(context, params.id));
     },
+  },
+  {
+    method: 'post',
+    path: '/reports/:id/outcomes',
+    summary: 'Use up one space of an empty-spot report, after parking there or finding it taken',
+    access: 'user',
+    params: idParamsSchema,
+    body: accuratePositionSchema,
+    status: 204,
+    handle: (context, { user, params, body }) =>
+      recordReportOutcome(context, user, params.id, body),
   },
 ];

@@ -1,6 +1,7 @@
 import { NotFoundError } from '@curbloop/domain/errors.js';
 import { encodeCell } from '@curbloop/domain/map/cells.js';
 import { MAX_REWARDED_REPORTS_PER_DAY, REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
+import { countRemainingSpaces } from '@curbloop/domain/parking/outcomes.js';
 import { assertSafeSpeed } from '@curbloop/domain/speedCheck.js';
 import { addMilliseconds } from '@curbloop/domain/time.js';
 import { insertReport, selectLiveReport } from '../../db/map/reports.js';
@@ -11,7 +12,7 @@ import { notifyNearbyUsers } from '../notifications/notify.js';
 import { awardPoints } from '../points.js';
 import { getServiceDayStart } from '../serviceDay.js';
 import { runInTransaction } from '../transaction.js';
-import { saveMapPin } from './mapPins.js';
+import { removeMapPin, saveMapPin } from './mapPins.js';
 
 async function rewardReport(transaction, { id, userId, type }) {
   if (type !== 'empty') return { pointsEarned: 0, dailyLimitReached: false };
@@ -23,6 +24,13 @@ async function rewardReport(transaction, { id, userId, type }) {
 
   const pointsEarned = await awardPoints(transaction, { userId, reason: 'report', refId: id });
   return { pointsEarned, dailyLimitReached: false };
+}
+
+/** Makes the map match `report`. One whose spaces are used up still counts toward its zone. */
+export function syncReportPin(transaction, report) {
+  if (report.hidden) return removeMapPin(transaction, report.id);
+  const isZoneOnly = countRemainingSpaces(report) === 0;
+  return saveMapPin(transaction, 'reports', serializeReport(report), { isZoneOnly });
 }
 
 export function createReport(context, user, input) {
@@ -37,7 +45,7 @@ export function createReport(context, user, input) {
       createdAt,
       expiresAt: addMilliseconds(createdAt, REPORT_LIFETIME_MS),
     });
-    await saveMapPin(transaction, 'reports', serializeReport(report));
+    await syncReportPin(transaction, report);
     await notifyNearbyUsers(transaction, {
       type: 'report',
       authorId: user.id,
@@ -47,8 +55,9 @@ export function createReport(context, user, input) {
   });
 }
 
+/** @throws {NotFoundError} If the report has expired, is hidden or has no spaces left. */
 export async function getLiveReport(context, reportId) {
   const report = await selectLiveReport(context.db, reportId, context.clock.now());
-  if (!report) throw new NotFoundError('report', reportId);
+  if (!report || countRemainingSpaces(report) === 0) throw new NotFoundError('report', reportId);
   return report;
 }

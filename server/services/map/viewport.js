@@ -25,13 +25,19 @@ function filterVisiblePins(config, cells, { viewerId, bbox, nowMs }) {
   return pins;
 }
 
+/** At most `MAX_DETAILED_CELLS + 1` cells. Near a pole, even a small bbox touches more. */
+async function listCellsToRead(context, bbox) {
+  if (countCells(bbox) <= MAX_DETAILED_CELLS) return listCells(bbox);
+  return selectOccupiedCells(context.db, bbox, context.clock.now(), MAX_DETAILED_CELLS + 1);
+}
+
 /**
  * Every live pin that the viewer may see in a bbox of at most a few kilometres.
  *
  * @returns {Promise<{ layer: string, lat: number, lng: number, json: string }[]>}
  */
 export async function listVisiblePins(context, viewerId, bbox) {
-  const cells = await context.cellCache.getCells(listCells(bbox));
+  const cells = await context.cellCache.getCells(await listCellsToRead(context, bbox));
   return filterVisiblePins(context.config, cells, {
     viewerId,
     bbox,
@@ -50,10 +56,7 @@ async function readOverview(context, viewerId, bbox) {
 
 /** The zones, pins and clusters of a viewport of any size. The result has a bounded size. */
 export async function readViewport(context, viewerId, bbox) {
-  const cellIds =
-    countCells(bbox) <= MAX_DETAILED_CELLS
-      ? listCells(bbox)
-      : await selectOccupiedCells(context.db, bbox, context.clock.now(), MAX_DETAILED_CELLS + 1);
+  const cellIds = await listCellsToRead(context, bbox);
   if (cellIds.length > MAX_DETAILED_CELLS) return readOverview(context, viewerId, bbox);
 
   const cells = await context.cellCache.getCells(cellIds);
