@@ -1,0 +1,95 @@
+import { calculateRemainder } from '@curbloop/domain/guidance/remainder.js';
+import { formatCoordinates } from '@curbloop/domain/map/geometry.js';
+import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { Linking, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
+import { TripSummary } from '../../components/guidance/TripSummary.js';
+import { TurnBanner } from '../../components/guidance/TurnBanner.js';
+import { usePosition } from '../../context/PositionContext.js';
+import { useGuidance } from '../../hooks/guidance/useGuidance.js';
+import { useSpokenGuidance } from '../../hooks/guidance/useSpokenGuidance.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
+import { colors, spacing } from '../../theme.js';
+import { getBannerContent } from '../../utils/guidance/bannerContent.js';
+import { createMapsUrl } from '../../utils/guidance/mapsUrl.js';
+import { GuidanceMap } from './GuidanceMap.js';
+import { GuidanceNotice } from './GuidanceNotice.js';
+
+function Trip({ destination, title, mode, onFix, onArrive, children }) {
+  const insets = useSafeAreaInsets();
+  const nowMs = useServerTime(MINUTE_MS);
+  const { permission, fix } = usePosition();
+  const { progress, isRouteFailing } = useGuidance({ destination, mode, fix });
+  const { isMuted, toggleMute } = useSpokenGuidance(progress);
+  const remainder = fix && calculateRemainder(progress, fix);
+  const { hasArrived } = progress;
+  // Releasing the lock fails on Android once the activity is destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const reportFix = useLatestCallback((newFix) => onFix?.(newFix));
+  useEffect(() => {
+    if (fix) reportFix(fix);
+  }, [fix, reportFix]);
+
+  const reportArrival = useLatestCallback(() => onArrive?.());
+  useEffect(() => {
+    if (hasArrived) reportArrival();
+  }, [hasArrived, reportArrival]);
+
+  return (
+    <View style={styles.screen}>
+      <TurnBanner {...getBannerContent({ progress, remainder, permission, title })} />
+      <GuidanceMap
+        title={title}
+        progress={progress}
+        remainder={remainder}
+        isMuted={isMuted}
+        onToggleMute={toggleMute}
+      />
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.panel}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.medium }]}
+      >
+        {!hasArrived && (
+          <>
+            <TripSummary
+              title={title}
+              remainder={remainder}
+              nowMs={nowMs}
+              onOpenMaps={() => Linking.openURL(createMapsUrl(destination, mode))}
+            />
+            <GuidanceNotice progress={progress} isRouteFailing={isRouteFailing} />
+          </>
+        )}
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+/**
+ * Turn-by-turn guidance that fills a stack screen. A new `destination` or `mode` starts a new trip.
+ *
+ * @param {'drive' | 'walk'} [props.mode]
+ * @param {() => void} [props.onArrive] Called once for each trip.
+ * @param {React.ReactNode} [props.children] The bottom panel's content, shown in every state.
+ */
+export function GuidanceView({ mode = 'drive', ...tripProps }) {
+  const tripKey = `${mode} ${formatCoordinates(tripProps.destination)}`;
+  return <Trip key={tripKey} mode={mode} {...tripProps} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.card },
+  panel: {
+    flexGrow: 0,
+    maxHeight: '60%',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+  },
+  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.medium },
+});
