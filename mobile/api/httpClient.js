@@ -18,8 +18,8 @@ export function createHttpClient({ apiUrl, tokenStore }) {
   let pendingRefresh = null;
   let clockOffsetMs = 0;
   let handleSessionRefused;
-  // The last write that got no answer. Repeating it reuses its key, so that it is applied once.
-  let unansweredWrite = null;
+  // Repeating a POST that got no answer reuses its key, so that the server applies it once.
+  const unansweredPosts = new Map();
 
   function getServerTimeMs() {
     return Date.now() + clockOffsetMs;
@@ -81,21 +81,23 @@ export function createHttpClient({ apiUrl, tokenStore }) {
     }
   }
 
+  function sendWrite(method, path, body = {}, key = randomUUID()) {
+    return sendRequest(method, path, body, { 'Idempotency-Key': key });
+  }
+
   /** @param {object} [intent] Identifies a repeat when `body` differs between tries, as a GPS fix does. */
-  async function sendWrite(method, path, body = {}, intent = body) {
-    const signature =
-      intent instanceof FormData ? randomUUID() : JSON.stringify([method, path, intent]);
-    const isRetry =
-      unansweredWrite?.signature === signature &&
-      Date.now() - unansweredWrite.sentAtMs < RETRY_WINDOW_MS;
-    const write = isRetry
-      ? unansweredWrite
-      : { signature, key: randomUUID(), sentAtMs: Date.now() };
-    unansweredWrite = null;
+  async function sendPost(path, body, intent = body) {
+    if (intent instanceof FormData) return sendWrite('POST', path, body);
+
+    const signature = JSON.stringify([path, intent]);
+    const earlierPost = unansweredPosts.get(signature);
+    const isRetry = earlierPost && Date.now() - earlierPost.sentAtMs < RETRY_WINDOW_MS;
+    const post = isRetry ? earlierPost : { key: randomUUID(), sentAtMs: Date.now() };
+    unansweredPosts.delete(signature);
     try {
-      return await sendRequest(method, path, body, { 'Idempotency-Key': write.key });
+      return await sendWrite('POST', path, body, post.key);
     } catch (error) {
-      if (error.isTransient) unansweredWrite = write;
+      if (error.isTransient) unansweredPosts.set(signature, post);
       throw error;
     }
   }
@@ -103,7 +105,7 @@ export function createHttpClient({ apiUrl, tokenStore }) {
   return {
     apiUrl,
     get: (path, query) => sendRequest('GET', appendQuery(path, query)),
-    post: (path, body, intent) => sendWrite('POST', path, body, intent),
+    post: sendPost,
     put: (path, body) => sendWrite('PUT', path, body),
     patch: (path, body) => sendWrite('PATCH', path, body),
     delete: (path, body) => sendWrite('DELETE', path, body),

@@ -42,11 +42,12 @@ describe('httpClient', () => {
     await expect(httpClient.get('/me')).resolves.toMatchObject({ points: 0 });
   });
 
-  it('applies a write once when it is repeated after a lost response', async () => {
+  it('applies a write once when it is repeated after a lost response and another write', async () => {
     const httpClient = await createSignedInClient();
     device.getNetworkFault = () => 'lostResponse';
     await expect(httpClient.post('/reports', REPORT)).rejects.toThrow();
     device.getNetworkFault = () => null;
+    await httpClient.patch('/me', { tutorialDone: true });
 
     await httpClient.post('/reports', REPORT);
 
