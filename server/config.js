@@ -30,6 +30,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   JWT_SECRET: secretSchema,
   OIDC_ISSUER: httpUrlSchema,
+  OIDC_ADMIN_URL: httpUrlSchema.optional(),
   OIDC_CLIENT_ID: z.string(),
   OIDC_CLIENT_SECRET: secretSchema,
   CURRENCY: z.string().toUpperCase().refine(currencyCodes.code, 'must be an ISO 4217 code'),
@@ -77,6 +78,8 @@ export function loadConfig(environment) {
     signingKey: createSecretKey(settings.JWT_SECRET, 'utf8'),
     oidc: {
       issuer: settings.OIDC_ISSUER,
+      adminUrl:
+        settings.OIDC_ADMIN_URL ?? settings.OIDC_ISSUER.replace('/realms/', '/admin/realms/'),
       clientId: settings.OIDC_CLIENT_ID,
       clientSecret: settings.OIDC_CLIENT_SECRET,
     },

@@ -1,4 +1,5 @@
 import { AuthenticationError, UnavailableError, ValidationError } from '@curbloop/domain/errors.js';
+import { SECOND_MS } from '@curbloop/domain/time.js';
 import * as oidc from 'openid-client';
 
 const REQUEST_TIMEOUT_SECONDS = 10;
@@ -11,9 +12,16 @@ function isRefusedGrant(error) {
  * The identity adapter: an OpenID Connect client, plus user deletion through Keycloak's admin API.
  *
  * @param {string} options.issuer A Keycloak realm URL, ending in `/realms/<name>`.
+ * @param {string} options.adminUrl That realm in the admin API, ending in `/admin/realms/<name>`.
  * @param {(redirectUri: string) => boolean} options.isRedirectUriAllowed
  */
-export function createOidcIdentity({ issuer, clientId, clientSecret, isRedirectUriAllowed }) {
+export function createOidcIdentity({
+  issuer,
+  adminUrl,
+  clientId,
+  clientSecret,
+  isRedirectUriAllowed,
+}) {
   let client;
 
   // Discovery waits for the first sign-in, so that the API starts while the provider is down.
@@ -64,14 +72,11 @@ export function createOidcIdentity({ issuer, clientId, clientSecret, isRedirectU
     async deleteUser(subject) {
       const configuration = await discoverClient();
       const tokens = await oidc.clientCredentialsGrant(configuration);
-      const realmAdminUrl = issuer.replace('/realms/', '/admin/realms/');
-      const userUrl = new URL(`${realmAdminUrl}/users/${encodeURIComponent(subject)}`);
-      const response = await oidc.fetchProtectedResource(
-        configuration,
-        tokens.access_token,
-        userUrl,
-        'DELETE',
-      );
+      const response = await fetch(`${adminUrl}/users/${encodeURIComponent(subject)}`, {
+        method: 'DELETE',
+        headers: { Authorization: `Bearer ${tokens.access_token}` },
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_SECONDS * SECOND_MS),
+      });
       if (!response.ok && response.status !== 404) {
         throw new Error(
           `identity provider answered a user deletion with status ${response.status}`,
