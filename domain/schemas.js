@@ -29,7 +29,8 @@ export function createTextSchema({ minLength = 0, maxLength }) {
           input,
         });
       }
-    });
+    })
+    .meta({ minLength, maxLength });
 }
 
 // PostgreSQL prints a uuid in lower case, and services compare ids as strings.
@@ -51,13 +52,15 @@ const numberListSchema = z
 /** Parses the query value `lat,lng`. */
 export const coordinatesQuerySchema = numberListSchema
   .pipe(z.tuple([latitudeSchema, longitudeSchema]))
-  .transform(([lat, lng]) => ({ lat, lng }));
+  .transform(([lat, lng]) => ({ lat, lng }))
+  .meta({ description: 'lat,lng', example: '39.9612,-82.9988' });
 
 /** Parses the query value `west,south,east,north`. `west > east` crosses the antimeridian. */
 export const bboxQuerySchema = numberListSchema
   .pipe(z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]))
   .refine(([, south, , north]) => south <= north, 'south must not exceed north')
-  .transform(([west, south, east, north]) => ({ west, south, east, north }));
+  .transform(([west, south, east, north]) => ({ west, south, east, north }))
+  .meta({ description: 'west,south,east,north', example: '-83.01,39.95,-82.99,39.97' });
 
 /** `cursor` is the `sequence` of the last row of the previous page. */
 export const pageQuerySchema = z.object({

@@ -10,12 +10,13 @@ import { mapDataRoutes } from './mapData/index.js';
 import { moderationRoutes } from './moderation/index.js';
 import { notificationRoutes } from './notifications.js';
 import { offerRoutes } from './offers/index.js';
+import { createOpenApiRoute } from './openApi.js';
 import { parkingOptionRoutes } from './parkingOptions.js';
 import { pointsRoutes } from './points.js';
 import { systemRoutes } from './system.js';
 
 // Express matches in order, so the map read, the most frequent request, comes first.
-export const routes = [
+const productRoutes = [
   ...viewportRoutes,
   ...systemRoutes,
   ...sessionRoutes,
@@ -32,3 +33,5 @@ export const routes = [
   ...communityRoutes,
   ...moderationRoutes,
 ];
+
+export const routes = [...productRoutes, createOpenApiRoute(productRoutes)];
