@@ -2,7 +2,7 @@ import { computeDestinationPoint, getBoundsOfDistance, getDistance } from 'geoli
 
 const DISTANCE_PRECISION_METERS = 0.01;
 // geolib measures distances on a sphere of this radius, but defaults to another for offsets.
-const EARTH_RADIUS_METERS = 6378137;
+export const EARTH_RADIUS_METERS = 6378137;
 
 /** Great-circle distance between two `{ lat, lng }` positions. */
 export function calculateDistanceMeters(from, to) {

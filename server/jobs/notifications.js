@@ -1,1 +1,4 @@
-export const notificationTasks = {};
+import { eraseNotification } from '../services/notifications/erasure.js';
+import { fanOutNotification } from '../services/notifications/fanOut.js';
+
+export const notificationTasks = { fanOutNotification, eraseNotification };

@@ -5,6 +5,7 @@ import { Server } from 'socket.io';
 import { verifyAccessToken } from '../services/accounts/accessTokens.js';
 import { getSessionUser } from '../services/accounts/sessions.js';
 import { getCellRoom, getSessionRoom, getUserRoom } from '../services/events.js';
+import { getRecipientRoom, pushToLocalRecipients } from '../services/notifications/push.js';
 
 const MAX_WATCHED_CELLS = 64;
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
@@ -28,7 +29,8 @@ function listViewportRooms(bbox) {
 
 function handleConnection(socket) {
   let viewportRooms = [];
-  socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
+  const { userId, sessionId, recipientNumber } = socket.data;
+  socket.join([getUserRoom(userId), getSessionRoom(sessionId), getRecipientRoom(recipientNumber)]);
 
   socket.on('watchViewport', (bboxText, acknowledge) => {
     const { success: isWatching, data: bbox } = bboxQuerySchema.safeParse(bboxText);
@@ -42,13 +44,19 @@ function handleConnection(socket) {
 export function registerSocketHandlers(context) {
   context.io.use(async function authenticateSocket(socket, next) {
     try {
-      socket.data = verifyAccessToken(context, socket.handshake.auth.token);
-      await getSessionUser(context, socket.data.sessionId);
+      const claims = verifyAccessToken(context, socket.handshake.auth.token);
+      const { recipientNumber } = await getSessionUser(context, claims.sessionId);
+      socket.data = { ...claims, recipientNumber };
       next();
     } catch (error) {
       next(new Error(error.status === 401 ? error.code : 'service_unavailable'));
     }
   });
   context.io.on('connection', handleConnection);
+  context.io.on('pushToLocalRecipients', (notificationId) =>
+    pushToLocalRecipients(context, notificationId).catch((error) =>
+      context.logger.warn({ err: error, notificationId }, 'push failed'),
+    ),
+  );
   context.io.on('evictCell', context.cellCache.evictCell);
 }

@@ -1,3 +1,11 @@
+import { PERSONAL_NOTIFICATION_LIFETIME_MS } from '@curbloop/domain/notifications/limits.js';
+import { addMilliseconds } from '@curbloop/domain/time.js';
+import { insertPersonalNotification, insertRead } from '../../db/notifications/inbox.js';
+import { selectSettings } from '../../db/notifications/settings.js';
+import { enqueueJob } from '../jobQueue.js';
+import { scheduleErasure } from './erasure.js';
+import { pushToUser } from './push.js';
+
 /**
  * Notifies the users near a new report or offer, in a job.
  *
@@ -5,17 +13,32 @@
  * @param {string} event.authorId
  * @param {object} event.pin The content given to `saveMapPin`.
  */
-export async function notifyNearbyUsers() {}
+export async function notifyNearbyUsers(transaction, { type, authorId, pin }) {
+  await enqueueJob(transaction, 'fanOutNotification', { type, authorId, pinId: pin.id });
+}
 
 /**
- * Adds one notification to a user's inbox and pushes it after commit.
+ * Adds one notification to a user's inbox and pushes it after commit. If the user has turned its
+ * type off, it arrives already read: it raises no alert, and the record of a refund is not lost.
  *
- * @param {string} notification.userId
- * @param {'handoff' | 'booking' | 'hosting' | 'account'} notification.type Selects the settings
- *   switch and the screen that a tap opens.
- * @param {string} notification.refId The offer, booking or listing.
- * @param {string} notification.title User-facing text.
- * @param {string} notification.body User-facing text with no name, plate or address.
- * @param {Date} [notification.expiresAt]
+ * @param {string} fields.userId
+ * @param {'handoff' | 'booking' | 'hosting' | 'account'} fields.type Selects the settings switch
+ *   and the screen that a tap opens.
+ * @param {string} fields.refId The offer, booking or listing.
+ * @param {string} fields.title User-facing text.
+ * @param {string} fields.body User-facing text with no name, plate or address.
+ * @param {Date} [fields.expiresAt]
  */
-export async function notifyUser() {}
+export async function notifyUser(transaction, fields) {
+  const { db, clock } = transaction;
+  const createdAt = clock.now();
+  const expiresAt =
+    fields.expiresAt ?? addMilliseconds(createdAt, PERSONAL_NOTIFICATION_LIFETIME_MS);
+  const notification = await insertPersonalNotification(db, { ...fields, createdAt, expiresAt });
+  if (!notification) return;
+
+  const { mutedTypes } = await selectSettings(db, fields.userId);
+  if (mutedTypes.includes(fields.type)) await insertRead(db, notification.id, fields.userId);
+  await scheduleErasure(transaction, notification);
+  pushToUser(transaction, notification);
+}
