@@ -96,6 +96,7 @@ export const bookingSchema = quoteSchema.extend({
   earningsCents: z.int().nullable().describe('For the host only'),
   dispute: disputeSchema.nullable(),
   createdAt: timestampSchema,
+  confirmedAt: timestampSchema.nullable(),
 });
 
 export const extensionOptionSchema = z.object({

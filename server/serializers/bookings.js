@@ -67,6 +67,7 @@ export function serializeBooking(booking, viewer, now) {
     earningsCents: isDriver ? null : (booking.earningsCents ?? 0),
     dispute: booking.dispute && serializeDispute(booking.dispute),
     createdAt: booking.createdAt,
+    confirmedAt: booking.confirmedAt,
   };
 }
 

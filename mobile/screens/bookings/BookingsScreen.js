@@ -1,3 +1,98 @@
-export function BookingsScreen() {
-  return null;
+import { isInEffect } from '@curbloop/domain/rentals/bookingRules.js';
+import { SECOND_MS } from '@curbloop/domain/time.js';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { BookingCard } from '../../components/bookings/BookingCard.js';
+import { AppText } from '../../components/content/AppText.js';
+import { Button } from '../../components/controls/Button.js';
+import { QueryView } from '../../components/feedback/QueryView.js';
+import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { useTabInsets } from '../../components/layout/useTabInsets.js';
+import { useCurrentBookings, usePastBookings } from '../../hooks/bookings/useBookings.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
+import { spacing } from '../../theme.js';
+import { listBookingRows } from '../../utils/bookings/status.js';
+import { ContinuePaymentButton, NavigateButton } from './BookingButtons.js';
+
+// New bookings appear at the top, where anchoring to the old first row would hide them.
+const SCROLL_ANCHORING = { disabled: true };
+
+export function BookingsScreen({ navigation }) {
+  const tabInsets = useTabInsets();
+  const nowMs = useServerTime(10 * SECOND_MS);
+  const currentQuery = useCurrentBookings();
+  const pastQuery = usePastBookings();
+  // Past bookings follow the last page of current ones.
+  const pagingQuery = currentQuery.hasNextPage ? currentQuery : pastQuery;
+  const rows = listBookingRows([...(currentQuery.data ?? []), ...(pagingQuery.data ?? [])], nowMs);
+
+  function openSearch() {
+    navigation.navigate('RentalSearch');
+  }
+
+  function renderEmptyState() {
+    return (
+      <StateMessage
+        icon="calendar-outline"
+        title="No bookings yet"
+        message="Book a verified driveway for now, or reserve one ahead."
+        actionLabel="Find a driveway"
+        onAction={openSearch}
+      />
+    );
+  }
+
+  function renderRow({ item: { key, booking } }) {
+    if (!booking) {
+      return (
+        <AppText role="heading" variant="section" style={styles.sectionTitle}>
+          {key}
+        </AppText>
+      );
+    }
+    return (
+      <BookingCard
+        booking={booking}
+        nowMs={nowMs}
+        onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+      >
+        {booking.pendingCharge && <ContinuePaymentButton booking={booking} />}
+        {isInEffect(booking, nowMs) && <NavigateButton booking={booking} variant="secondary" />}
+      </BookingCard>
+    );
+  }
+
+  if (!currentQuery.data || rows.length === 0) {
+    return (
+      <View style={[styles.screen, tabInsets]}>
+        <QueryView query={currentQuery.data ? pastQuery : currentQuery}>
+          {renderEmptyState}
+        </QueryView>
+      </View>
+    );
+  }
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => (row.booking ? 'booking' : 'title')}
+      renderItem={renderRow}
+      onEndReached={pagingQuery.loadMore}
+      ListHeaderComponent={
+        <Button
+          label="Find a driveway"
+          icon="search-outline"
+          variant="secondary"
+          onPress={openSearch}
+        />
+      }
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={{ ...tabInsets, paddingHorizontal: spacing.gutter }}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  sectionTitle: { marginTop: spacing.large, marginBottom: spacing.medium },
+});

@@ -1,0 +1,59 @@
+import { LISTING_APPROXIMATION_METERS } from '@curbloop/domain/rentals/listingPosition.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { HourlyPrice } from '../../components/bookings/HourlyPrice.js';
+import { AppText } from '../../components/content/AppText.js';
+import { Button } from '../../components/controls/Button.js';
+import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
+import { Section } from '../../components/layout/Section.js';
+import { ApproximateArea } from '../../components/map/ApproximateArea.js';
+import { MapThumbnail } from '../../components/map/MapThumbnail.js';
+import { PinMarker } from '../../components/map/PinMarker.js';
+import { PhotoGallery } from '../../components/photos/PhotoGallery.js';
+import { spacing } from '../../theme.js';
+
+/** A listing's page. `children` go between its heading and its rules. */
+export function RentalLayout({ listing, footer, children }) {
+  const navigation = useNavigation();
+  const { id, title, streetName, photoIds, rules, address, lat, lng, isApproximate } = listing;
+  return (
+    <ScrollScreen footer={footer}>
+      <PhotoGallery photoIds={photoIds} />
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {streetName !== '' && <AppText variant="secondary">{streetName}</AppText>}
+        <HourlyPrice listing={listing} isVerified={listing.status === 'verified'} />
+      </View>
+      {children}
+      {rules !== '' && (
+        <Section title="Rules">
+          <AppText>{rules}</AppText>
+        </Section>
+      )}
+      <Section title="Location">
+        <MapThumbnail center={{ lat, lng }}>
+          {isApproximate ? (
+            <ApproximateArea center={{ lat, lng }} radiusMeters={LISTING_APPROXIMATION_METERS} />
+          ) : (
+            <PinMarker kind="driveway" lat={lat} lng={lng} label={title} />
+          )}
+        </MapThumbnail>
+        <AppText variant="secondary">
+          {address ?? "You get the exact address once you've paid."}
+        </AppText>
+      </Section>
+      {!listing.isOwn && (
+        <Button
+          label="Flag this listing"
+          icon="flag-outline"
+          variant="text"
+          onPress={() => navigation.navigate('Flag', { targetType: 'listing', targetId: id })}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.tiny } });

@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RentalRow } from '../../components/bookings/RentalRow.js';
+import { AppText } from '../../components/content/AppText.js';
+import { Button } from '../../components/controls/Button.js';
+import { OfflineNotice } from '../../components/feedback/Notice.js';
+import { QueryView } from '../../components/feedback/QueryView.js';
+import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { Hairline } from '../../components/layout/Rows.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { spacing } from '../../theme.js';
+import { formatCount } from '../../utils/format.js';
+
+// Each pan reorders the list, and following the old first row would hide the nearest results.
+const SCROLL_ANCHORING = { disabled: true };
+
+function ResultsHeading({ query }) {
+  const isOnline = useIsOnline();
+  return (
+    <View style={styles.heading}>
+      {isOnline ? (
+        <AppText variant="section" aria-live="polite">
+          {query.isPlaceholderData
+            ? 'Searching…'
+            : `${formatCount(query.data.length, 'driveway')} available`}
+        </AppText>
+      ) : (
+        <OfflineNotice action="update these results" />
+      )}
+    </View>
+  );
+}
+
+/** @param {object} props.query The result of `useRentalSearch`. */
+export function RentalResults({ query, onSelect }) {
+  const insets = useSafeAreaInsets();
+  const listings = query.data ?? [];
+
+  function renderEmptyState() {
+    return (
+      <StateMessage
+        icon="home-outline"
+        title="No driveways available"
+        message="Zoom out, move the map or try another time."
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={listings}
+      keyExtractor={(listing) => listing.id}
+      renderItem={({ item }) => <RentalRow listing={item} onPress={() => onSelect(item)} />}
+      ItemSeparatorComponent={Hairline}
+      ListHeaderComponent={listings.length > 0 && <ResultsHeading query={query} />}
+      ListEmptyComponent={<QueryView query={query}>{renderEmptyState}</QueryView>}
+      ListFooterComponent={
+        query.hasNextPage && (
+          <Button
+            label="Search further out"
+            variant="text"
+            isLoading={query.isFetchingNextPage}
+            onPress={query.loadMore}
+          />
+        )
+      }
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: spacing.medium } });

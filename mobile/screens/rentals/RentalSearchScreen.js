@@ -1,0 +1,73 @@
+import { HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BaseMap } from '../../components/map/BaseMap.js';
+import { UserMarker } from '../../components/map/UserMarker.js';
+import { usePosition } from '../../context/PositionContext.js';
+import { useRentalSearch } from '../../hooks/bookings/useRentals.js';
+import { useMapCamera } from '../../hooks/map/useMapCamera.js';
+import { useConfig } from '../../hooks/useConfig.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
+import { DEFAULT_DURATION_MINUTES } from '../../utils/bookings/stay.js';
+import { readDeviceClock } from '../../utils/localTime.js';
+import { MapMarkers } from '../map/MapMarkers.js';
+import { RentalResults } from './RentalResults.js';
+import { SearchControls } from './SearchControls.js';
+
+function createInitialStay(nowMs) {
+  const nextHourMs = Math.ceil(nowMs / HOUR_MS) * HOUR_MS;
+  return {
+    isNow: true,
+    ...readDeviceClock(nextHourMs + HOUR_MS),
+    durationMinutes: DEFAULT_DURATION_MINUTES,
+  };
+}
+
+export function RentalSearchScreen({ navigation, route }) {
+  const { mapCenter } = useConfig();
+  const { fix } = usePosition();
+  const nowMs = useServerTime(MINUTE_MS);
+  const [initialCenter] = useState(route.params?.position ?? fix ?? mapCenter);
+  const [stay, setStay] = useState(() => createInitialStay(nowMs));
+  const camera = useMapCamera(initialCenter, null);
+  const searchQuery = useRentalSearch(camera.bbox, stay);
+  const pins = (searchQuery.data ?? []).map((listing) => ({ ...listing, layer: 'listings' }));
+
+  function openListing({ id }) {
+    navigation.navigate('Rental', { listingId: id, ...stay });
+  }
+
+  function handlePressGroup(group) {
+    if (group.count === 1) openListing(group.pins[0]);
+    else camera.zoomIn(group);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <SearchControls
+        stay={stay}
+        nowMs={nowMs}
+        biasPosition={initialCenter}
+        onChangeStay={(changes) => setStay((previousStay) => ({ ...previousStay, ...changes }))}
+        onSelectDestination={camera.showPosition}
+      />
+      <View style={styles.map}>
+        <BaseMap {...camera.mapProps}>
+          <MapMarkers
+            bbox={camera.bbox}
+            pins={pins}
+            clusters={[]}
+            hiddenLayers={[]}
+            onPressGroup={handlePressGroup}
+          />
+          {fix && <UserMarker lat={fix.lat} lng={fix.lng} />}
+        </BaseMap>
+      </View>
+      <View style={styles.results}>
+        <RentalResults query={searchQuery} onSelect={openListing} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, map: { flex: 4 }, results: { flex: 5 } });

@@ -1,0 +1,37 @@
+import { formatVehicleName } from '@curbloop/domain/offers/vehicles.js';
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../components/content/ListRow.js';
+import { ChipGroup } from '../../components/controls/ChipGroup.js';
+import { Section } from '../../components/layout/Section.js';
+import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
+
+/** Without `value`, the default vehicle is selected, which is also what the server uses. */
+export function VehicleChoice({ value, onChange }) {
+  const navigation = useNavigation();
+  const { data: vehicles } = useVehiclesQuery();
+  if (!vehicles) return null;
+
+  return (
+    <Section title="Your vehicle">
+      {vehicles.length === 0 ? (
+        <ListRow
+          icon="car-outline"
+          title="Add your vehicle"
+          subtitle="Optional. It tells the host which car to expect."
+          onPress={() => navigation.navigate('Vehicles')}
+        />
+      ) : (
+        <ChipGroup
+          label="Your vehicle"
+          options={vehicles.map((vehicle) => ({
+            value: vehicle.id,
+            label: formatVehicleName(vehicle),
+            icon: 'car-outline',
+          }))}
+          value={value ?? vehicles.find((vehicle) => vehicle.isDefault)?.id}
+          onChange={onChange}
+        />
+      )}
+    </Section>
+  );
+}
