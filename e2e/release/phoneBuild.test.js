@@ -20,7 +20,8 @@ const env = {
 const exportDirectory = await createTemporaryDirectory();
 await runCommand('npx', ['expo', 'export', '--source-maps', '--output-dir', exportDirectory], {
   cwd: path.join(rootDirectory, 'mobile'),
-  env,
+  // Metro caches inlined variables, so a shared cache would put this API URL in a real release.
+  env: { ...env, TMPDIR: await createTemporaryDirectory() },
 });
 const { fileMetadata } = JSON.parse(await readFile(path.join(exportDirectory, 'metadata.json')));
 

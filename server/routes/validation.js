@@ -10,6 +10,11 @@ function describeValue(value) {
   return String(value);
 }
 
+// zod's own message for this issue also describes the value, which would then appear twice.
+function describeTypeIssue({ code, expected }) {
+  return code === 'invalid_type' ? `expected ${expected}` : undefined;
+}
+
 /**
  * Parses one part of a request. A part that has no schema is not passed to the handler.
  *
@@ -17,7 +22,7 @@ function describeValue(value) {
  */
 export function parseInput(schema, value, partName) {
   if (!schema) return undefined;
-  const result = schema.safeParse(value, { reportInput: true });
+  const result = schema.safeParse(value, { reportInput: true, error: describeTypeIssue });
   if (result.success) return result.data;
 
   const descriptions = result.error.issues

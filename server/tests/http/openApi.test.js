@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import fc from 'fast-check';
 import { createConfirmedBooking } from '../support/bookings.js';
-import { postReport } from '../support/fixtures.js';
+import { createUniquePosition, postReport } from '../support/fixtures.js';
 import { createJsonArbitrary } from '../support/jsonSchemaArbitrary.js';
 import { addTestVehicle, createAcceptedOffer } from '../support/offers.js';
 import { createTestUser, sendAnonymousRequest, startTestServer } from '../support/testServer.js';
@@ -23,7 +22,7 @@ const { admin, host, driver, listing, booking } = await createConfirmedBooking()
 const { offer, seeker } = await createAcceptedOffer({ leaver: host });
 const otherRecords = [
   await postReport(host),
-  await postParkingInfo(host),
+  await postParkingInfo(host, createUniquePosition()),
   await addTestVehicle(driver),
   await addPartner(admin),
   await createTestUser(),
