@@ -38,8 +38,13 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.iso.datetime({ offset: true });
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+// Squaring a number as small as 1e-200 is an underflow error in PostgreSQL.
+function flushToZero(degrees) {
+  return Math.abs(degrees) < Number.EPSILON ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export const positionSchema = coordinatesSchema.extend({
   accuracyMeters: z.number().nonnegative().nullish(),

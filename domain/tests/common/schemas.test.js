@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { bboxQuerySchema, createTextSchema } from '../../schemas.js';
+import { bboxQuerySchema, coordinatesSchema, createTextSchema } from '../../schemas.js';
 
 describe('createTextSchema', () => {
   const schema = createTextSchema({ maxLength: 140 });
@@ -36,4 +36,10 @@ describe('bboxQuerySchema', () => {
       assert.equal(bboxQuerySchema.safeParse(text).success, false);
     });
   }
+});
+
+describe('coordinatesSchema', () => {
+  it('reads a coordinate that would underflow as 0', () => {
+    assert.deepEqual(coordinatesSchema.parse({ lat: 1e-200, lng: 5.12 }), { lat: 0, lng: 5.12 });
+  });
 });
