@@ -66,7 +66,10 @@ export const rejectListingSchema = verifyListingSchema.extend({
   reason: createTextSchema({ minLength: 1, maxLength: MAX_REJECTION_REASON_LENGTH }),
 });
 
-export const listingLimitsSchema = z.object({ minPricePerHourCents: z.int() });
+export const hostTermsSchema = z.object({
+  minPricePerHourCents: z.int(),
+  commissionPercent: z.number(),
+});
 
 export const publicListingSchema = coordinatesSchema.extend({
   id: idSchema,

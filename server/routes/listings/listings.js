@@ -1,7 +1,7 @@
 import {
   createListingSchema,
   hostListingSchema,
-  listingLimitsSchema,
+  hostTermsSchema,
   listingSchema,
   updateBlockedDatesSchema,
   updateListingSchema,
@@ -14,7 +14,7 @@ import {
   createListing,
   deleteListing,
   editListing,
-  getListingLimits,
+  getHostTerms,
   listHostListings,
   setBlockedDates,
   setListingPaused,
@@ -116,10 +116,10 @@ export const hostListingRoutes = [
   },
   {
     method: 'get',
-    path: '/listing-limits',
-    summary: 'Get the lowest hourly price that the payment processor allows',
+    path: '/host/terms',
+    summary: 'Get the lowest hourly price and the commission on earnings',
     access: 'token',
-    response: listingLimitsSchema,
-    handle: (context) => getListingLimits(context),
+    response: hostTermsSchema,
+    handle: (context) => getHostTerms(context),
   },
 ];

@@ -27,15 +27,22 @@ import { syncListingPin } from './publication.js';
 // Replaces a title that held nothing but the house number.
 const DEFAULT_TITLE = 'Parking spot';
 
-export function getListingLimits({ paymentProcessor, config }) {
-  if (!paymentProcessor) return { minPricePerHourCents: 1 };
+function getMinPricePerHourCents({ paymentProcessor, config }) {
+  if (!paymentProcessor) return 1;
   const { minChargeCents } = paymentProcessor.getCurrencyRules(config.currency);
   // Points can pay half of a one-hour booking, and the other half must still be chargeable.
-  return { minPricePerHourCents: 2 * minChargeCents };
+  return 2 * minChargeCents;
+}
+
+export function getHostTerms(context) {
+  return {
+    minPricePerHourCents: getMinPricePerHourCents(context),
+    commissionPercent: context.config.hostCommissionPercent,
+  };
 }
 
 function assertChargeablePrice(context, pricePerHourCents) {
-  const { minPricePerHourCents } = getListingLimits(context);
+  const minPricePerHourCents = getMinPricePerHourCents(context);
   if (pricePerHourCents < minPricePerHourCents) {
     throw new ValidationError(
       `pricePerHourCents: must be at least ${minPricePerHourCents}; received ${pricePerHourCents}`,

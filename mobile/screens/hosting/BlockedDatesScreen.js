@@ -1,0 +1,80 @@
+import { MAX_BLOCKED_DATES } from '@curbloop/domain/rentals/availability.js';
+import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { AppText } from '../../components/content/AppText.js';
+import { Button } from '../../components/controls/Button.js';
+import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
+import { QueryView } from '../../components/feedback/QueryView.js';
+import { MonthCalendar } from '../../components/hosting/MonthCalendar.js';
+import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
+import { useToast } from '../../context/ToastContext.js';
+import { useEditableListing, useSaveBlockedDates } from '../../hooks/hosting/useHostListings.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
+import { formatCount } from '../../utils/format.js';
+import { addDays } from '../../utils/hosting/calendar.js';
+import { readDeviceClock } from '../../utils/localTime.js';
+
+function BlockedDatesForm({ listing }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const saving = useSaveBlockedDates(listing.id);
+  const { date: today } = readDeviceClock(useServerTime(MINUTE_MS));
+  const [dates, setDates] = useState(listing.blockedDates);
+  const isChanged = dates.join() !== listing.blockedDates.join();
+  const comingDates = dates.filter((date) => date >= today);
+  useDiscardGuard(isChanged && !saving.isSuccess);
+
+  // As an effect, this leaves the screen after the discard guard is off.
+  useEffect(() => {
+    if (!saving.isSuccess) return;
+    showToast('Blocked dates saved.');
+    navigation.goBack();
+  }, [saving.isSuccess, showToast, navigation]);
+
+  function toggleDate(date) {
+    setDates(
+      dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date].sort(),
+    );
+  }
+
+  const footer = (
+    <>
+      {isOnline ? <ErrorNotice error={saving.error} /> : <OfflineNotice action="save" />}
+      <Button
+        label="Save dates"
+        disabled={!isOnline || !isChanged}
+        isLoading={saving.isPending}
+        onPress={() => saving.mutate(dates)}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <AppText>
+        Tap the days when nobody can book “{listing.title}”. Bookings you already have stay in
+        place.
+      </AppText>
+      <MonthCalendar
+        firstDate={today}
+        lastDate={addDays(today, MAX_BLOCKED_DATES - 1)}
+        selectedDates={comingDates}
+        onToggle={toggleDate}
+      />
+      <AppText variant="secondary" isCentered aria-live="polite">
+        {comingDates.length > 0
+          ? `${formatCount(comingDates.length, 'day')} blocked`
+          : 'No days blocked'}
+      </AppText>
+    </ScrollScreen>
+  );
+}
+
+export function BlockedDatesScreen({ route }) {
+  const query = useEditableListing(route.params.listingId);
+  return <QueryView query={query}>{(listing) => <BlockedDatesForm listing={listing} />}</QueryView>;
+}
