@@ -14,6 +14,7 @@ import { useToast } from '../../context/ToastContext.js';
 import { useCancelHostBooking } from '../../hooks/hosting/useHostBookings.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { spacing } from '../../theme.js';
+import { formatLocalPeriod } from '../../utils/localTime.js';
 
 const DISPUTE_OUTCOMES = {
   open: 'Your payout waits while our team looks into it.',

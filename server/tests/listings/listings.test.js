@@ -48,6 +48,7 @@ describe('POST /listings', () => {
     'a blank title': { title: '  ' },
     'a NUL character': { instructions: 'gate\0code' },
     'a fractional price': { pricePerHourCents: 3.5 },
+    'a price under twice the minimum charge': { pricePerHourCents: 99 },
     'a time after 24:00': { availability: { mon: [['08:00', '24:30']] } },
     'an unknown weekday': { availability: { monday: [['08:00', '18:00']] } },
   };
