@@ -1,5 +1,5 @@
 import { encodeCell } from '@curbloop/domain/map/cells.js';
-import { groupBy } from '@curbloop/server/services/mapData/import/collections.js';
+import { groupBy } from '@curbloop/server/services/mapData/collections.js';
 import {
   calculateCenter,
   createNearestFinder,
@@ -8,16 +8,14 @@ import {
 const TOWN_ROAD_CLASSES = ['secondary', 'tertiary', 'residential'];
 
 /**
- * A point on a street in the zone that has the most streets. The middle of an extract's bounding
- * box can be a harbour or a field.
+ * A point on a street in the zone that has the most named places, which is the town centre. The
+ * middle of an extract's bounding box can be a harbour or a field.
  */
-export function findExtractCenter({ roads }) {
+export function findExtractCenter({ roads, places }) {
   const townRoads = roads.filter((road) => TOWN_ROAD_CLASSES.includes(road.roadClass));
-  const midpoints = (townRoads.length > 0 ? townRoads : roads).map(
-    ({ points }) => points[Math.floor(points.length / 2)],
-  );
-  const [densestZone] = [...groupBy(midpoints, encodeCell).values()].sort(
-    (first, second) => second.length - first.length,
-  );
-  return createNearestFinder(densestZone)(calculateCenter(densestZone));
+  const roadPoints = (townRoads.length > 0 ? townRoads : roads).flatMap((road) => road.points);
+  const zones = groupBy(places.length > 0 ? places : roadPoints, encodeCell);
+  const [densestZone] = [...zones.values()].sort((first, second) => second.length - first.length);
+  const { lat, lng } = createNearestFinder(roadPoints)(calculateCenter(densestZone));
+  return { lat, lng };
 }

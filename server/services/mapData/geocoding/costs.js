@@ -5,19 +5,20 @@ export const COSTS = {
   abbreviation: 0.02,
   differentSpelling: 0.2,
   prefix: 0.45,
-  typo: 0.7,
-  prefixWithTypo: 1.15,
+  omittedOrSwappedLetter: 0.6,
+  wrongLetter: 0.72,
 
   // How the name as a whole was typed.
   alternativeName: 0.15,
   reorderedWords: 0.2,
   omittedGenericWord: 0.2,
-  omittedEnding: 0.45,
+  untypedShare: 0.15,
+  shortenedInnerWord: 0.3,
   omittedWord: 0.55,
 
   // What the query has besides the name.
-  townOrPostcode: 0.05,
-  area: 0.25,
+  townOrPostcode: 0.12,
+  area: 0.32,
   numberVariant: 0.2,
   missingNumber: 0.35,
   postcodeAsName: 0.5,
@@ -27,6 +28,6 @@ export const COSTS = {
 
   // What the result is, and where.
   prominentPlace: 0.03,
-  ordinaryPlace: 0.15,
+  ordinaryPlace: 0.1,
   distanceDoubling: 0.03,
 };

@@ -3,6 +3,8 @@ import { hasDigit, splitWords } from './words.js';
 
 const MAX_NUMBER_WORDS = 4;
 const MAX_NUMBER_PART_LENGTH = 6;
+// Such as 00-950, 114 55 or 100-0005.
+const TWO_PART_POSTCODE = /^(\d{2} \d{3}|\d{3} \d{2}|\d{3} \d{4})$/;
 
 /** The same key for "12a", "12 A" and "12-a", and for "12/3" and "12-3". */
 function createNumberKey(words) {
@@ -33,10 +35,12 @@ export function indexByHouseNumber(addresses) {
   return addressesByKey;
 }
 
-/** Whether `word` continues the house number that ends with `previousWord`, as in "12 b" or "12/3". */
-function isNumberSuffix(word, previousWord) {
+/** Whether the word at `index` continues a house number, as in "12 b" or "12/3". */
+function isNumberSuffix(words, index) {
+  const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
   if (!word || !previousWord || !hasDigit(previousWord.text)) return false;
   if (word.clauseIndex !== previousWord.clauseIndex) return false;
+  if (nextWord && TWO_PART_POSTCODE.test(`${word.text} ${nextWord.text}`)) return false;
   return /^(\d{1,3}|[a-z])$/.test(word.text) || NUMBER_SUFFIXES.includes(word.text);
 }
 
@@ -58,8 +62,8 @@ export function listNumberCandidates(words) {
         start,
         end,
         key: createNumberKey(run),
-        isSuffix: isNumberSuffix(words[start], words[start - 1]),
-        hasSuffix: isNumberSuffix(words[end], words[end - 1]),
+        isSuffix: isNumberSuffix(words, start),
+        hasSuffix: isNumberSuffix(words, end),
       });
     }
   }

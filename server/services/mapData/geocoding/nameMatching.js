@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
+import { sumBy } from '../collections.js';
 import { COSTS } from './costs.js';
-import { listPhrases, splitWords } from './words.js';
+import { comparePhrases } from './spelling.js';
+import { countLetters, listPhrases, splitWords } from './words.js';
 
 const MAX_PHRASE_WORDS = 4;
-const MIN_TYPO_LENGTH = 4;
-const MIN_PREFIX_WITH_TYPO_LENGTH = 6;
 // A pair of phrases is chosen over another when it covers this many more letters per unit of cost.
 const LETTERS_PER_COST = 2;
 
@@ -18,46 +18,6 @@ const parsedNames = new LRUCache({
   max: 10_000,
   memoMethod: (name) => createPhraseList(splitWords(name)),
 });
-
-/** Whether one inserted, deleted, replaced or swapped letter turns `typed` into `expected`. */
-function differsByOneTypo(typed, expected) {
-  if (expected.length < MIN_TYPO_LENGTH || Math.abs(typed.length - expected.length) > 1)
-    return false;
-  let index = 0;
-  while (index < typed.length && typed[index] === expected[index]) index += 1;
-  const typedRest = typed.slice(index);
-  const expectedRest = expected.slice(index);
-  const isOneEdit =
-    typedRest.slice(1) === expectedRest ||
-    typedRest === expectedRest.slice(1) ||
-    typedRest.slice(1) === expectedRest.slice(1) ||
-    typedRest === expectedRest[1] + expectedRest[0] + expectedRest.slice(2);
-  // 6th Avenue is not a misspelling of 5th Avenue.
-  return isOneEdit && typed.replace(/\D/g, '') === expected.replace(/\D/g, '');
-}
-
-/** The cost of reading the phrase `typed` as the phrase `expected`, or null when they are unlike. */
-function comparePhrases(typed, expected) {
-  if (typed.original === expected.original) return 0;
-  if (typed.text === expected.text) {
-    return typed.original === typed.text ? COSTS.omittedAccent : COSTS.differentSpelling;
-  }
-  if (typed.short === expected.short) return COSTS.abbreviation;
-
-  const { length } = typed.text;
-  const reachesLastWord = length > expected.lastWordOffset;
-  if (reachesLastWord && expected.text.startsWith(typed.text)) return COSTS.prefix;
-  if (differsByOneTypo(typed.text, expected.text)) return COSTS.typo;
-  if (differsByOneTypo(typed.short, expected.short)) return COSTS.typo + COSTS.differentSpelling;
-  const isLongPrefix =
-    reachesLastWord && length >= MIN_PREFIX_WITH_TYPO_LENGTH && length < expected.text.length;
-  const hasTypo =
-    isLongPrefix &&
-    [length - 1, length, length + 1].some((end) =>
-      differsByOneTypo(typed.text, expected.text.slice(0, end)),
-    );
-  return hasTypo ? COSTS.prefixWithTypo : null;
-}
 
 export function overlapsAny(range, ranges) {
   return ranges.some((other) => range.start < other.end && other.start < range.end);
@@ -94,12 +54,32 @@ function pairPhrases(typedPhrases, namePhrases) {
   return pairs.sort((first, second) => first.expected.start - second.expected.start);
 }
 
-function sumCosts(items, getCost) {
-  return items.reduce((sum, item) => sum + getCost(item), 0);
+function getOmittedWordCost(word) {
+  return word.isGeneric ? COSTS.omittedGenericWord : COSTS.omittedWord;
 }
 
-function getOmissionCost(word) {
-  return word.isGeneric ? COSTS.omittedGenericWord : COSTS.omittedWord;
+/** The cost of the parts of a name that `pairs` leave out. */
+function calculateOmissionCost(words, pairs) {
+  const nameRanges = pairs.map((pair) => pair.expected);
+  const lastPair = pairs.at(-1);
+  const skippedWords = words
+    .slice(0, lastPair.expected.end)
+    .filter((word, index) => !isCovered(index, nameRanges));
+  const skippedCost = sumBy(skippedWords, getOmittedWordCost);
+  const endingCost = sumBy(words.slice(lastPair.expected.end), getOmittedWordCost);
+  const endsMidWord = lastPair.cost === COSTS.prefix;
+  if (!endsMidWord && endingCost < COSTS.prefix) return skippedCost + endingCost;
+
+  // The name is half typed. That costs `prefix` once, and a little more the more of it remains.
+  const typedShare = countLetters(pairs.map((pair) => pair.typed)) / countLetters(words);
+  return skippedCost + (endsMidWord ? 0 : COSTS.prefix) + COSTS.untypedShare * (1 - typedShare);
+}
+
+/** Whether `ranges` hold every word that is not generic or, in a name with none, most of the words. */
+function coversDistinctivePart(words, ranges) {
+  const omittedWords = words.filter((word, index) => !isCovered(index, ranges));
+  if (words.every((word) => word.isGeneric)) return omittedWords.length < words.length / 2;
+  return omittedWords.every((word) => word.isGeneric);
 }
 
 /**
@@ -108,7 +88,7 @@ function getOmissionCost(word) {
  * @param {object} query The result of `createPhraseList`.
  * @param {object[]} [usedRanges] Ranges of the query's words that already have another meaning.
  * @returns {{ cost: number, ranges: object[], isComplete: boolean } | null} `ranges` are the query's
- *   words that the name explains. `isComplete` means that only generic words were left out.
+ *   words that the name explains. `isComplete` means that the query has all of the name that matters, in order.
  */
 export function matchName(query, name, usedRanges = []) {
   const { words, phrases } = parsedNames.memo(name);
@@ -119,27 +99,21 @@ export function matchName(query, name, usedRanges = []) {
   if (pairs.length === 0) return null;
 
   const nameRanges = pairs.map((pair) => pair.expected);
-  const lastPair = pairs.at(-1);
-  const skippedWords = words
-    .slice(0, lastPair.expected.end)
-    .filter((word, index) => !isCovered(index, nameRanges));
-  const endingWords = words.slice(lastPair.expected.end);
-  // A half-typed name costs the same however much of it remains to be typed.
-  const endingCost =
-    lastPair.cost === COSTS.prefix
-      ? 0
-      : Math.min(sumCosts(endingWords, getOmissionCost), COSTS.omittedEnding);
   const isReordered = pairs.some(
     (pair, index) => index > 0 && pair.typed.start < pairs[index - 1].typed.start,
   );
-
+  // Only the last word can be half typed. An earlier prefix is an unusual abbreviation.
+  const lastTypedEnd = Math.max(...pairs.map((pair) => pair.typed.end));
+  const shortenedPairs = pairs.filter(
+    (pair) => pair.cost === COSTS.prefix && pair.typed.end < lastTypedEnd,
+  );
   return {
     cost:
-      sumCosts(pairs, (pair) => pair.cost) +
-      sumCosts(skippedWords, getOmissionCost) +
-      endingCost +
+      sumBy(pairs, (pair) => pair.cost) +
+      shortenedPairs.length * COSTS.shortenedInnerWord +
+      calculateOmissionCost(words, pairs) +
       (isReordered ? COSTS.reorderedWords : 0),
     ranges: pairs.map((pair) => pair.typed),
-    isComplete: [...skippedWords, ...endingWords].every((word) => word.isGeneric),
+    isComplete: !isReordered && coversDistinctivePart(words, nameRanges),
   };
 }

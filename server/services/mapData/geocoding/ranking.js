@@ -1,17 +1,20 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
+import { sumBy } from '../collections.js';
 import { COSTS } from './costs.js';
 import { isCovered, matchName, overlapsAny } from './nameMatching.js';
 import { NUMBER_MARKERS } from './vocabulary.js';
-import { hasDigit, transliterate } from './words.js';
+import { countLetters, hasDigit, transliterate } from './words.js';
 
 const MAX_SHORT_WORD_LENGTH = 2;
 const NEARBY_METERS = 500;
 const MIN_EXPLAINED_SHARE = 0.6;
 
+// Starts with a digit, and is not an ordinal such as "7th".
+const HOUSE_NUMBER = /^\d+(?!\d|st$|nd$|rd$|th$)/;
 const numberMarkers = new Set(NUMBER_MARKERS.map(transliterate));
 
 // An interpretation is one reading of the query as a feature: its `cost` so far, and the `ranges` of
-// the query's words that it explains.
+// the query's words that it explains. `nameSpan` runs from the first to the last word of the name.
 
 function extendInterpretation(interpretation, cost, ranges) {
   return {
@@ -21,18 +24,20 @@ function extendInterpretation(interpretation, cost, ranges) {
   };
 }
 
-/** The number candidates that are not just a part of a longer number, such as "12" of "12/3". */
-function listWholeNumbers(query, usedRanges) {
-  return query.numbers.filter(
-    (number) =>
-      !overlapsAny(number, usedRanges) &&
-      (!number.isSuffix || isCovered(number.start - 1, usedRanges)) &&
-      (!number.hasSuffix || isCovered(number.end, usedRanges)),
-  );
+/** The unused number candidates that are not a part of a longer number, as "12" is of "12/3". */
+function listWholeNumbers(query, { ranges, nameSpan }) {
+  return query.numbers.filter((number) => {
+    if (overlapsAny(number, [...ranges, nameSpan])) return false;
+    if (number.isSuffix && !isCovered(number.start - 1, ranges)) return false;
+    // The letter in "12 N Main St" may be a direction that the map's name lacks.
+    const suffixMayStartName =
+      number.end + 1 === nameSpan.start && !hasDigit(query.words[number.end].text);
+    return !number.hasSuffix || isCovered(number.end, ranges) || suffixMayStartName;
+  });
 }
 
 function explainHouseNumber(interpretation, query, feature) {
-  for (const number of listWholeNumbers(query, interpretation.ranges)) {
+  for (const number of listWholeNumbers(query, interpretation)) {
     const address = feature.addresses.find(({ queryKey }) => queryKey === number.key);
     if (address) {
       return {
@@ -48,8 +53,8 @@ function explainHouseNumber(interpretation, query, feature) {
 
 function explainMissingNumber(interpretation, query, feature) {
   if (feature.type !== 'street' || interpretation.address) return interpretation;
-  const numbers = listWholeNumbers(query, interpretation.ranges).filter(({ start }) =>
-    hasDigit(query.words[start].text),
+  const numbers = listWholeNumbers(query, interpretation).filter(({ start }) =>
+    HOUSE_NUMBER.test(query.words[start].text),
   );
   const shortestNumber = numbers.findLast(({ start }) => start === numbers[0].start);
   if (!shortestNumber) return interpretation;
@@ -77,7 +82,7 @@ function explainSurroundings(interpretation, query, feature) {
   let extended = interpretation;
   for (const name of [...placeAddress, feature.town, ...feature.areaNames].filter(Boolean)) {
     const match = matchName(query, name, extended.ranges);
-    if (!match || match.cost > COSTS.typo) continue;
+    if (!match || match.cost > COSTS.wrongLetter) continue;
     const baseCost = name === feature.town ? COSTS.townOrPostcode : COSTS.area;
     extended = extendInterpretation(extended, baseCost + match.cost, match.ranges);
   }
@@ -86,14 +91,18 @@ function explainSurroundings(interpretation, query, feature) {
 
 /** Words after the name cost less, as they are often a state or a country that the map lacks. */
 function getUnexplainedCost(word, isAfterName) {
-  if (numberMarkers.has(word.text) && !word.isGeneric) return 0;
+  if (numberMarkers.has(word.text)) return 0;
   if (word.text.length <= MAX_SHORT_WORD_LENGTH) return COSTS.unexplainedShortWord;
   return isAfterName ? COSTS.unexplainedTrailingWord : COSTS.unexplainedWord;
 }
 
 /** Explains the rest of the query after `nameMatch`. Returns null when too little of it fits. */
 function interpretQuery(nameMatch, query, feature) {
-  let interpretation = nameMatch;
+  const nameSpan = {
+    start: Math.min(...nameMatch.ranges.map((range) => range.start)),
+    end: Math.max(...nameMatch.ranges.map((range) => range.end)),
+  };
+  let interpretation = { ...nameMatch, nameSpan };
   for (const explain of [
     explainHouseNumber,
     explainPostcode,
@@ -111,13 +120,13 @@ function interpretQuery(nameMatch, query, feature) {
   );
   const isPlausible =
     nameMatch.isComplete ||
-    nameWords.length >= (nameWords.length + unexplainedWords.length) * MIN_EXPLAINED_SHARE;
+    countLetters(nameWords) >=
+      countLetters([...nameWords, ...unexplainedWords]) * MIN_EXPLAINED_SHARE;
   if (!isPlausible) return null;
 
-  const wordsAfterName = query.words.slice(Math.max(...nameMatch.ranges.map((range) => range.end)));
-  const cost = unexplainedWords.reduce(
-    (sum, word) => sum + getUnexplainedCost(word, wordsAfterName.includes(word)),
-    0,
+  const wordsAfterName = query.words.slice(nameSpan.end);
+  const cost = sumBy(unexplainedWords, (word) =>
+    getUnexplainedCost(word, wordsAfterName.includes(word)),
   );
   return extendInterpretation(interpretation, cost, []);
 }

@@ -1,5 +1,6 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { selectSearchCandidates } from '../../../db/mapData/geocoding.js';
+import { listDistinct } from '../collections.js';
 import { listNumberCandidates } from './houseNumbers.js';
 import { createPhraseList } from './nameMatching.js';
 import { rankFeatures } from './ranking.js';
@@ -11,7 +12,7 @@ const MAX_QUERY_WORDS = 20;
 const MAX_RESULTS = 8;
 /** A result that costs this much more than the best is noise. */
 const MAX_COST_SPREAD = 0.9;
-const DUPLICATE_DISTANCE_METERS = 2000;
+const DUPLICATE_DISTANCE_METERS = { street: 2000, address: 200, place: 200 };
 
 // "Apt 4B" anywhere after a house number.
 const UNIT = new RegExp(
@@ -22,7 +23,7 @@ const UNIT = new RegExp(
 function isDuplicate(result, other) {
   return (
     result.label === other.label &&
-    calculateDistanceMeters(result, other) < DUPLICATE_DISTANCE_METERS
+    calculateDistanceMeters(result, other) < DUPLICATE_DISTANCE_METERS[result.type]
   );
 }
 
@@ -44,7 +45,7 @@ export async function searchMap(context, { query, biasPosition = context.config.
   const numbers = listNumberCandidates(words);
   const features = await selectSearchCandidates(context.db, {
     terms: listQueryTerms(words),
-    numberKeys: [...new Set(numbers.map((number) => number.key))],
+    numberKeys: listDistinct(numbers.map((number) => number.key)),
     biasPosition,
   });
   return selectBestResults(

@@ -1,3 +1,4 @@
+import { listDistinct } from '../collections.js';
 import { listPhrases, splitWords } from './words.js';
 
 // A search looks each of its terms up as a prefix in one B-tree and reads a bounded number of rows,
@@ -16,28 +17,36 @@ const TYPO_MARKER = '?';
 const PRIORITY = { nameStart: 0, innerWord: 2, context: 4 };
 
 function joinWords(words) {
-  return [words.map((word) => word.text).join(''), words.map((word) => word.short).join('')];
+  const [plain, text, short] = ['plain', 'text', 'short'].map((form) =>
+    words.map((word) => word[form]).join(''),
+  );
+  return { plain, text, short };
 }
 
 /**
  * The start of `text`, whole and with each letter deleted in turn. Two texts that differ by one typo
  * always share one of these (the symmetric delete method).
  */
-function listTypoTerms(text) {
-  if (text.length < MIN_TYPO_TERM_LENGTH) return [];
-  const start = text.slice(0, MAX_TYPO_TERM_LENGTH);
-  const deletions = [...start].map(
-    (letter, index) => start.slice(0, index) + start.slice(index + 1),
+function listDeletionVariants(text) {
+  const letters = [...text].slice(0, MAX_TYPO_TERM_LENGTH);
+  if (letters.length < MIN_TYPO_TERM_LENGTH) return [];
+  return [letters, ...letters.map((letter, index) => letters.toSpliced(index, 1))].map((variant) =>
+    variant.join(''),
   );
-  return [start, ...deletions].map((variant) => TYPO_MARKER + variant + TERMINATOR);
 }
 
-function toPrefixTerm(text) {
-  return text.slice(0, MAX_TERM_LENGTH);
+function listTypoTerms({ plain, text, short }) {
+  return listDistinct([plain, text, short])
+    .flatMap(listDeletionVariants)
+    .map((variant) => TYPO_MARKER + variant + TERMINATOR);
 }
 
-function toExactTerm(text) {
-  return toPrefixTerm(text) + TERMINATOR;
+function listPrefixTerms({ text, short }) {
+  return listDistinct([text, short]).map((form) => form.slice(0, MAX_TERM_LENGTH));
+}
+
+function listExactTerms(phrase) {
+  return listPrefixTerms(phrase).map((term) => term + TERMINATOR);
 }
 
 /** @returns {Map<string, number>} The terms that find a feature, each with its priority. */
@@ -48,22 +57,30 @@ export function listIndexTerms({ type, names, town, postcodes }) {
     for (const term of newTerms)
       terms.set(term, Math.min(typePriority, terms.get(term) ?? Infinity));
   }
-  function addTexts(texts, priority) {
-    addTerms([...texts.map(toExactTerm), ...texts.flatMap(listTypoTerms)], priority);
+  function addPhrase(phrase, priority) {
+    addTerms([...listExactTerms(phrase), ...listTypoTerms(phrase)], priority);
   }
 
   for (const name of names) {
     const words = splitWords(name).slice(0, MAX_INDEXED_WORDS);
-    addTexts(joinWords(words), PRIORITY.nameStart);
+    addPhrase(joinWords(words), PRIORITY.nameStart);
+    // A name such as "East North Avenue" has only generic words to be found by.
+    const isAllGeneric = words.every((word) => word.isGeneric);
     words.forEach((word, index) => {
-      if (!word.isGeneric)
-        addTexts([word.text, ...joinWords(words.slice(index))], PRIORITY.innerWord);
+      const isStart = isAllGeneric ? index < words.length - 1 : !word.isGeneric;
+      if (!isStart) return;
+      addPhrase(word, PRIORITY.innerWord);
+      addPhrase(joinWords(words.slice(index)), PRIORITY.innerWord);
     });
     // Finds a far town's Main Street when many nearer towns have one.
     if (town)
-      addTerms(joinWords([...words, ...splitWords(town)]).map(toExactTerm), PRIORITY.context);
+      addTerms(listExactTerms(joinWords([...words, ...splitWords(town)])), PRIORITY.context);
   }
-  if (type === 'street') addTerms(postcodes.map(toExactTerm), PRIORITY.context);
+  if (type === 'street')
+    addTerms(
+      postcodes.flatMap((text) => listExactTerms({ text })),
+      PRIORITY.context,
+    );
   return terms;
 }
 
@@ -77,18 +94,18 @@ function isDistinctive(word) {
 
 function listPhraseTerms(words) {
   const hasDistinctiveWord = words.some(isDistinctive);
-  return listPhrases(words, MAX_PHRASE_WORDS).flatMap(({ start, end, text, short }) => {
-    const texts = text === short ? [text] : [text, short];
+  return listPhrases(words, MAX_PHRASE_WORDS).flatMap((phrase) => {
+    const firstWord = words[phrase.start];
     // As a prefix, "st" or "12" would bring in many features that the other words rule out.
-    const isFiller = hasDistinctiveWord && end - start === 1 && !isDistinctive(words[start]);
-    if (isFiller) return texts.map(toExactTerm);
-    const typoTerms = isNumber(words[start]) ? [] : texts.flatMap(listTypoTerms);
-    return [...texts.map(toPrefixTerm), ...typoTerms];
+    const isFiller =
+      hasDistinctiveWord && phrase.end - phrase.start === 1 && !isDistinctive(firstWord);
+    if (isFiller) return listExactTerms(phrase);
+    return [...listPrefixTerms(phrase), ...(isNumber(firstWord) ? [] : listTypoTerms(phrase))];
   });
 }
 
 /** The terms to look up for a query. Any run of its words may be the name. */
 export function listQueryTerms(words) {
   const wordsWithoutNumbers = words.filter((word) => !isNumber(word));
-  return [...new Set([...listPhraseTerms(words), ...listPhraseTerms(wordsWithoutNumbers)])];
+  return listDistinct([words, wordsWithoutNumbers].flatMap(listPhraseTerms));
 }

@@ -98,7 +98,7 @@ export const PARTICLES =
   );
 
 /** Words that introduce or follow a house number. */
-export const NUMBER_MARKERS = 'no nr num number numero n д дом буд 号 號 番 番地'.split(' ');
+export const NUMBER_MARKERS = 'no nr num number numero д дом буд 号 號 番'.split(' ');
 
 /** Words that introduce a part of a building, which the map does not have. */
 export const UNIT_MARKERS = 'apt apartment suite unit flat floor кв'.split(' ');

@@ -1,9 +1,12 @@
 import anyAscii from 'any-ascii';
+import { sumBy } from '../collections.js';
 import { COMPOUND_ENDINGS, GENERIC_WORDS, ORDINAL_WORDS, PARTICLES } from './vocabulary.js';
 
 /**
  * @typedef {object} Word
  * @property {string} original Lower case, in its own script.
+ * @property {string} plain `original` without accents. A typo is one edit here even in a letter
+ *   such as "ß" or "щ", which is several letters in `text`.
  * @property {string} text In ASCII, so that matching does not depend on the database's locale.
  * @property {string} short `text` as it is abbreviated: "st" for "street", "5" for "fifth".
  * @property {boolean} isGeneric A street type, direction, title or particle.
@@ -13,7 +16,10 @@ import { COMPOUND_ENDINGS, GENERIC_WORDS, ORDINAL_WORDS, PARTICLES } from './voc
 // These scripts are written without spaces, so each character counts as a word.
 const UNSPACED_CHARACTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
 const NAME_BEFORE_NUMBER = /[\p{L}\p{M}]{3}(?=\p{N})/gu;
+// Normalization alone would turn "12½" into "121/2".
+const FRACTION = /[¼½¾]/g;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+const ACCENT = /\p{M}/gu;
 const ORDINAL_NUMBER = /^(\d+)(?:st|nd|rd|th|e|de|ste|er|eme)$/;
 
 export function transliterate(text) {
@@ -49,6 +55,7 @@ function abbreviate(text) {
  */
 export function splitWords(input) {
   const clauses = input
+    .replace(FRACTION, ' $&')
     .normalize('NFKC')
     .toLowerCase()
     .replace(UNSPACED_CHARACTER, ' $& ')
@@ -60,6 +67,7 @@ export function splitWords(input) {
         const text = transliterate(original);
         return {
           original,
+          plain: original.normalize('NFD').replace(ACCENT, ''),
           text,
           short: abbreviate(text),
           isGeneric: genericTexts.has(text),
@@ -77,12 +85,13 @@ export function splitWords(input) {
 export function listPhrases(words, maxLength) {
   const phrases = [];
   for (let start = 0; start < words.length; start += 1) {
-    let phrase = { start, end: start, original: '', text: '', short: '' };
+    let phrase = { start, end: start, original: '', plain: '', text: '', short: '' };
     for (const word of words.slice(start, start + maxLength)) {
       phrase = {
         start,
         end: phrase.end + 1,
         original: phrase.original + word.original,
+        plain: phrase.plain + word.plain,
         text: phrase.text + word.text,
         short: phrase.short + word.short,
         lastWordOffset: phrase.text.length,
@@ -91,6 +100,10 @@ export function listPhrases(words, maxLength) {
     }
   }
   return phrases;
+}
+
+export function countLetters(words) {
+  return sumBy(words, (word) => word.text.length);
 }
 
 export function hasDigit(text) {

@@ -1,8 +1,8 @@
-import { listDistinct } from './collections.js';
+import { listDistinct } from '../collections.js';
 
 // Countries that write the house number first mostly name their streets in English or French.
 const NUMBER_FIRST_STREET =
-  /\b(street|st|road|rd|avenue|ave|drive|lane|court|way|rue|chemin|impasse)\b/i;
+  /\b(street|road|rd|avenue|ave|drive|lane|court|way|rue|chemin|impasse)\b/i;
 const MIN_NUMBER_FIRST_SHARE = 0.3;
 
 /** Joins the parts of a label, from the most to the least specific. */

@@ -1,4 +1,4 @@
-import { groupBy, listDistinct } from './collections.js';
+import { groupBy, listDistinct } from '../collections.js';
 import { calculateCenter, clusterByProximity, createNearestFinder } from './spatial.js';
 
 const MAX_TAG_DISTANCE_METERS = 500;

@@ -3,13 +3,10 @@ import { insertMapRows } from '../../../db/mapData/imports.js';
 import { indexByHouseNumber } from '../geocoding/houseNumbers.js';
 import { listIndexTerms } from '../geocoding/searchTerms.js';
 import { expandUmlauts, transliterate } from '../geocoding/words.js';
-import { listDistinct } from './collections.js';
+import { listDistinct } from '../collections.js';
 import { createAddressFormatter, formatLabel } from './labels.js';
-import { createNearestFinder } from './spatial.js';
-import { assembleStreets, listRoadPoints } from './streets.js';
-import { createTownFinder } from './towns.js';
-
-const MAX_LOT_STREET_DISTANCE_METERS = 200;
+import { assembleStreets } from './streets.js';
+import { indexSurroundings } from './surroundings.js';
 
 /** People type a whole postcode, or only its first part: "3511" of "3511 AB", "SW1A" of "SW1A 2AA". */
 function listPostcodeForms(postcode) {
@@ -34,9 +31,9 @@ function createFeatureRow({ names, town, lat, lng, addresses }, { findMainCity }
   };
 }
 
-function createStreetRow(street, townFinder) {
+function createStreetRow(street, surroundings) {
   return {
-    ...createFeatureRow(street, townFinder),
+    ...createFeatureRow(street, surroundings),
     type: 'street',
     label: formatLabel(street.names[0], street.town),
     street: street.names[0],
@@ -45,13 +42,15 @@ function createStreetRow(street, townFinder) {
   };
 }
 
-function createPlaceRow(place, townFinder, formatAddress) {
-  const town = place.isSettlement ? place.names[0] : (place.city ?? townFinder.findTown(place));
+function createPlaceRow(place, surroundings, formatAddress) {
+  const town = place.isSettlement ? place.names[0] : (place.city ?? surroundings.findTown(place));
+  // The street tells the branches of a chain apart. A park or a station is known without one.
+  const street = place.street ?? (place.isProminent ? null : surroundings.findStreet(place));
   return {
-    ...createFeatureRow({ ...place, town, addresses: [place] }, townFinder),
+    ...createFeatureRow({ ...place, town, addresses: [place] }, surroundings),
     type: 'place',
-    label: formatLabel(place.names[0], formatAddress(place.street, place.houseNumber), town),
-    street: place.street,
+    label: formatLabel(place.names[0], formatAddress(street, place.houseNumber), town),
+    street,
     house_number: place.houseNumber,
     is_prominent: place.isProminent,
   };
@@ -89,34 +88,28 @@ function* generateRoadRows(roads, { findTown }) {
   }
 }
 
-function createLotRows({ lots, roads }) {
-  const findRoadPoint = createNearestFinder(
-    listRoadPoints(roads.filter((road) => road.roadClass !== 'path')),
-  );
-  return lots.map(({ name, hasFee, capacity, lat, lng }) => {
-    const street = findRoadPoint({ lat, lng }, MAX_LOT_STREET_DISTANCE_METERS)?.street ?? null;
-    return { name, street, has_fee: hasFee, capacity, lat, lng };
-  });
+function createLotRows(lots, { findStreet }) {
+  return lots.map(({ hasFee, ...lot }) => ({ ...lot, has_fee: hasFee, street: findStreet(lot) }));
 }
 
 /** Writes the result of `readExtract` to the emptied map tables, and returns the counts. */
 export async function insertExtract(db, extract) {
-  const townFinder = createTownFinder(extract);
+  const surroundings = indexSurroundings(extract);
   const formatAddress = createAddressFormatter(extract.roads);
-  const streets = assembleStreets(extract, townFinder.findTown);
+  const streets = assembleStreets(extract, surroundings.findTown);
   // Streets come first, so a street's index is its feature id.
   const featureRows = [
-    ...streets.map((street) => createStreetRow(street, townFinder)),
-    ...extract.places.map((place) => createPlaceRow(place, townFinder, formatAddress)),
+    ...streets.map((street) => createStreetRow(street, surroundings)),
+    ...extract.places.map((place) => createPlaceRow(place, surroundings, formatAddress)),
   ].map((row, id) => ({ id, ...row }));
 
   await insertMapRows(db, 'map_features', featureRows);
   await insertMapRows(db, 'search_terms', generateTermRows(featureRows));
-  await insertMapRows(db, 'roads', generateRoadRows(extract.roads, townFinder));
+  await insertMapRows(db, 'roads', generateRoadRows(extract.roads, surroundings));
   return {
     streetCount: streets.length,
     placeCount: extract.places.length,
     addressCount: await insertMapRows(db, 'addresses', generateAddressRows(streets, formatAddress)),
-    lotCount: await insertMapRows(db, 'public_lots', createLotRows(extract)),
+    lotCount: await insertMapRows(db, 'public_lots', createLotRows(extract.lots, surroundings)),
   };
 }

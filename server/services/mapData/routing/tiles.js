@@ -14,6 +14,13 @@ const BUILD_PROGRAM = fileURLToPath(
   ),
 );
 
+// By default the program's file reader, libosmium, keeps dozens of decoded blocks in memory.
+const READER_LIMITS = {
+  OSMIUM_POOL_THREADS: '1',
+  OSMIUM_MAX_INPUT_QUEUE_SIZE: '2',
+  OSMIUM_MAX_OSMDATA_QUEUE_SIZE: '2',
+};
+
 /** Valhalla ships binaries for Linux and for macOS on Apple silicon. */
 export function hasValhallaBinary() {
   return existsSync(BUILD_PROGRAM);
@@ -32,7 +39,9 @@ export async function buildTiles(filePath, tileDirectory, { isLeftHandTraffic })
   const config = JSON.stringify(createValhallaConfig(tileDirectory, { isLeftHandTraffic }));
   await mkdir(tileDirectory, { recursive: true });
   try {
-    await promisify(execFile)(BUILD_PROGRAM, ['--inline-config', config, path.resolve(filePath)]);
+    await promisify(execFile)(BUILD_PROGRAM, ['--inline-config', config, path.resolve(filePath)], {
+      env: { ...process.env, ...READER_LIMITS },
+    });
   } catch (error) {
     await rm(tileDirectory, { recursive: true });
     throw new Error(

@@ -37,8 +37,14 @@ export function createValhallaConfig(tileDirectory, { isLeftHandTraffic = false 
       max_reserved_labels_count_bidir_astar: RESERVED_LABEL_COUNT,
       max_reserved_labels_count_dijkstras: RESERVED_LABEL_COUNT,
       max_reserved_labels_count_bidir_dijkstras: RESERVED_LABEL_COUNT,
-      // The first pass avoids destination-only roads, which is how many car parks are entered.
-      costmatrix: { ...defaults.thor.costmatrix, allow_second_pass: true },
+      costmatrix: {
+        ...defaults.thor.costmatrix,
+        // The first pass avoids destination-only roads, which is how many car parks are entered.
+        allow_second_pass: true,
+        // How long to look for a better path after finding one. The defaults take twice as long.
+        min_iterations: 50,
+        max_iterations: 200,
+      },
     },
   };
 }

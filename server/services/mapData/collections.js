@@ -13,3 +13,7 @@ export function groupBy(items, getKey) {
 export function listDistinct(values) {
   return [...new Set(values)].filter(Boolean);
 }
+
+export function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
