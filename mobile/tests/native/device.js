@@ -6,6 +6,9 @@ export const device = { events: new EventEmitter().setMaxListeners(0) };
 export function resetDevice() {
   device.isConnected = true;
   device.keychain = new Map();
+  jest.isolateModules(() => {
+    device.storage = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
+  });
   /** Each request that the app sent, as `{ method, path, headers }`. */
   device.requests = [];
   /** Returns `unreachable` or `lostResponse` to make that request fail, or `stalled` to hold it. */

@@ -5,9 +5,13 @@ AppState.currentState = 'active';
 AppState.addEventListener = addDeviceListener;
 Linking.addEventListener = addDeviceListener;
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+// Each test has its own storage: a closed app's throttled cache write can run during the next test.
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  get default() {
+    return require('./device.js').device.storage;
+  },
+}));
 
 jest.mock('expo-crypto/build/ExpoCrypto', () => {
   const { createHash, randomFillSync, randomUUID } = require('node:crypto');
