@@ -17,11 +17,13 @@ const starsSchema = z.int().min(1).max(5);
 
 export const offerFormSchema = z.object({
   leaveInMinutes: z.int().min(0).max(MAX_LEAVE_IN_MINUTES),
-  vehicleId: idSchema,
   note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }).nullish(),
 });
 
-export const createOfferSchema = coordinatesSchema.extend(offerFormSchema.shape);
+export const createOfferSchema = coordinatesSchema.extend({
+  ...offerFormSchema.shape,
+  vehicleId: idSchema,
+});
 
 export const acceptOfferSchema = z.object({
   vehicleId: idSchema.nullish().describe("The default is the seeker's default vehicle"),

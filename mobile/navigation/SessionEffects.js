@@ -1,6 +1,7 @@
 import { useBookingReminders } from '../hooks/bookings/useBookingReminders.js';
 import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery.js';
 import { useHandoffResume } from '../hooks/offers/useHandoffResume.js';
+import { usePositionSharing } from '../hooks/offers/usePositionSharing.js';
 import { useAchievementDialogs } from '../hooks/profile/useAchievementDialogs.js';
 
 /** Work that runs on every screen. It is a component so that its updates re-render nothing else. */
@@ -9,5 +10,6 @@ export function SessionEffects() {
   useBookingReminders();
   useHandoffResume();
   useNotificationDelivery();
+  usePositionSharing();
   return null;
 }

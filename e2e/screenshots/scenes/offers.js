@@ -1,0 +1,119 @@
+import {
+  addTestVehicle,
+  postOffer,
+  postOfferAction,
+  putSeekerPosition,
+} from '@curbloop/dev/fixtures/offers.js';
+import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+
+const NOTE = 'Outside the pharmacy, behind the white van';
+const LONG_NAMED_VEHICLE = {
+  make: 'Mercedes-Benz',
+  model: 'GLC 300 Coupé',
+  colour: 'Metallic red',
+  plateLast3: '7KD',
+};
+
+async function createRatedLeaver({ createUser, mapCenter }) {
+  const [leaver, seeker] = [await createUser(), await createUser({ initialPoints: 100 })];
+  for (const stars of [5, 5, 4]) {
+    const offer = await postOffer(leaver, mapCenter);
+    await postOfferAction(seeker, offer, 'accept');
+    await postOfferAction(seeker, offer, 'complete', { position: mapCenter });
+    await postOfferAction(seeker, offer, 'ratings', { stars });
+  }
+  return leaver;
+}
+
+async function captureSeeker(scene) {
+  const { mapCenter, createUser, openPhone, savePhoneScreen } = scene;
+  const spot = offsetPosition(mapCenter, 200, 0);
+  const position = offsetPosition(mapCenter, 190, 90);
+  const leaver = await createRatedLeaver(scene);
+  const offer = await postOffer(leaver, { ...spot, note: NOTE });
+
+  const newDriverPage = await openPhone({
+    user: await createUser({ initialPoints: 15 }),
+    position,
+  });
+  await pressControl(newDriverPage, 'Switch Offer');
+  await savePhoneScreen(newDriverPage, 'detail-needs-points');
+  await newDriverPage.close();
+
+  const page = await openPhone({ user: await createUser({ initialPoints: 45 }), position });
+  await pressControl(page, 'Switch Offer');
+  await savePhoneScreen(page, 'detail');
+  await pressControl(page, /^Add your vehicle/);
+  await page.getByLabel('Make').fill('Honda');
+  await page.getByLabel('Plate ends in').fill('ABC1234');
+  await pressControl(page, 'Save vehicle');
+  await savePhoneScreen(page, 'vehicle-errors');
+  await page.getByLabel('Model').fill('Civic');
+  await page.getByLabel('Colour').fill('Silver');
+  await page.getByLabel('Plate ends in').fill('234');
+  await pressControl(page, 'Save vehicle');
+  await savePhoneScreen(page, 'detail-page');
+
+  await pressControl(page, 'Accept');
+  await waitForText(page, NOTE);
+  await savePhoneScreen(page, 'seeker-handoff');
+  await movePhone(page, spot);
+  await postOfferAction(leaver, offer, 'messages', { code: 'leaving' });
+  await waitForText(page, 'Spot is gone');
+  await savePhoneScreen(page, 'seeker-arrived');
+  await pressControl(page, 'Complete');
+  await pressControl(page, '5 stars', 'radio');
+  await savePhoneScreen(page, 'rating');
+  await page.close();
+}
+
+async function captureLeaver({ mapCenter, createUser, openPhone, savePhoneScreen }) {
+  const [leaver, seeker] = [await createUser(), await createUser({ initialPoints: 45 })];
+  await addTestVehicle(leaver);
+  await addTestVehicle(seeker, LONG_NAMED_VEHICLE);
+  const page = await openPhone({ user: leaver, position: offsetPosition(mapCenter, 60, 0) });
+
+  await pressControl(page, "I'm leaving");
+  await savePhoneScreen(page, 'create');
+  await pressControl(page, 'Another vehicle', 'radio');
+  await page.getByLabel('Note (optional)').fill(NOTE);
+  await savePhoneScreen(page, 'create-new-vehicle');
+  await pressControl(page, 'Blue Toyota Corolla', 'radio');
+  await pressControl(page, 'Offer my spot');
+  await waitForText(page, 'Cancel offer');
+  await savePhoneScreen(page, 'status');
+
+  const [offer] = (await leaver.get('/me/active-offers')).body.items;
+  await postOfferAction(seeker, offer, 'accept');
+  await postOfferAction(seeker, offer, 'messages', { code: 'on_way' });
+  await putSeekerPosition(seeker, offer, offsetPosition(mapCenter, 330, 270));
+  await waitForText(page, 'Arriving in');
+  await savePhoneScreen(page, 'leaver-handoff');
+  await page.getByLabel(/back$/).last().click();
+  await savePhoneScreen(page, 'map-banner');
+  await pressControl(page, 'Return');
+  await setAirplaneMode(page, true);
+  await savePhoneScreen(page, 'leaver-offline');
+  await setAirplaneMode(page, false);
+
+  await postOfferAction(seeker, offer, 'cancel');
+  await waitForText(page, 'Offer again');
+  await savePhoneScreen(page, 'cancelled');
+
+  await leaver.post('/blocks', { targetType: 'offer', targetId: offer.id });
+  await addTestVehicle(leaver, LONG_NAMED_VEHICLE);
+  await pressControl(page, 'Back to the map');
+  await pressControl(page, 'Profile', 'tab');
+  await pressControl(page, 'Vehicles');
+  await savePhoneScreen(page, 'vehicles');
+  await page.getByLabel(/back$/).last().click();
+  await pressControl(page, 'Settings');
+  await pressControl(page, 'Blocked users');
+  await savePhoneScreen(page, 'blocked-users');
+}
+
+export async function captureScene(scene) {
+  await captureSeeker(scene);
+  await captureLeaver(scene);
+}
