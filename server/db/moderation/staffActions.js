@@ -8,3 +8,21 @@ export async function insertStaffAction(
     [staffId, action, targetType, targetId, note, createdAt],
   );
 }
+
+/** Newest first, with one row beyond `limit` for `createPage`. */
+export function selectStaffActionPage(db, { targetId, cursor, limit }) {
+  return db.queryRows(
+    `SELECT staff_actions.*,
+       (SELECT display_name FROM users WHERE id = staff_id) AS staff_name,
+       CASE target_type
+         WHEN 'user' THEN (SELECT display_name FROM users WHERE id = target_id)
+         WHEN 'listing' THEN (SELECT title FROM listings WHERE id = target_id)
+         WHEN 'partner' THEN (SELECT name FROM partners WHERE id = target_id)
+       END AS target_name
+     FROM staff_actions
+     WHERE ($1::uuid IS NULL OR target_id = $1) AND ($2::bigint IS NULL OR sequence < $2)
+     ORDER BY sequence DESC
+     LIMIT $3 + 1`,
+    [targetId, cursor, limit],
+  );
+}

@@ -1,4 +1,5 @@
-import { insertStaffAction } from '../../db/moderation/staffActions.js';
+import { insertStaffAction, selectStaffActionPage } from '../../db/moderation/staffActions.js';
+import { createPage } from '../pagination.js';
 
 /**
  * Adds a row to the audit log, in the transaction of the action itself.
@@ -8,4 +9,8 @@ import { insertStaffAction } from '../../db/moderation/staffActions.js';
  */
 export async function recordStaffAction(transaction, entry) {
   await insertStaffAction(transaction.db, { ...entry, createdAt: transaction.clock.now() });
+}
+
+export async function listStaffActions(context, query) {
+  return createPage(await selectStaffActionPage(context.db, query), query.limit);
 }
