@@ -1,0 +1,31 @@
+import { PARKING_INFO_CATEGORY_LABELS } from '@curbloop/domain/community/parkingInfo.js';
+
+export const TARGET_LABELS = {
+  report: 'Report',
+  parking_info: 'Parking Info',
+  listing: 'Listing',
+  offer: 'Switch Offer',
+  offer_seeker: 'Seeker in a handoff',
+  user: 'User',
+  partner: 'Partner',
+  dispute: 'Dispute',
+  refund: 'Refund',
+  transfer: 'Payout',
+};
+
+/** Report types and Parking Info categories. */
+export const CATEGORY_LABELS = {
+  empty: 'Empty spot',
+  busy: 'Busy',
+  full: 'Full',
+  ...PARKING_INFO_CATEGORY_LABELS,
+};
+
+export const LISTING_STATUS_TAGS = {
+  pending_verification: { label: 'Awaiting verification', tone: 'warning' },
+  verified: { label: 'Verified', tone: 'success' },
+  rejected: { label: 'Rejected', tone: 'error' },
+  paused: { label: 'Paused', tone: 'neutral' },
+};
+
+export const SUSPENDED_TAG = { label: 'Suspended', tone: 'error' };
