@@ -6,7 +6,7 @@ const DRIVING_SPEED_METERS_PER_SECOND = 14;
 const STATIONARY = { accuracyMeters: 5, speedMetersPerSecond: 0, headingDegrees: null };
 
 /** One fix for each second of a drive along `points`, ending with a stop. */
-function planDrive(points) {
+export function planDrive(points) {
   const fixes = [];
   let offsetMeters = 0;
   points.slice(1).forEach((end, index) => {

@@ -8,6 +8,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createMemoryNotifications } from './memoryNotifications.js';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.js';
 import { createPreviewMaps } from './previewMaps.js';
+import { createPreviewNotifications } from './previewNotifications.js';
 import { PreviewPager } from './PreviewPager.js';
 
 // A browser test sets these before the page loads.
@@ -29,7 +30,9 @@ if (maybeCompleteAuthSession().type !== 'success') {
     platformAdapters: {
       tokenStore: browserTokenStore,
       location: deviceLocation,
-      localNotifications: createMemoryNotifications(),
+      // A banner would cover the header in browser tests and screenshots, which have no controls.
+      localNotifications:
+        options.hasControls === false ? createMemoryNotifications() : createPreviewNotifications(),
       createPushGateway: createSocketPushGateway,
       createPhotoFile: async (uri) => (await fetch(uri)).blob(),
       maps: createPreviewMaps(options.apiUrl),

@@ -31,3 +31,21 @@ body {
   font: 10px system-ui;
   white-space: nowrap;
 }
+
+.preview-notification {
+  position: fixed;
+  top: 8px;
+  left: 8px;
+  z-index: 10000;
+  display: grid;
+  gap: 2px;
+  width: calc(100% - 16px);
+  max-width: 420px;
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 16px;
+  background: white;
+  box-shadow: 0 4px 16px rgb(0 0 0 / 30%);
+  font: 14px system-ui;
+  text-align: left;
+}

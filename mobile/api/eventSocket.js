@@ -18,7 +18,7 @@ export function createEventSocket(httpClient) {
 }
 
 /** Calls made during a run, or within `intervalMs` of its start, collapse into one more run. */
-function throttleAsync(action, intervalMs) {
+export function throttleAsync(action, intervalMs) {
   let isRunning = false;
   let isRequested = false;
   return async function requestRun() {

@@ -1,5 +1,6 @@
 import { useBookingReminders } from '../hooks/bookings/useBookingReminders.js';
 import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery.js';
+import { useSavedPositionTracking } from '../hooks/notifications/useSavedPositionTracking.js';
 import { useHandoffResume } from '../hooks/offers/useHandoffResume.js';
 import { usePositionSharing } from '../hooks/offers/usePositionSharing.js';
 import { useAchievementDialogs } from '../hooks/profile/useAchievementDialogs.js';
@@ -10,6 +11,7 @@ export function SessionEffects() {
   useBookingReminders();
   useHandoffResume();
   useNotificationDelivery();
+  useSavedPositionTracking();
   usePositionSharing();
   return null;
 }

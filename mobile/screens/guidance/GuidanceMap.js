@@ -15,7 +15,7 @@ export function GuidanceMap({ title, progress, remainder, isMuted, onToggleMute 
     <View style={styles.frame}>
       <BaseMap {...camera.mapProps} testID="guidance-map">
         {remainder && !progress.hasArrived && (
-          <RouteLine points={remainder.points} isDashed={isDirect} />
+          <RouteLine key={String(isDirect)} points={remainder.points} isDashed={isDirect} />
         )}
         <PinMarker kind="destination" lat={destination.lat} lng={destination.lng} label={title} />
         {remainder && <UserMarker lat={remainder.position.lat} lng={remainder.position.lng} />}

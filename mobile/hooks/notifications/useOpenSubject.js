@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import useLatestCallback from 'use-latest-callback';
+import { useMarkRead } from './useInbox.js';
+
+function navigateToSubject(navigation, { type, refId, lat, lng }) {
+  switch (type) {
+    case 'report':
+      return navigation.popTo('Tabs', {
+        screen: 'Map',
+        params: { focusPin: { layer: 'reports', id: refId, lat, lng } },
+      });
+    case 'offer':
+    case 'handoff':
+      return navigation.navigate('Offer', { offerId: refId });
+    case 'booking':
+      return navigation.navigate('Booking', { bookingId: refId });
+    case 'hosting':
+      return navigation.navigate('HostDashboard');
+    case 'my_car':
+      return navigation.navigate('MyCar');
+    default:
+      return navigation.navigate('Inbox');
+  }
+}
+
+/** @returns {(subject: object) => void} Opens what a notification is about, and marks it as read. */
+export function useOpenSubject() {
+  const navigation = useNavigation();
+  const { mutate: markRead } = useMarkRead();
+
+  return useLatestCallback((subject) => {
+    if (subject.refId) markRead({ refId: subject.refId });
+    navigateToSubject(navigation, subject);
+  });
+}

@@ -1,0 +1,173 @@
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { planDrive } from '@curbloop/dev-mobile/simulatedLocation.js';
+import { formatCoordinates, offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { decodePolyline } from '@curbloop/domain/mapData/polyline.js';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { device, setAirplaneMode } from '../native/device.js';
+import { keepAwakeTags, spokenTexts } from '../native/speech.js';
+import { pressControl, pressMarker, renderApp } from '../support/renderApp.js';
+import { createTestUser, startTestServer, testServer } from '../support/testServer.js';
+
+startTestServer({ hasDemoTown: true });
+
+let reporter;
+// Positions in the demo town. The route follows Market Street, Main Street and Chestnut Street.
+let origin;
+let destination;
+
+beforeAll(async () => {
+  origin = offsetPosition(testServer.mapCenter, 200, 279);
+  destination = offsetPosition(testServer.mapCenter, 160, 42);
+  reporter = await createTestUser();
+  await reporter.post('/reports', { ...destination, type: 'empty' });
+});
+
+beforeEach(() => {
+  spokenTexts.length = 0;
+});
+
+async function openReport(options) {
+  const app = await renderApp({ user: await createTestUser(), position: origin, ...options });
+  await pressMarker('Empty spot report');
+  return app;
+}
+
+async function startGuidance() {
+  const { location } = await openReport();
+  await pressControl('Navigate');
+  await screen.findByText('Turn left onto Main Street');
+  return location;
+}
+
+/** One fix for each second of a drive along the streets. */
+async function planStreetDrive(from, to) {
+  const query = new URLSearchParams({
+    origin: formatCoordinates(from),
+    destination: formatCoordinates(to),
+    ...(from.headingDegrees && { headingDegrees: from.headingDegrees }),
+  });
+  return planDrive(decodePolyline((await reporter.get(`/routes?${query}`)).body.polyline));
+}
+
+function countRouteRequests() {
+  return device.requests.filter(({ path }) => path === '/routes').length;
+}
+
+async function driveThrough(location, fixes) {
+  for (const fix of fixes) await act(async () => location.moveTo(fix));
+}
+
+/** Stays on Market Street past the turn, until the app asks for a new route. Returns the last fix. */
+async function missTurn(location) {
+  const fixes = await planStreetDrive(origin, offsetPosition(testServer.mapCenter, 300, 99));
+  for (const fix of fixes) {
+    await driveThrough(location, [fix]);
+    if (countRouteRequests() > 1 || screen.queryByText('Off the route')) return fix;
+  }
+}
+
+describe('a drive with one wrong turn', () => {
+  it('gives the instructions in order, one new route and an arrival', async () => {
+    const location = await startGuidance();
+
+    const lastFix = await missTurn(location);
+    await screen.findByText('Turn left onto 1st Avenue');
+    await driveThrough(location, await planStreetDrive(lastFix, destination));
+
+    expect(spokenTexts).toEqual([]);
+    expect(countRouteRequests()).toBe(2);
+    expect(screen.getByText("You've arrived")).toBeOnTheScreen();
+  });
+});
+
+describe('Guidance', () => {
+  it('speaks nothing more once it is muted', async () => {
+    const location = await startGuidance();
+    await pressControl('Mute directions');
+    await screen.findByLabelText('Unmute directions');
+    spokenTexts.length = 0;
+
+    await driveThrough(location, [testServer.mapCenter, destination]);
+
+    expect(spokenTexts).toEqual([]);
+  });
+
+  it('keeps the screen on until the directions end', async () => {
+    await startGuidance();
+    expect(keepAwakeTags.size).toBe(1);
+
+    await pressControl('End directions');
+
+    expect(keepAwakeTags.size).toBe(0);
+  });
+
+  it('gives walking directions', async () => {
+    await startGuidance();
+
+    await pressControl('Walk', 'radio');
+
+    await waitFor(() => expect(spokenTexts).toContainEqual(expect.stringMatching(/^Walk /)));
+  });
+
+  it("opens the destination in the phone's maps app", async () => {
+    await startGuidance();
+
+    await pressControl('Open in Maps');
+
+    const { searchParams } = new URL(Linking.openURL.mock.lastCall[0]);
+    const parameterName = Platform.OS === 'ios' ? 'daddr' : 'destination';
+    expect(searchParams.get(parameterName)).toBe(formatCoordinates(destination));
+  });
+
+  it('says that a route outside the imported streets is an estimate', async () => {
+    const position = createUniquePosition();
+    await reporter.post('/reports', { ...offsetPosition(position, 300, 0), type: 'empty' });
+    await openReport({ position });
+
+    await pressControl('Navigate');
+
+    expect(await screen.findByText(/no street directions here/)).toBeOnTheScreen();
+  });
+
+  it('starts once the user allows location', async () => {
+    await openReport({ permission: 'denied' });
+    await pressControl('Navigate');
+
+    await pressControl('Allow location');
+
+    expect(await screen.findByText('Turn left onto Main Street')).toBeOnTheScreen();
+  });
+});
+
+describe('Guidance offline', () => {
+  async function startOffline() {
+    await openReport();
+    setAirplaneMode(true);
+    await pressControl('Navigate');
+    await screen.findByText(/Reconnect to get a route/);
+  }
+
+  it('gives the direction of the destination', async () => {
+    await startOffline();
+
+    expect(screen.getByText('Head east')).toBeOnTheScreen();
+  });
+
+  it('loads the route on reconnect with no tap', async () => {
+    await startOffline();
+
+    setAirplaneMode(false);
+
+    expect(await screen.findByText('Turn left onto Main Street')).toBeOnTheScreen();
+  });
+
+  it('continues along a route that is already loaded', async () => {
+    const location = await startGuidance();
+    setAirplaneMode(true);
+
+    await driveThrough(location, [testServer.mapCenter, destination]);
+
+    expect(screen.getByText("You've arrived")).toBeOnTheScreen();
+  });
+});
