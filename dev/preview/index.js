@@ -32,7 +32,9 @@ if (maybeCompleteAuthSession().type !== 'success') {
       location: deviceLocation,
       // A banner would cover the header in browser tests and screenshots, which have no controls.
       localNotifications:
-        options.hasControls === false ? createMemoryNotifications() : createPreviewNotifications(),
+        options.hasControls === false
+          ? createMemoryNotifications({ isGranted: options.areNotificationsGranted })
+          : createPreviewNotifications(),
       createPushGateway: createSocketPushGateway,
       createPhotoFile: async (uri) => (await fetch(uri)).blob(),
       maps: createPreviewMaps(options.apiUrl),

@@ -5,7 +5,7 @@ import { Server } from 'socket.io';
 import { verifyAccessToken } from '../services/accounts/accessTokens.js';
 import { getSessionUser } from '../services/accounts/sessions.js';
 import { getCellRoom, getSessionRoom, getUserRoom } from '../services/events.js';
-import { getRecipientRoom, pushToLocalRecipients } from '../services/notifications/push.js';
+import { pushToLocalRecipients } from '../services/notifications/push.js';
 
 const MAX_WATCHED_CELLS = 64;
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
@@ -29,8 +29,7 @@ function listViewportRooms(bbox) {
 
 function handleConnection(socket) {
   let viewportRooms = [];
-  const { userId, sessionId, recipientNumber } = socket.data;
-  socket.join([getUserRoom(userId), getSessionRoom(sessionId), getRecipientRoom(recipientNumber)]);
+  socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
 
   socket.on('watchViewport', (bboxText, acknowledge) => {
     const { success: isWatching, data: bbox } = bboxQuerySchema.safeParse(bboxText);

@@ -60,7 +60,7 @@ async function driveThrough(location, fixes) {
 
 /** Stays on Market Street past the turn, until the app asks for a new route. Returns the last fix. */
 async function missTurn(location) {
-  const fixes = await planStreetDrive(origin, offsetPosition(testServer.mapCenter, 300, 99));
+  const fixes = await planStreetDrive(origin, offsetPosition(testServer.mapCenter, 200, 93));
   for (const fix of fixes) {
     await driveThrough(location, [fix]);
     if (countRouteRequests() > 1 || screen.queryByText('Off the route')) return fix;
@@ -72,7 +72,7 @@ describe('a drive with one wrong turn', () => {
     const location = await startGuidance();
 
     const lastFix = await missTurn(location);
-    await screen.findByText('Turn left onto 1st Avenue');
+    await screen.findByText('Turn right onto 2nd Avenue');
     await driveThrough(location, await planStreetDrive(lastFix, destination));
 
     expect(spokenTexts).toEqual([]);

@@ -1,4 +1,5 @@
 import { NOTIFICATION_RADIUS_METERS } from '@curbloop/domain/notifications/limits.js';
+import pLimit from 'p-limit';
 import { insertNearbyNotification, selectVisiblePin } from '../../db/notifications/recipients.js';
 import { runInTransaction } from '../transaction.js';
 import { scheduleErasure } from './erasure.js';
@@ -11,23 +12,32 @@ const REPORT_TEXTS = {
 };
 const OFFER_TEXT = { title: 'Switch Offer nearby', body: 'A driver is about to leave their spot.' };
 
-/** Reads the public pin, so an offer's recipients depend only on its approximate position. */
-export async function fanOutNotification(context, { type, authorId, pinId }) {
-  const createdAt = context.clock.now();
-  const pin = await selectVisiblePin(context.db, pinId, createdAt);
-  if (!pin) return;
+// One fan-out at a time, so that a burst of them leaves the database's other cores to requests.
+const limitConcurrency = pLimit(1);
 
-  const notification = await runInTransaction(context, async (transaction) => {
-    const row = await insertNearbyNotification(transaction.db, {
-      ...(type === 'offer' ? OFFER_TEXT : REPORT_TEXTS[pin.reportType]),
-      type,
-      createdAt,
-      pin,
-      radiusMeters: NOTIFICATION_RADIUS_METERS[type],
-      excludedUserIds: [authorId, ...(pin.excludedUserIds ?? [])],
-    });
-    if (row) await scheduleErasure(transaction, row);
-    return row;
+/** Reads the public pin, so an offer's recipients depend only on its approximate position. */
+async function storeNotification(transaction, { type, authorId, pinId }) {
+  const createdAt = transaction.clock.now();
+  const pin = await selectVisiblePin(transaction.db, pinId, createdAt);
+  if (!pin) return null;
+
+  const notification = await insertNearbyNotification(transaction.db, {
+    ...(type === 'offer' ? OFFER_TEXT : REPORT_TEXTS[pin.reportType]),
+    type,
+    createdAt,
+    pin,
+    radiusMeters: NOTIFICATION_RADIUS_METERS[type],
+    excludedUserIds: [authorId, ...(pin.excludedUserIds ?? [])],
   });
-  if (notification) await pushToRecipients(context, notification.id);
+  if (notification) await scheduleErasure(transaction, notification);
+  return notification;
+}
+
+export function fanOutNotification(context, event) {
+  return limitConcurrency(async () => {
+    const notification = await runInTransaction(context, (transaction) =>
+      storeNotification(transaction, event),
+    );
+    if (notification) await pushToRecipients(context, notification.id);
+  });
 }

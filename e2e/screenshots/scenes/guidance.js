@@ -1,0 +1,63 @@
+import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+
+const LONG_STREET_NAME = 'North Lakeshore Memorial Boulevard Service Road';
+
+/** Serves each route with `changeRoute` applied to it. */
+async function changeRoutes(page, changeRoute) {
+  await page.route('**/routes?*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: changeRoute(await response.json()) });
+  });
+}
+
+export async function captureScene({ mapCenter, createUser, openPhone, savePhoneScreen }) {
+  const origin = offsetPosition(mapCenter, 200, 279);
+  const destination = offsetPosition(mapCenter, 160, 42);
+  const user = await createUser();
+  await user.put('/me/saved-position', origin);
+  await (await createUser()).post('/reports', { ...destination, type: 'empty' });
+
+  async function openGuidance(page) {
+    await pressControl(page, /^Inbox/);
+    await pressControl(page, /Empty spot nearby/);
+    await pressControl(page, 'Navigate');
+  }
+
+  const page = await openPhone({ user, position: origin, permission: 'denied' });
+  await openGuidance(page);
+  await savePhoneScreen(page, 'location-off');
+
+  await pressControl(page, 'Allow location');
+  await waitForText(page, 'Turn left');
+  await savePhoneScreen(page, 'drive');
+
+  await pressControl(page, 'Show the whole route');
+  await pressControl(page, 'Mute directions');
+  await setAirplaneMode(page, true);
+  await movePhone(page, offsetPosition(mapCenter, 120, 200));
+  await waitForText(page, 'Off the route');
+  await savePhoneScreen(page, 'offline-off-route');
+
+  await page.route('**/routes?*', (route) => route.abort());
+  await movePhone(page, origin);
+  await pressControl(page, 'Walk', 'radio');
+  await setAirplaneMode(page, false);
+  await waitForText(page, "We couldn't get a route");
+  await savePhoneScreen(page, 'error');
+
+  await changeRoutes(page, (route) => ({ ...route, isEstimate: true }));
+  await waitForText(page, 'no street directions');
+  await savePhoneScreen(page, 'estimate');
+
+  await changeRoutes(page, (route) =>
+    JSON.parse(JSON.stringify(route).replace(/(Main|Chestnut) Street/g, LONG_STREET_NAME)),
+  );
+  await pressControl(page, 'Drive', 'radio');
+  await waitForText(page, LONG_STREET_NAME);
+  await savePhoneScreen(page, 'long-names');
+
+  await movePhone(page, destination);
+  await waitForText(page, "You've arrived");
+  await savePhoneScreen(page, 'arrived');
+}

@@ -1,0 +1,61 @@
+import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+
+async function fillInbox({ mapCenter, createUser }, user) {
+  const otherUser = await createUser({ initialPoints: 50 });
+  const offer = await postOffer(user, mapCenter);
+  await postOfferAction(otherUser, offer, 'accept');
+  await postOfferAction(otherUser, offer, 'cancel');
+  await user.post('/notifications/read', {});
+  await otherUser.post('/reports', { ...offsetPosition(mapCenter, 700, 90), type: 'full' });
+  await otherUser.post('/reports', { ...offsetPosition(mapCenter, 150, 0), type: 'empty' });
+  await postOffer(otherUser, offsetPosition(mapCenter, 500, 200));
+}
+
+async function captureEmptyInbox({ createUser, openPhone, savePhoneScreen }) {
+  const page = await openPhone({ user: await createUser() });
+  await page.route('**/notifications', (route) => route.abort());
+  await page.addInitScript(() => {
+    localStorage.removeItem('queryCache');
+    window.previewOptions.areNotificationsGranted = false;
+  });
+  await page.reload();
+  await pressControl(page, 'Inbox');
+  await waitForText(page, "Couldn't load this");
+  await savePhoneScreen(page, 'inbox-error');
+
+  await page.unroute('**/notifications');
+  await pressControl(page, 'Retry');
+  await waitForText(page, 'Nothing new');
+  await savePhoneScreen(page, 'inbox-empty-denied');
+  await page.close();
+}
+
+export async function captureScene(scene) {
+  const { mapCenter, createUser, openPhone, savePhoneScreen } = scene;
+  await captureEmptyInbox(scene);
+
+  const user = await createUser({ initialPoints: 1250 });
+  await user.put('/me/saved-position', mapCenter);
+  await fillInbox(scene, user);
+  const page = await openPhone({ user });
+  await page.getByLabel('Inbox, 3 unread').waitFor();
+  await savePhoneScreen(page, 'badge');
+
+  await pressControl(page, /^Inbox/);
+  await savePhoneScreen(page, 'inbox');
+  await setAirplaneMode(page, true);
+  await savePhoneScreen(page, 'inbox-offline');
+  await setAirplaneMode(page, false);
+
+  await pressControl(page, 'Notification settings');
+  await savePhoneScreen(page, 'settings');
+  await pressControl(page, 'Pin a place');
+  await page.getByLabel('Address or place').fill('12 Maple Street');
+  await pressControl(page, /^12 Maple Street/);
+  await savePhoneScreen(page, 'pin-place');
+  await pressControl(page, 'Pin this place');
+  await page.getByText('Follow me instead').scrollIntoViewIfNeeded();
+  await savePhoneScreen(page, 'settings-pinned');
+}
