@@ -12,8 +12,8 @@ const SPEECH_OPTIONS = {
   useApplicationAudioSession: false,
 };
 
-/** Speaks each cue of `progress` once, while the screen is focused. Mute is kept between trips. */
-export function useSpokenGuidance({ course, cue, hasArrived }) {
+/** Speaks each cue and `announcement` once, while the screen is focused. Mute is kept between trips. */
+export function useSpokenGuidance({ course, cue, hasArrived }, announcement) {
   const [isMuted, storeIsMuted] = useStoredValue('isGuidanceMuted');
   const isAudible = useIsFocused() && !isMuted;
   const isSettingLoaded = isMuted !== undefined;
@@ -29,6 +29,10 @@ export function useSpokenGuidance({ course, cue, hasArrived }) {
       Speech.stop();
     };
   }, [isAudible, course]);
+
+  useEffect(() => {
+    if (isSettingLoaded && announcement) speakText(announcement);
+  }, [isSettingLoaded, announcement, speakText]);
 
   useEffect(() => {
     if (!isSettingLoaded) return;

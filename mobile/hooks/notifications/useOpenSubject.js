@@ -15,7 +15,7 @@ function navigateToSubject(navigation, { type, refId, lat, lng }) {
     case 'booking':
       return navigation.navigate('Booking', { bookingId: refId });
     case 'hosting':
-      return navigation.navigate('HostDashboard');
+      return navigation.navigate('HostDashboard', { subjectId: refId });
     case 'my_car':
       return navigation.navigate('MyCar');
     default:

@@ -18,12 +18,12 @@ import { createMapsUrl } from '../../utils/guidance/mapsUrl.js';
 import { GuidanceMap } from './GuidanceMap.js';
 import { GuidanceNotice } from './GuidanceNotice.js';
 
-function Trip({ destination, title, mode, onFix, onArrive, children }) {
+function Trip({ destination, title, mode, announcement, onFix, onArrive, children }) {
   const insets = useSafeAreaInsets();
   const nowMs = useServerTime(MINUTE_MS);
   const { permission, fix } = usePosition();
   const { progress, isRouteFailing } = useGuidance({ destination, mode, fix });
-  const { isMuted, toggleMute } = useSpokenGuidance(progress);
+  const { isMuted, toggleMute } = useSpokenGuidance(progress, announcement);
   const remainder = fix && calculateRemainder(progress, fix);
   const { hasArrived } = progress;
   // Releasing the lock fails on Android once the activity is destroyed.
@@ -75,6 +75,7 @@ function Trip({ destination, title, mode, onFix, onArrive, children }) {
  * Turn-by-turn guidance that fills a stack screen. A new `destination` or `mode` starts a new trip.
  *
  * @param {'drive' | 'walk'} [props.mode]
+ * @param {string | null} [props.announcement] Spoken once when it appears, unless muted.
  * @param {() => void} [props.onArrive] Called once for each trip.
  * @param {React.ReactNode} [props.children] The bottom panel's content, shown in every state.
  */

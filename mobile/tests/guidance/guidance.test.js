@@ -75,7 +75,20 @@ describe('a drive with one wrong turn', () => {
     await screen.findByText('Turn right onto 2nd Avenue');
     await driveThrough(location, await planStreetDrive(lastFix, destination));
 
-    expect(spokenTexts).toEqual([]);
+    expect(spokenTexts).toEqual([
+      'Drive east on Market Street. Then Turn left onto Main Street.',
+      'In 700 feet, turn left onto Main Street.',
+      'Turn left onto Main Street. Then Turn right onto Chestnut Street.',
+      'Drive east on Market Street. Then Turn right onto 2nd Avenue.',
+      'In 600 feet, turn right onto 2nd Avenue.',
+      'Turn right onto 2nd Avenue.',
+      'Turn right onto Walnut Street.',
+      'In 800 feet, turn right onto Main Street.',
+      'Turn right onto Main Street.',
+      'In 800 feet, turn right onto Chestnut Street.',
+      'Turn right onto Chestnut Street. Then You will arrive at your destination.',
+      'You have arrived at your destination.',
+    ]);
     expect(countRouteRequests()).toBe(2);
     expect(screen.getByText("You've arrived")).toBeOnTheScreen();
   });
