@@ -1,1 +1,7 @@
-export const moderationScreens = [];
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen.js';
+import { FlagScreen } from '../../screens/moderation/FlagScreen.js';
+
+export const moderationScreens = [
+  { name: 'Flag', component: FlagScreen, options: { title: 'Flag or block' } },
+  { name: 'DeleteAccount', component: DeleteAccountScreen, options: { title: 'Delete account' } },
+];
