@@ -57,5 +57,10 @@ export function isDirectOption({ type }) {
 
 /** The option is known to cost neither money nor points. */
 export function isFreeOption(option) {
-  return isDirectOption(option) && option.costCents === 0;
+  return option.type === 'report' || option.hasFee === false;
+}
+
+/** False for an offer that the driver lacks the points to accept. */
+export function isUsableOption(option) {
+  return option.type !== 'offer' || option.hasEnoughPoints;
 }

@@ -1,6 +1,7 @@
 import { REPORT_LIFETIME_MS } from '../map/reports.js';
 import { HOLD_DURATION_MS } from '../offers/limits.js';
 import { SECOND_MS, toEpochMs } from '../time.js';
+import { isUsableOption } from './options.js';
 
 export const MAX_WALK_SECONDS = 15 * 60;
 export const MAX_OFFER_LATENESS_SECONDS = 3 * 60;
@@ -71,10 +72,6 @@ function calculateScoreSeconds(option, { nowMs, durationMinutes, lowestPriceCent
   );
 }
 
-function lacksPoints(option) {
-  return option.type === 'offer' && !option.hasEnoughPoints;
-}
-
 /**
  * Drops the options that the driver cannot use in time, and sorts the others, best first. The score
  * is in seconds: drive + wait + 2 × walk + a fee penalty + the expected time lost if the space is
@@ -96,7 +93,7 @@ export function rankParkingOptions(options, { nowMs, durationMinutes }) {
     .sort((first, second) => first.scoreSeconds - second.scoreSeconds)
     .map(({ option }) => option);
   return [
-    ...rankedOptions.filter((option) => !lacksPoints(option)),
-    ...rankedOptions.filter(lacksPoints),
+    ...rankedOptions.filter(isUsableOption),
+    ...rankedOptions.filter((option) => !isUsableOption(option)),
   ];
 }

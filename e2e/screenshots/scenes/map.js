@@ -1,31 +1,17 @@
-import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { seedStreetActivity } from '../../support/streetActivity.js';
 
-const REPORTS = [
-  { type: 'empty', spaces: 2, distanceMeters: 160, bearingDegrees: 250 },
-  { type: 'empty', distanceMeters: 420, bearingDegrees: 215 },
-  { type: 'empty', distanceMeters: 420, bearingDegrees: 215 },
-  { type: 'busy', distanceMeters: 430, bearingDegrees: 100 },
-  { type: 'full', distanceMeters: 480, bearingDegrees: 10 },
-  { type: 'full', distanceMeters: 560, bearingDegrees: 330 },
-];
-
-export async function captureScene({ mapCenter, createUser, openPhone, savePhoneScreen }) {
-  const author = await createUser();
-  for (const { distanceMeters, bearingDegrees, ...fields } of REPORTS) {
-    await author.post('/reports', {
-      ...offsetPosition(mapCenter, distanceMeters, bearingDegrees),
-      ...fields,
-    });
+async function captureSheets({ savePhoneScreen, mapCenter }, page) {
+  const markerLabels = {
+    'report-details': 'Empty spot report',
+    'car-park': 'Central Station Parking',
+    zone: 'Zone: Spaces free',
+  };
+  for (const [name, label] of Object.entries(markerLabels)) {
+    await page.getByRole('button', { name: label }).first().dispatchEvent('click');
+    await savePhoneScreen(page, name);
+    await pressControl(page, 'Close');
   }
-
-  const page = await openPhone({ user: await createUser({ initialPoints: 45 }) });
-  await page.getByLabel('Empty spot report').first().waitFor();
-  await savePhoneScreen(page, 'map');
-
-  await pressControl(page, 'Empty spot report');
-  await savePhoneScreen(page, 'report-details');
-  await pressControl(page, 'Close');
 
   await movePhone(page, { ...mapCenter, speedMetersPerSecond: 10 });
   await pressControl(page, 'Report');
@@ -35,8 +21,34 @@ export async function captureScene({ mapCenter, createUser, openPhone, savePhone
   await pressControl(page, "I'm not the driver");
   await waitForText(page, 'Report posted');
   await savePhoneScreen(page, 'report-posted');
-
-  await setAirplaneMode(page, true);
   await page.getByText('Report posted').waitFor({ state: 'detached' });
+}
+
+async function captureSearch({ savePhoneScreen }, page) {
+  await pressControl(page, 'Search for an address');
+  await page.getByLabel('Where are you going?').fill('qqqq');
+  await waitForText(page, 'No matches');
+  await savePhoneScreen(page, 'search-empty');
+  await page.getByLabel('Where are you going?').fill('sta');
+  await waitForText(page, 'Central Station');
+  await savePhoneScreen(page, 'search');
+  await pressControl(page, /^Central Station,/);
+  await savePhoneScreen(page, 'location-denied');
+  await pressControl(page, 'Destination: Central Station');
+  await savePhoneScreen(page, 'search-recent');
+}
+
+export async function captureScene(scene) {
+  const { createUser, openPhone, savePhoneScreen } = scene;
+  await seedStreetActivity(scene);
+
+  const page = await openPhone({ user: await createUser({ initialPoints: 45 }) });
+  await page.getByLabel('Empty spot report').first().waitFor();
+  await savePhoneScreen(page, 'map');
+  await captureSheets(scene, page);
+  await setAirplaneMode(page, true);
   await savePhoneScreen(page, 'offline');
+  await page.close();
+
+  await captureSearch(scene, await openPhone({ user: await createUser(), permission: 'blocked' }));
 }

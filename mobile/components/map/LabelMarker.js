@@ -8,10 +8,11 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const TEXT_PROPS = {
   cluster: { variant: 'strong', color: colors.onPrimary },
   price: { variant: 'label', color: colors.primary },
+  rank: { variant: 'tag', color: colors.onPrimary },
   zone: { variant: 'tag' },
 };
 
-/** @param {'cluster' | 'price' | 'zone'} props.variant `onPress` receives `id`. */
+/** @param {'cluster' | 'price' | 'rank' | 'zone'} props.variant `onPress` receives `id`. */
 export const LabelMarker = memo(function LabelMarker({
   id,
   variant,
@@ -26,13 +27,13 @@ export const LabelMarker = memo(function LabelMarker({
   return (
     <Marker
       ref={markerRef}
-      accessibilityRole="button"
+      accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={label}
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={CENTER_ANCHOR}
       tracksViewChanges={false}
       zIndex={variant === 'zone' ? 1 : 3}
-      onPress={() => onPress(id)}
+      onPress={() => onPress?.(id)}
     >
       {/* Android shows a bitmap of this view, which is redrawn after each new text is laid out. */}
       <View
@@ -69,6 +70,14 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.card,
+  },
+  rank: {
+    width: 26,
+    height: 26,
+    paddingHorizontal: 0,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.primary,
   },
   zone: { height: 24, backgroundColor: withAlpha(colors.card, 0.85) },
 });

@@ -1,35 +1,75 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { createRegion, getRegionBbox, toLatLng } from '../../utils/map/regions.js';
+import { calculateDistanceMeters, calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import {
+  addPaddingToRegion,
+  createRegion,
+  fromLatLng,
+  getRegionBbox,
+  toLatLng,
+} from '../../utils/map/regions.js';
 
-const NEIGHBORHOOD_RADIUS_METERS = 550;
+const NEIGHBORHOOD_RADIUS_METERS = 450;
 const CLUSTER_ZOOM_FACTOR = 3;
+// A stationary phone's fix drifts by less than this.
+const MIN_FOLLOW_DISTANCE_METERS = 15;
 
-/** The Map's camera. It follows `fix` until the user pans or the app moves it elsewhere. */
-export function useMapCamera(initialCenter, fix) {
+/**
+ * The camera of a map. It follows `fix` until the user pans or zooms, or the app moves it elsewhere.
+ *
+ * @param {object} [mapPadding] For a full-screen map: the edges that controls cover. Apple's and
+ *   Google's legal marks and the map's centre stay inside them.
+ */
+export function useMapCamera(initialCenter, fix, mapPadding) {
   const mapRef = useRef(null);
+  const { height } = useWindowDimensions();
   const [initialRegion] = useState(() => createRegion(initialCenter, NEIGHBORHOOD_RADIUS_METERS));
   const [region, setRegion] = useState(initialRegion);
+  const [targetRegion, setTargetRegion] = useState(null);
   const [isReady, setIsReady] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
-  const { lat, lng } = fix ?? {};
+  const center = fromLatLng(region);
+  const { top = 0, bottom = 0 } = mapPadding ?? {};
+
+  const centerOnPosition = useLatestCallback((position) => {
+    if (calculateDistanceMeters(center, position) >= MIN_FOLLOW_DISTANCE_METERS)
+      mapRef.current.animateCamera({ center: toLatLng(position) });
+  });
+
+  // The native map ignores a command until it is ready.
+  useEffect(() => {
+    if (isReady && isFollowing && fix) centerOnPosition(fix);
+  }, [isReady, isFollowing, fix, centerOnPosition]);
 
   useEffect(() => {
-    if (isReady && isFollowing && lat !== undefined)
-      mapRef.current.animateCamera({ center: toLatLng({ lat, lng }) });
-  }, [isReady, isFollowing, lat, lng]);
+    if (isReady && targetRegion) mapRef.current.animateToRegion(targetRegion);
+  }, [isReady, targetRegion]);
 
-  const showPosition = useCallback((position) => {
+  const showPosition = useCallback((position, radiusMeters = NEIGHBORHOOD_RADIUS_METERS) => {
     setIsFollowing(false);
-    mapRef.current.animateToRegion(createRegion(position, NEIGHBORHOOD_RADIUS_METERS));
+    setTargetRegion(createRegion(position, radiusMeters));
   }, []);
 
+  const bbox = useMemo(
+    () => getRegionBbox(addPaddingToRegion(region, { top, bottom }, height)),
+    [region, top, bottom, height],
+  );
+
   return {
-    bbox: getRegionBbox(region),
+    bbox,
+    center,
     mapProps: {
       ref: mapRef,
       initialRegion,
+      mapPadding,
       onMapReady: () => setIsReady(true),
       onPanDrag: () => setIsFollowing(false),
+      onDoublePress: () => setIsFollowing(false),
+      // A pinch has no event of its own, and Apple Maps never sets `isGesture`.
+      onTouchStart({ nativeEvent }) {
+        if (nativeEvent.touches.length > 1) setIsFollowing(false);
+      },
       onRegionChangeComplete: (newRegion) => setRegion(newRegion),
     },
     showPosition,
@@ -39,10 +79,10 @@ export function useMapCamera(initialCenter, fix) {
     },
     zoomIn(position) {
       setIsFollowing(false);
-      mapRef.current.animateToRegion({
+      setTargetRegion({
         ...toLatLng(position),
         latitudeDelta: region.latitudeDelta / CLUSTER_ZOOM_FACTOR,
-        longitudeDelta: region.longitudeDelta / CLUSTER_ZOOM_FACTOR,
+        longitudeDelta: calculateLongitudeSpan(bbox) / CLUSTER_ZOOM_FACTOR,
       });
     },
   };

@@ -1,9 +1,12 @@
+import { SECOND_MS } from '@curbloop/domain/time.js';
 import { Linking } from 'react-native';
 import { Banner } from '../../components/feedback/Banner.js';
 import { usePosition } from '../../context/PositionContext.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatAge } from '../../utils/format.js';
 
-export function OfflineBanner({ isOnline, viewport, nowMs, onRetry }) {
+export function OfflineBanner({ isOnline, viewport, onRetry }) {
+  const nowMs = useServerTime(5 * SECOND_MS);
   return (
     <Banner
       icon="cloud-offline-outline"
@@ -27,7 +30,7 @@ export function LocationBanner() {
     <Banner
       icon="location-outline"
       title={permission === 'approximate' ? 'Precise location is off' : 'Location is off'}
-      message="Reporting a spot needs your exact position."
+      message="Reports need your exact position. Search still works."
       actionLabel={canAskAgain ? 'Allow' : 'Settings'}
       onAction={canAskAgain ? requestPermission : () => Linking.openSettings()}
     />

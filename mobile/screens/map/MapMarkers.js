@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { ApproximateArea } from '../../components/map/ApproximateArea.js';
@@ -12,6 +12,14 @@ function countVisiblePins({ layerCounts }, hiddenLayers) {
   return Object.entries(layerCounts)
     .filter(([layer]) => !hiddenLayers.includes(layer))
     .reduce((total, [, count]) => total + count, 0);
+}
+
+function listVisiblePoints(pins, clusters, hiddenLayers) {
+  const visiblePins = pins.filter((pin) => !hiddenLayers.includes(pin.layer));
+  const visibleClusters = clusters
+    .map((cluster) => ({ ...cluster, count: countVisiblePins(cluster, hiddenLayers) }))
+    .filter((cluster) => cluster.count > 0);
+  return [...visiblePins, ...visibleClusters];
 }
 
 function renderGroup({ id, lat, lng, count, pins }, onPress) {
@@ -44,11 +52,11 @@ function renderGroup({ id, lat, lng, count, pins }, onPress) {
 /** One marker for each pin, or for each group of pins and server clusters that would overlap. */
 export function MapMarkers({ bbox, pins, clusters, hiddenLayers, onPressGroup }) {
   const { width } = useWindowDimensions();
-  const visiblePins = pins.filter((pin) => !hiddenLayers.includes(pin.layer));
-  const visibleClusters = clusters
-    .map((cluster) => ({ ...cluster, count: countVisiblePins(cluster, hiddenLayers) }))
-    .filter((cluster) => cluster.count > 0);
-  const groups = groupMarkers([...visiblePins, ...visibleClusters], calculateZoom(bbox, width));
+  const zoom = calculateZoom(bbox, width);
+  const groups = useMemo(
+    () => groupMarkers(listVisiblePoints(pins, clusters, hiddenLayers), zoom),
+    [pins, clusters, hiddenLayers, zoom],
+  );
 
   // Markers are memoized, so their callback must keep its identity.
   const handlePress = useLatestCallback((id) =>

@@ -1,139 +1,157 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
-import { SECOND_MS } from '@curbloop/domain/time.js';
-import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { IconButton } from '../../components/controls/IconButton.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
-import { ActionBar } from '../../components/map/ActionBar.js';
 import { BaseMap } from '../../components/map/BaseMap.js';
-import { LayerChips } from '../../components/map/LayerChips.js';
+import { PinMarker } from '../../components/map/PinMarker.js';
 import { UserMarker } from '../../components/map/UserMarker.js';
-import { ZoneTiles } from '../../components/map/ZoneTiles.js';
 import { usePosition } from '../../context/PositionContext.js';
+import { useFocusPin } from '../../hooks/map/useFocusPin.js';
 import { useMapCamera } from '../../hooks/map/useMapCamera.js';
+import { usePublicLots } from '../../hooks/map/usePublicLots.js';
 import { useViewport } from '../../hooks/map/useViewport.js';
+import { useParkedCar } from '../../hooks/parking/useParkedCar.js';
+import { useRecentSearches } from '../../hooks/search/useRecentSearches.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useServerTime } from '../../hooks/useServerTime.js';
-import { colors, spacing } from '../../theme.js';
-import { listLivePins, listLiveZones } from '../../utils/map/liveLayers.js';
+import { sizes, spacing } from '../../theme.js';
+import { fromLatLng } from '../../utils/map/regions.js';
 import { ActiveOfferBanner } from '../offers/ActiveOfferBanner.js';
 import { ReportSheet } from '../reports/ReportSheet.js';
+import { MapActions } from './MapActions.js';
 import { LocationBanner, OfflineBanner } from './MapBanners.js';
-import { MAP_LAYERS } from './mapLayers.js';
-import { MapMarkers } from './MapMarkers.js';
+import { MapContent } from './MapContent.js';
+import { MapTopControls } from './MapTopControls.js';
 import { SelectionSheet } from './SelectionSheet.js';
 
-const EXPIRY_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 // Zooming in does not separate pins that are this close, so they open as a list.
 const SAME_POSITION_METERS = 20;
 
-export function MapScreen({ navigation }) {
-  const config = useConfig();
+/** Centres on each new destination. With location denied, the last search stands in for the fix. */
+function useSearchedCenter(destination, permission, showPosition) {
+  const { recentSearches } = useRecentSearches();
+  const isLocationDenied = permission === 'denied' || permission === 'blocked';
+  const lastSearch = isLocationDenied ? recentSearches[0] : undefined;
+
+  useEffect(() => {
+    if (lastSearch) showPosition(lastSearch);
+  }, [lastSearch, showPosition]);
+
+  useEffect(() => {
+    if (destination) showPosition(destination);
+  }, [destination, showPosition]);
+}
+
+/** Takes the params `destination` and `focusPin: { layer, id, lat, lng }`. */
+export function MapScreen({ navigation, route }) {
+  const { destination, focusPin } = route.params ?? {};
+  const { mapCenter } = useConfig();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const tabInsets = useTabInsets();
-  const nowMs = useServerTime(EXPIRY_CHECK_INTERVAL_MS);
+  const { parkedCar } = useParkedCar();
   const { permission, fix, requestPermission } = usePosition();
-  const camera = useMapCamera(fix ?? config.mapCenter, fix);
-  const { viewport, error, isLoading, retryLoading } = useViewport(camera.bbox);
   const [hiddenLayers, setHiddenLayers] = useState([]);
   const [selection, setSelection] = useState(null);
   const [isReporting, setIsReporting] = useState(false);
+  const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
+
+  const camera = useMapCamera(fix ?? mapCenter, isFocused ? fix : null, {
+    top: tabInsets.paddingTop + sizes.input,
+    right: spacing.small,
+    bottom: tabInsets.paddingBottom + bottomControlsHeight,
+    left: spacing.small,
+  });
+  const { viewport, error, isLoading, retryLoading } = useViewport(camera.bbox);
+  const publicLots = usePublicLots(camera.bbox);
+  useSearchedCenter(destination, permission, camera.showPosition);
+  useFocusPin(focusPin, camera, (pin) => {
+    setHiddenLayers((layers) => layers.filter((layer) => layer !== pin.layer));
+    setSelection({ pin });
+  });
 
   useEffect(() => {
     if (permission === 'undetermined') requestPermission();
   }, [permission, requestPermission]);
 
-  const pins = viewport ? listLivePins(viewport, nowMs) : [];
-  const zones = viewport ? listLiveZones(viewport, nowMs) : [];
-  const selectZone = useLatestCallback((id) =>
-    setSelection({ zone: zones.find((zone) => zone.id === id) }),
-  );
-
-  function selectGroup(group) {
+  const openMyCar = useCallback(() => navigation.navigate('MyCar'), [navigation]);
+  const selectZone = useCallback((zone) => setSelection({ zone }), []);
+  const selectGroup = useLatestCallback((group) => {
     const isOnePosition = group.pins.every(
       (pin) => calculateDistanceMeters(pin, group) <= SAME_POSITION_METERS,
     );
     if (group.pins.length === 0 || !isOnePosition) camera.zoomIn(group);
     else setSelection(group.count === 1 ? { pin: group.pins[0] } : { pins: group.pins });
-  }
-
-  const canPost = isOnline && permission === 'precise';
-  const actions = [
-    {
-      label: 'Report',
-      icon: 'megaphone-outline',
-      disabled: !canPost,
-      onPress: () => setIsReporting(true),
-    },
-    config.switchOffersEnabled && {
-      label: "I'm leaving",
-      icon: 'swap-horizontal-outline',
-      disabled: !canPost,
-      onPress: () => navigation.navigate('CreateOffer'),
-    },
-    {
-      label: 'List my spot',
-      icon: 'home-outline',
-      onPress: () => navigation.navigate('ListingEditor'),
-    },
-  ].filter(Boolean);
-  const { offers, ...layersWithoutOffers } = MAP_LAYERS;
+  });
 
   return (
     <View style={styles.screen}>
-      <BaseMap {...camera.mapProps}>
-        {!hiddenLayers.includes('zones') && (
-          <ZoneTiles bbox={camera.bbox} zones={zones} onPress={selectZone} />
-        )}
-        <MapMarkers
+      <BaseMap
+        {...camera.mapProps}
+        onLongPress={({ nativeEvent }) =>
+          navigation.setParams({ destination: fromLatLng(nativeEvent.coordinate) })
+        }
+      >
+        <MapContent
           bbox={camera.bbox}
-          pins={pins}
-          clusters={viewport?.clusters ?? []}
+          viewport={viewport}
+          publicLots={publicLots}
           hiddenLayers={hiddenLayers}
+          onPressZone={selectZone}
           onPressGroup={selectGroup}
         />
+        {destination && (
+          <PinMarker
+            kind="destination"
+            lat={destination.lat}
+            lng={destination.lng}
+            label="Your destination"
+          />
+        )}
+        {parkedCar && (
+          <PinMarker
+            kind="car"
+            lat={parkedCar.lat}
+            lng={parkedCar.lng}
+            label="Your parked car"
+            onPress={openMyCar}
+          />
+        )}
         {fix && <UserMarker lat={fix.lat} lng={fix.lng} />}
       </BaseMap>
 
       <View style={[styles.overlay, tabInsets]}>
-        <LayerChips
-          layers={config.switchOffersEnabled ? MAP_LAYERS : layersWithoutOffers}
+        <MapTopControls
+          center={camera.center}
+          destination={destination}
+          isLoading={isLoading}
           hiddenLayers={hiddenLayers}
-          onChange={setHiddenLayers}
+          onChangeLayers={setHiddenLayers}
         />
-        <View style={styles.bottomControls}>
-          <View style={styles.buttonRow}>
-            {isLoading && <ActivityIndicator aria-label="Loading the map" color={colors.primary} />}
-            {fix && (
-              <IconButton
-                icon="locate-outline"
-                label="Show my location"
-                variant="floating"
-                onPress={camera.followUser}
-              />
-            )}
-          </View>
+        <View
+          onLayout={({ nativeEvent }) => setBottomControlsHeight(nativeEvent.layout.height)}
+          style={[styles.bottomControls, { bottom: tabInsets.paddingBottom }]}
+        >
           <ActiveOfferBanner />
           {isOnline && !error ? (
             <LocationBanner />
           ) : (
-            <OfflineBanner
-              isOnline={isOnline}
-              viewport={viewport}
-              nowMs={nowMs}
-              onRetry={retryLoading}
-            />
+            <OfflineBanner isOnline={isOnline} viewport={viewport} onRetry={retryLoading} />
           )}
-          <ActionBar actions={actions} />
+          <MapActions
+            destination={destination}
+            hasParkedCar={Boolean(parkedCar)}
+            onLocate={camera.followUser}
+            onReport={() => setIsReporting(true)}
+          />
         </View>
       </View>
 
       {selection && (
         <SelectionSheet
           selection={selection}
-          nowMs={nowMs}
           onSelect={setSelection}
           onClose={() => setSelection(null)}
         />
@@ -145,16 +163,12 @@ export function MapScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   bottomControls: {
+    position: 'absolute',
+    left: spacing.medium,
+    right: spacing.medium,
     gap: spacing.small,
-    paddingHorizontal: spacing.medium,
-    pointerEvents: 'box-none',
-  },
-  buttonRow: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: spacing.medium,
     pointerEvents: 'box-none',
   },
 });

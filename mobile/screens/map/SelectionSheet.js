@@ -1,18 +1,24 @@
+import { SECOND_MS } from '@curbloop/domain/time.js';
 import { AppText } from '../../components/content/AppText.js';
 import { DetailRow } from '../../components/content/DetailRow.js';
 import { ListRow } from '../../components/content/ListRow.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { Sheet } from '../../components/layout/Sheet.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatAge, formatCount } from '../../utils/format.js';
 import { describeZoneEvidence, OCCUPANCY_LABELS } from '../../utils/map/labels.js';
 import { MAP_LAYERS } from './mapLayers.js';
+import { PinAddress } from './PinAddress.js';
 
 /** @param {{ pin?: object, pins?: object[], zone?: object }} props.selection What was tapped on the map. */
-export function SelectionSheet({ selection: { pin, pins, zone }, nowMs, onSelect, onClose }) {
+export function SelectionSheet({ selection: { pin, pins, zone }, onSelect, onClose }) {
+  const nowMs = useServerTime(10 * SECOND_MS);
+
   if (pin) {
     const { getTitle, Details } = MAP_LAYERS[pin.layer];
     return (
       <Sheet title={getTitle(pin)} onClose={onClose}>
+        <PinAddress pin={pin} />
         <Details key={pin.id} pin={pin} onClose={onClose} />
       </Sheet>
     );

@@ -1,5 +1,6 @@
 import { listingLayer } from '../bookings/listingLayer.js';
 import { offerLayer } from '../offers/offerLayer.js';
+import { publicLotLayer } from '../parking/publicLotLayer.js';
 import { parkingInfoLayer } from '../parkingInfo/parkingInfoLayer.js';
 import { reportLayer } from '../reports/reportLayer.js';
 
@@ -14,6 +15,7 @@ export const MAP_LAYERS = {
   reports: reportLayer,
   offers: offerLayer,
   listings: listingLayer,
+  publicLots: publicLotLayer,
   parkingInfo: parkingInfoLayer,
   zones: { label: 'Zones', icon: 'grid-outline' },
 };

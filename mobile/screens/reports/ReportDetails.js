@@ -1,18 +1,32 @@
-import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { DetailRow } from '../../components/content/DetailRow.js';
 import { Button } from '../../components/controls/Button.js';
+import { Notice } from '../../components/feedback/Notice.js';
 import { Rows } from '../../components/layout/Rows.js';
+import { DistanceRow } from '../../components/map/DistanceRow.js';
 import { usePosition } from '../../context/PositionContext.js';
+import { useIsReportGone } from '../../hooks/map/useIsReportGone.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
-import { formatAge, formatDistance } from '../../utils/format.js';
+import { formatAge } from '../../utils/format.js';
 
 export function ReportDetails({ pin: report }) {
   const navigation = useNavigation();
   const { fix } = usePosition();
   const nowMs = useServerTime(10 * SECOND_MS);
-  const destination = { lat: report.lat, lng: report.lng };
+  const isGone = useIsReportGone(report, nowMs);
+
+  function startGuidance() {
+    const destination = { lat: report.lat, lng: report.lng };
+    if (report.type === 'empty') {
+      const option = { ...report, type: 'report', costCents: 0, evidenceAt: report.createdAt };
+      navigation.navigate('ParkingTrip', { option, search: { destination } });
+    } else {
+      navigation.navigate('Guidance', { destination, title: 'Reported spot' });
+    }
+  }
+
+  if (isGone) return <Notice tone="neutral" message="This report is no longer on the map." />;
 
   return (
     <>
@@ -25,19 +39,9 @@ export function ReportDetails({ pin: report }) {
         {report.spaces && (
           <DetailRow icon="car-outline" label="Free spaces" value={report.spaces} />
         )}
-        {fix && (
-          <DetailRow
-            icon="navigate-outline"
-            label="Distance"
-            value={formatDistance(calculateDistanceMeters(fix, report))}
-          />
-        )}
+        {fix && <DistanceRow from={fix} to={report} />}
       </Rows>
-      <Button
-        label="Navigate"
-        icon="navigate-outline"
-        onPress={() => navigation.navigate('Guidance', { destination, title: 'Reported spot' })}
-      />
+      <Button label="Navigate" icon="navigate-outline" onPress={startGuidance} />
       <Button
         label="Flag this report"
         icon="flag-outline"

@@ -1,13 +1,20 @@
-import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
 import { REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
 import { calculateZone } from '@curbloop/domain/map/zones.js';
 import { toEpochMs } from '@curbloop/domain/time.js';
 
-/** The pins of a `GET /map` response that have not expired since, each with its `layer`. */
-export function listLivePins(viewport, nowMs) {
-  return PIN_LAYERS.flatMap((layer) => viewport[layer].map((pin) => ({ ...pin, layer }))).filter(
-    (pin) => !pin.expiresAt || toEpochMs(pin.expiresAt) > nowMs,
-  );
+function getExpiryMs({ expiresAt }) {
+  return expiresAt ? toEpochMs(expiresAt) : Number.MAX_SAFE_INTEGER;
+}
+
+export function isExpired(pin, nowMs) {
+  return getExpiryMs(pin) <= nowMs;
+}
+
+/** One list of pins, each with its `layer`, in the order in which they expire. */
+export function listPinsByExpiry(pinsByLayer) {
+  return Object.entries(pinsByLayer)
+    .flatMap(([layer, pins = []]) => pins.map((pin) => ({ ...pin, layer })))
+    .sort((first, second) => getExpiryMs(first) - getExpiryMs(second));
 }
 
 function ageZone(zone, allReports, nowMs) {
@@ -22,4 +29,9 @@ function ageZone(zone, allReports, nowMs) {
 /** The zones of a `GET /map` response as they stand at `nowMs`. */
 export function listLiveZones(viewport, nowMs) {
   return viewport.zones.map((zone) => ageZone(zone, viewport.reports, nowMs)).filter(Boolean);
+}
+
+/** A cluster does not say when its pins expire, so it lasts as long as a report does. */
+export function hasLiveClusters(viewport, nowMs) {
+  return toEpochMs(viewport.serverTime) + REPORT_LIFETIME_MS > nowMs;
 }

@@ -3,6 +3,7 @@ import { calculateLongitudeSpan, createBboxAround } from '@curbloop/domain/map/g
 // Grid steps are this width times a power of two, so grid lines fall on zone edges and on ±180°.
 const ZONE_WIDTH_DEGREES = 360 / 2 ** 15;
 const SNAP_STEPS_PER_VIEWPORT = 4;
+const MAX_PADDING_FACTOR = 4;
 
 export function toLatLng({ lat, lng }) {
   return { latitude: lat, longitude: lng };
@@ -47,5 +48,16 @@ export function snapBbox(bbox) {
     south: Math.floor(bbox.south / stepDegrees) * stepDegrees,
     east: Math.ceil(bbox.east / stepDegrees) * stepDegrees,
     north: Math.ceil(bbox.north / stepDegrees) * stepDegrees,
+  };
+}
+
+/** Both platforms report the region inside `mapPadding`. This is the region of the whole view. */
+export function addPaddingToRegion(region, { top, bottom }, viewHeight) {
+  const innerHeight = Math.max(viewHeight - top - bottom, viewHeight / MAX_PADDING_FACTOR);
+  const degreesPerPoint = region.latitudeDelta / innerHeight;
+  return {
+    ...region,
+    latitude: region.latitude + (degreesPerPoint * (top - bottom)) / 2,
+    latitudeDelta: degreesPerPoint * viewHeight,
   };
 }

@@ -3,3 +3,9 @@ export function splitAddressLabel(label) {
   const [title, ...otherParts] = label.split(', ');
   return { title, subtitle: otherParts.join(', ') };
 }
+
+/** @param {{ label?: string }} [destination] A search result, or a bare position. */
+export function getDestinationTitle(destination) {
+  if (!destination) return null;
+  return destination.label ? splitAddressLabel(destination.label).title : 'Chosen place';
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/controls/IconButton.js';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
+import { LayerChips } from '../../components/map/LayerChips.js';
+import { SearchPill } from '../../components/search/SearchPill.js';
+import { useConfig } from '../../hooks/useConfig.js';
+import { colors, radii, shadows, spacing } from '../../theme.js';
+import { getDestinationTitle } from '../../utils/search/labels.js';
+import { MAP_LAYERS } from './mapLayers.js';
+
+/** The search, the layer chips and the tools. On a short screen a button reveals the chips. */
+export function MapTopControls({ center, destination, isLoading, hiddenLayers, onChangeLayers }) {
+  const navigation = useNavigation();
+  const { switchOffersEnabled } = useConfig();
+  const isShortScreen = useIsShortScreen();
+  const [areChipsRevealed, setAreChipsRevealed] = useState(false);
+  const { offers, ...layersWithoutOffers } = MAP_LAYERS;
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.searchRow}>
+        <SearchPill
+          value={getDestinationTitle(destination)}
+          placeholder="Search for an address"
+          isLoading={isLoading}
+          onPress={() =>
+            navigation.navigate('AddressSearch', { returnTo: 'Map', biasPosition: center })
+          }
+          onClear={() => navigation.setParams({ destination: undefined })}
+          style={styles.searchPill}
+        />
+        {isShortScreen && (
+          <IconButton
+            icon={areChipsRevealed ? 'chevron-up-outline' : 'layers-outline'}
+            label={areChipsRevealed ? 'Hide map layers' : 'Choose map layers'}
+            variant="floating"
+            onPress={() => setAreChipsRevealed(!areChipsRevealed)}
+          />
+        )}
+      </View>
+      {(areChipsRevealed || !isShortScreen) && (
+        <LayerChips
+          layers={switchOffersEnabled ? MAP_LAYERS : layersWithoutOffers}
+          hiddenLayers={hiddenLayers}
+          onChange={onChangeLayers}
+        />
+      )}
+      <View style={styles.tools}>
+        <IconButton
+          icon="calendar-outline"
+          label="Reserve a driveway"
+          onPress={() => navigation.navigate('RentalSearch', { position: center })}
+        />
+        <IconButton
+          icon="add-outline"
+          label="Add Parking Info"
+          onPress={() => navigation.navigate('ParkingInfoEditor', { position: center })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { pointerEvents: 'box-none' },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.medium,
+  },
+  searchPill: { flex: 1, backgroundColor: colors.card, ...shadows.button },
+  tools: {
+    alignSelf: 'flex-end',
+    marginTop: spacing.small,
+    marginRight: spacing.medium,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+    ...shadows.button,
+  },
+});

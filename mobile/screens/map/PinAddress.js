@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/content/AppText.js';
+import { Icon } from '../../components/content/Icon.js';
+import { useReverseGeocode } from '../../hooks/search/useReverseGeocode.js';
+import { colors, spacing } from '../../theme.js';
+import { splitAddressLabel } from '../../utils/search/labels.js';
+
+function describeLocation(pin, address) {
+  if (pin.streetName) return pin.streetName;
+  if (!address) return null;
+  // An offer's position is approximate, so a house number would point to the wrong door.
+  const name = pin.layer === 'offers' ? address.street : splitAddressLabel(address.label).title;
+  return `Near ${name}`;
+}
+
+export function PinAddress({ pin }) {
+  const { data: address } = useReverseGeocode(pin.streetName ? null : pin);
+  const text = describeLocation(pin, address);
+  if (!text) return null;
+
+  return (
+    <View style={styles.row}>
+      <Icon name="location-outline" size={16} color={colors.secondary} />
+      <AppText variant="secondary" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    marginTop: -spacing.medium,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { isDirectOption, isUsableOption } from '@curbloop/domain/parking/options.js';
+import { SECOND_MS } from '@curbloop/domain/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { ActivityIndicator } from 'react-native';
+import { AppText } from '../../components/content/AppText.js';
+import { Button } from '../../components/controls/Button.js';
+import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
+import { ButtonPair } from '../../components/parking/ButtonPair.js';
+import { OptionSummary } from '../../components/parking/OptionSummary.js';
+import { useOpenOption } from '../../hooks/parking/useOpenOption.js';
+import { useParkingOptions } from '../../hooks/parking/useParkingOptions.js';
+import { colors } from '../../theme.js';
+import { formatDuration } from '../../utils/format.js';
+import { isExpired } from '../../utils/map/liveLayers.js';
+import { describeOption } from '../../utils/parking/optionLabels.js';
+
+function MissingOption({ query }) {
+  if (query.isPaused) return <OfflineNotice action="find another spot" />;
+  if (query.error) return <ErrorNotice error={query.error} />;
+  if (query.isFetching)
+    return <ActivityIndicator aria-label="Finding another spot" color={colors.primary} />;
+  return <AppText variant="secondary">No other parking is known nearby.</AppText>;
+}
+
+/** The best remaining option from where the driver is now. One that needs no form comes first. */
+export function NextOption({ search, skippedIds, fix, nowMs }) {
+  const navigation = useNavigation();
+  const openOption = useOpenOption();
+  const query = useParkingOptions(search, fix);
+  const remainingOptions = (query.data?.options ?? []).filter(
+    (option) => !skippedIds.includes(option.id) && !isExpired(option, nowMs),
+  );
+  const nextOption = remainingOptions.find(isDirectOption) ?? remainingOptions.find(isUsableOption);
+  const listButton = {
+    label: 'All options',
+    variant: 'secondary',
+    onPress: () => navigation.popTo('FindParking', search),
+  };
+
+  if (!nextOption) {
+    return (
+      <>
+        <MissingOption query={query} />
+        <Button {...listButton} />
+      </>
+    );
+  }
+
+  const { actionLabel, title } = describeOption(nextOption, nowMs);
+  const nextButton = {
+    label: `${actionLabel} · ${formatDuration(nextOption.driveSeconds * SECOND_MS)}`,
+    accessibilityLabel: `Next option: ${title}`,
+    onPress: () => openOption(nextOption, { search, skippedIds }),
+  };
+  return (
+    <>
+      <OptionSummary option={nextOption} nowMs={nowMs} />
+      <ButtonPair first={listButton} second={nextButton} />
+    </>
+  );
+}

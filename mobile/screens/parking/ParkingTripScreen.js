@@ -1,0 +1,120 @@
+import { createBboxAround } from '@curbloop/domain/map/geometry.js';
+import { isStoppedAtSpot } from '@curbloop/domain/parking/outcomes.js';
+import { SECOND_MS } from '@curbloop/domain/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/content/AppText.js';
+import { Button } from '../../components/controls/Button.js';
+import { Notice } from '../../components/feedback/Notice.js';
+import { ButtonPair } from '../../components/parking/ButtonPair.js';
+import { usePosition } from '../../context/PositionContext.js';
+import { useIsReportGone } from '../../hooks/map/useIsReportGone.js';
+import { useMapEvents } from '../../hooks/map/useMapEvents.js';
+import { useParkedCar } from '../../hooks/parking/useParkedCar.js';
+import { usePostOutcome } from '../../hooks/parking/usePostOutcome.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
+import { describeOption } from '../../utils/parking/optionLabels.js';
+import { GuidanceView } from '../guidance/GuidanceView.js';
+import { NextOption } from './NextOption.js';
+
+const WATCH_RADIUS_METERS = 10;
+const GONE_MESSAGE = 'This spot is no longer available.';
+
+function ArrivalPrompt({ isReport, onParked, onTaken }) {
+  return (
+    <>
+      <AppText role="heading" variant="title">
+        Did you find a space?
+      </AppText>
+      <ButtonPair
+        first={{
+          label: isReport ? 'Already taken' : "It's full",
+          variant: 'secondary',
+          onPress: onTaken,
+        }}
+        second={{ label: 'Parked here', onPress: onParked }}
+      />
+    </>
+  );
+}
+
+function ParkingTrip({ option, search, skippedIds = [] }) {
+  const navigation = useNavigation();
+  const { fix } = usePosition();
+  const nowMs = useServerTime(10 * SECOND_MS);
+  const { saveParkedCar } = useParkedCar();
+  const postOutcome = usePostOutcome();
+  const [hasRouteEnded, setHasRouteEnded] = useState(false);
+  const [isTaken, setIsTaken] = useState(false);
+  const isReport = option.type === 'report';
+  const isGone = useIsReportGone(isReport ? option : null, nowMs);
+  useMapEvents(createBboxAround(option, WATCH_RADIUS_METERS));
+
+  const { title, cost, evidence } = describeOption(option, nowMs);
+  // A car park can be much larger than the distance at which a driver counts as at a spot.
+  const isAtSpot =
+    fix && (isStoppedAtSpot(fix, option, hasRouteEnded) || (hasRouteEnded && !isReport));
+
+  function handleParked() {
+    if (isReport) postOutcome.mutate(option.id);
+    saveParkedCar(fix);
+    navigation.popToTop();
+    navigation.navigate('MyCar');
+  }
+
+  function handleTaken() {
+    if (isReport) postOutcome.mutate(option.id);
+    setIsTaken(true);
+  }
+
+  function renderPanel() {
+    if (isAtSpot && !isTaken)
+      return <ArrivalPrompt isReport={isReport} onParked={handleParked} onTaken={handleTaken} />;
+    if (isTaken || isGone) {
+      return (
+        <>
+          {!isTaken && <Notice tone="warning" icon="alert-circle-outline" message={GONE_MESSAGE} />}
+          <NextOption
+            search={search}
+            skippedIds={[...skippedIds, option.id]}
+            fix={fix}
+            nowMs={nowMs}
+          />
+        </>
+      );
+    }
+    return (
+      <View style={styles.statusRow}>
+        <AppText variant="secondary" style={styles.status}>{`${cost} · ${evidence}`}</AppText>
+        <Button
+          label="End"
+          accessibilityLabel="End directions"
+          variant="destructive"
+          onPress={navigation.goBack}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <GuidanceView
+      destination={option}
+      title={title}
+      announcement={isGone && !isTaken ? GONE_MESSAGE : null}
+      onArrive={() => setHasRouteEnded(true)}
+    >
+      {renderPanel()}
+    </GuidanceView>
+  );
+}
+
+/** Guidance to a report or a car park. Choosing the next option changes the params of this screen. */
+export function ParkingTripScreen({ route }) {
+  return <ParkingTrip key={route.params.option.id} {...route.params} />;
+}
+
+const styles = StyleSheet.create({
+  statusRow: { flexDirection: 'row', alignItems: 'center' },
+  status: { flex: 1 },
+});
