@@ -60,3 +60,9 @@ export async function setAirplaneMode(page, isOn) {
   // NetInfo listens for this event, which the browser's emulation does not always send.
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
 }
+
+export async function scrollToEnd(page) {
+  // In the gutter the wheel reaches the screen, not a map inside it.
+  await page.mouse.move(5, page.viewportSize().height / 2);
+  await page.mouse.wheel(0, 10_000);
+}

@@ -3,11 +3,9 @@ import { useNotificationDelivery } from '../hooks/notifications/useNotificationD
 import { useSavedPositionTracking } from '../hooks/notifications/useSavedPositionTracking.js';
 import { useHandoffResume } from '../hooks/offers/useHandoffResume.js';
 import { usePositionSharing } from '../hooks/offers/usePositionSharing.js';
-import { useAchievementDialogs } from '../hooks/profile/useAchievementDialogs.js';
 
 /** Work that runs on every screen. It is a component so that its updates re-render nothing else. */
 export function SessionEffects() {
-  useAchievementDialogs();
   useBookingReminders();
   useHandoffResume();
   useNotificationDelivery();

@@ -9,6 +9,7 @@ import { Touchable } from '../components/controls/Touchable.js';
 import { FrostedBackground } from '../components/layout/FrostedBackground.js';
 import { useCurrentUser } from '../hooks/account/useCurrentUser.js';
 import { InboxButton } from '../screens/notifications/InboxButton.js';
+import { AchievementPill } from '../screens/profile/AchievementPill.js';
 import { BAR_FONT_SCALE_LIMIT, colors, radii, sizes, spacing, withAlpha } from '../theme.js';
 import { formatCount, formatNumber } from '../utils/format.js';
 
@@ -25,15 +26,17 @@ export function TabHeader() {
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.row}>
-        <Logo size={38} />
-        <AppText
-          variant="wordmark"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
-          style={styles.wordmark}
-        >
-          Curbloop
-        </AppText>
+        <AchievementPill>
+          <Logo size={38} />
+          <AppText
+            variant="wordmark"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+            style={styles.wordmark}
+          >
+            Curbloop
+          </AppText>
+        </AchievementPill>
         <Touchable
           label={`Balance: ${formatCount(points, 'point')}`}
           onPress={() => navigation.navigate('Wallet')}

@@ -34,6 +34,11 @@ export function ProfileLinks() {
             title="Host dashboard"
             onPress={() => navigate('HostDashboard')}
           />
+          <ListRow
+            icon="information-circle-outline"
+            title="My Parking Info"
+            onPress={() => navigate('OwnParkingInfo')}
+          />
         </RowCard>
       </Section>
       <Section title="App">
@@ -44,6 +49,7 @@ export function ProfileLinks() {
             title="Safety notice"
             onPress={() => showDialog({ ...SAFETY_NOTICE, confirmLabel: 'Got it' })}
           />
+          <ListRow icon="heart-outline" title="Credits" onPress={() => navigate('Credits')} />
         </RowCard>
       </Section>
       <Button

@@ -1,28 +1,50 @@
+import { Linking } from 'react-native';
 import { ListRow } from '../../components/content/ListRow.js';
-import { Rows } from '../../components/layout/Rows.js';
+import { RowCard } from '../../components/layout/Card.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
+import { Section } from '../../components/layout/Section.js';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser.js';
 
 export function SettingsScreen({ navigation: { navigate } }) {
+  const { displayName } = useCurrentUser();
   return (
     <ScrollScreen>
-      <Rows>
-        <ListRow
-          icon="notifications-outline"
-          title="Notification settings"
-          onPress={() => navigate('NotificationSettings')}
-        />
-        <ListRow
-          icon="ban-outline"
-          title="Blocked users"
-          onPress={() => navigate('BlockedUsers')}
-        />
-        <ListRow
-          icon="trash-outline"
-          title="Delete account"
-          isDestructive
-          onPress={() => navigate('DeleteAccount')}
-        />
-      </Rows>
+      <Section title="Alerts and privacy">
+        <RowCard>
+          <ListRow
+            icon="notifications-outline"
+            title="Notification settings"
+            onPress={() => navigate('NotificationSettings')}
+          />
+          <ListRow
+            icon="ban-outline"
+            title="Blocked users"
+            onPress={() => navigate('BlockedUsers')}
+          />
+          <ListRow
+            icon="phone-portrait-outline"
+            title="Phone permissions"
+            subtitle="Location, camera and notifications"
+            onPress={() => Linking.openSettings()}
+          />
+        </RowCard>
+      </Section>
+      <Section title="Account">
+        <RowCard>
+          <ListRow
+            icon="person-outline"
+            title="Your name"
+            subtitle={displayName}
+            onPress={() => navigate('NameEditor')}
+          />
+          <ListRow
+            icon="trash-outline"
+            title="Delete account"
+            isDestructive
+            onPress={() => navigate('DeleteAccount')}
+          />
+        </RowCard>
+      </Section>
     </ScrollScreen>
   );
 }

@@ -1,3 +1,74 @@
+import { POINTS_AWARDS } from '@curbloop/domain/points.js';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../../components/controls/ChipGroup.js';
+import { NextPageStatus } from '../../components/feedback/NextPageStatus.js';
+import { QueryView } from '../../components/feedback/QueryView.js';
+import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { CardCell } from '../../components/layout/CardCell.js';
+import { useTabInsets } from '../../components/layout/useTabInsets.js';
+import { LedgerRow } from '../../components/wallet/LedgerRow.js';
+import { useLedgerQuery } from '../../hooks/wallet/usePoints.js';
+import { spacing } from '../../theme.js';
+import { Balance } from './Balance.js';
+import { EarningGuide } from './EarningGuide.js';
+import { VoucherCatalog } from './VoucherCatalog.js';
+
+const SECTIONS = [
+  { value: 'ledger', label: 'Activity' },
+  { value: 'vouchers', label: 'Vouchers' },
+  { value: 'guide', label: 'Earn' },
+];
+
 export function WalletScreen() {
-  return null;
+  const tabInsets = useTabInsets();
+  const ledgerQuery = useLedgerQuery();
+  const [section, setSection] = useState('ledger');
+  const isLedgerShown = section === 'ledger';
+  const entries = isLedgerShown ? (ledgerQuery.data ?? []) : [];
+
+  const header = (
+    <View style={styles.header}>
+      <Balance />
+      <ChipGroup label="Wallet section" options={SECTIONS} value={section} onChange={setSection} />
+      {section === 'vouchers' && <VoucherCatalog />}
+      {section === 'guide' && <EarningGuide />}
+      {isLedgerShown && entries.length === 0 && (
+        <QueryView query={ledgerQuery}>
+          {() => (
+            <StateMessage
+              icon="sparkles-outline"
+              title="No points yet"
+              message={`Report an empty spot on the map to earn your first ${POINTS_AWARDS.report} points.`}
+              actionLabel="See how to earn"
+              onAction={() => setSection('guide')}
+            />
+          )}
+        </QueryView>
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item: entry, index }) => (
+        <CardCell isFirst={index === 0} isLast={index === entries.length - 1}>
+          <LedgerRow entry={entry} />
+        </CardCell>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={isLedgerShown ? <NextPageStatus query={ledgerQuery} /> : null}
+      onEndReached={isLedgerShown ? ledgerQuery.loadMore : null}
+      // The default scrolls down when an entry is added at the top, which hides the balance.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...tabInsets, paddingHorizontal: spacing.gutter }}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.medium, marginBottom: spacing.medium },
+});

@@ -1,0 +1,49 @@
+import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
+import { pressControl, scrollToEnd, setAirplaneMode } from '../../support/phone.js';
+
+async function seedRankedUsers({ context }) {
+  await context.db.execute(
+    `INSERT INTO users (auth_subject, display_name, xp, created_at)
+     SELECT gen_random_uuid(),
+       'Demo ' || (ARRAY['Otter', 'Falcon', 'Driver With A Long Name', 'Heron', 'Lynx'])[index % 5 + 1],
+       24000 / index, now()
+     FROM generate_series(1, 2000) AS index`,
+  );
+}
+
+export async function captureScene({ server, mapCenter, createUser, openPhone, savePhoneScreen }) {
+  await seedRankedUsers(server);
+  const user = await createUser({ displayName: 'Demo Driver With A Longer Name' });
+  const report = { ...mapCenter, type: 'empty' };
+  await postParkingInfo(user, mapCenter);
+  await Promise.all(Array.from({ length: 9 }, () => user.post('/reports', report)));
+
+  const page = await openPhone({ user });
+  await pressControl(page, 'Profile', 'tab');
+  await savePhoneScreen(page, 'profile');
+  await scrollToEnd(page);
+  await user.post('/reports', report);
+  await savePhoneScreen(page, 'links');
+  await pressControl(page, 'Level up: Level 2');
+  await savePhoneScreen(page, 'level-up');
+  await pressControl(page, 'Nice!');
+
+  for (const [label, name] of [
+    ['All badges', 'badges'],
+    [/^Edit name/, 'name'],
+    ['Settings', 'settings'],
+    ['Credits', 'credits'],
+  ]) {
+    await pressControl(page, label);
+    await savePhoneScreen(page, name);
+    await page.getByLabel(/back$/).click();
+  }
+  await pressControl(page, /^First Find badge/);
+  await savePhoneScreen(page, 'badge');
+  await pressControl(page, 'Done');
+
+  await pressControl(page, 'Leaderboard', 'tab');
+  await savePhoneScreen(page, 'leaderboard');
+  await setAirplaneMode(page, true);
+  await savePhoneScreen(page, 'leaderboard-offline');
+}

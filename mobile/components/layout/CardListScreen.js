@@ -1,0 +1,40 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../theme.js';
+import { NextPageStatus } from '../feedback/NextPageStatus.js';
+import { QueryView } from '../feedback/QueryView.js';
+
+/** The body of a stack screen that shows one card for each item of a `usePagedQuery` result. */
+export function CardListScreen({ query, renderCard, emptyState }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <QueryView query={query}>
+        {(items) =>
+          items.length === 0 ? (
+            emptyState
+          ) : (
+            <FlashList
+              data={items}
+              keyExtractor={(item) => item.id}
+              renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+              ListFooterComponent={<NextPageStatus query={query} />}
+              onEndReached={query.loadMore}
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={{
+                paddingTop: spacing.medium,
+                paddingBottom: insets.bottom + spacing.medium,
+              }}
+            />
+          )
+        }
+      </QueryView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  cell: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.small },
+});

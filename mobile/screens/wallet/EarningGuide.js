@@ -1,0 +1,93 @@
+import { ESCROW_POINTS, MIN_POINTS_TO_ACCEPT } from '@curbloop/domain/offers/limits.js';
+import { POINTS_AWARDS } from '@curbloop/domain/points.js';
+import { MAX_DISCOUNT_PERCENT } from '@curbloop/domain/rentals/pricing.js';
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../../components/content/AppText.js';
+import { ListRow } from '../../components/content/ListRow.js';
+import { RowCard } from '../../components/layout/Card.js';
+import { Section } from '../../components/layout/Section.js';
+import { useConfig } from '../../hooks/useConfig.js';
+import { useDailyQuotasQuery } from '../../hooks/wallet/usePoints.js';
+import { colors } from '../../theme.js';
+
+function Award({ points }) {
+  return (
+    <AppText variant="button" color={colors.green}>
+      +{points}
+    </AppText>
+  );
+}
+
+function describeDailyAward(points, remainingCount) {
+  const quota = remainingCount === undefined ? '' : `, ${remainingCount} left today`;
+  return `${points} points each${quota}`;
+}
+
+export function EarningGuide() {
+  const { navigate } = useNavigation();
+  const { switchOffersEnabled } = useConfig();
+  const { data: quotas } = useDailyQuotasQuery();
+
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          icon="megaphone-outline"
+          title="Report an empty spot"
+          subtitle={describeDailyAward(POINTS_AWARDS.report, quotas?.remainingRewardedReports)}
+          trailing={<Award points={POINTS_AWARDS.report} />}
+          onPress={() => navigate('Map')}
+        />
+        {switchOffersEnabled && (
+          <ListRow
+            icon="swap-horizontal-outline"
+            title="Hand over your spot"
+            subtitle={`${POINTS_AWARDS.offer_completed} points, plus ${ESCROW_POINTS} from the other driver`}
+            trailing={<Award points={POINTS_AWARDS.offer_completed + ESCROW_POINTS} />}
+            onPress={() => navigate('Map')}
+          />
+        )}
+        <ListRow
+          icon="information-circle-outline"
+          title="Share Parking Info"
+          subtitle={describeDailyAward(POINTS_AWARDS.parking_info, quotas?.remainingParkingInfo)}
+          trailing={<Award points={POINTS_AWARDS.parking_info} />}
+          onPress={() => navigate('ParkingInfoEditor')}
+        />
+        <ListRow
+          icon="home-outline"
+          title="List your driveway"
+          subtitle={`${POINTS_AWARDS.listing_verified} points once it is verified`}
+          trailing={<Award points={POINTS_AWARDS.listing_verified} />}
+          onPress={() => navigate('ListingEditor')}
+        />
+      </RowCard>
+      <Section title="What points are for">
+        <RowCard>
+          {switchOffersEnabled && (
+            <ListRow
+              icon="car-outline"
+              title="Switch Offers"
+              subtitle={`You need ${MIN_POINTS_TO_ACCEPT} points to accept one, and it costs ${ESCROW_POINTS}.`}
+            />
+          )}
+          <ListRow
+            icon="pricetag-outline"
+            title="Driveway rentals"
+            subtitle={`Points can pay up to ${MAX_DISCOUNT_PERCENT}% of a booking.`}
+          />
+          <ListRow
+            icon="ticket-outline"
+            title="Partner lots"
+            subtitle="Swap points for a voucher code."
+          />
+          <ListRow
+            icon="trending-up-outline"
+            title="XP and levels"
+            subtitle="Each point you earn is also 1 XP. Spending never lowers your XP."
+          />
+        </RowCard>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,157 @@
+import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
+import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { device, setAirplaneMode } from '../native/device.js';
+import { pressControl, pressMarker, renderApp, typeText } from '../support/renderApp.js';
+import { createTestUser, startTestServer } from '../support/testServer.js';
+
+startTestServer();
+
+const TEXT_FIELD = 'What should drivers know?';
+const ITEM_TEXT = 'Permit holders only after 6 pm.';
+
+async function openEditor(author) {
+  const user = author ?? (await createTestUser());
+  const { position } = await renderApp({ user });
+  await pressControl('Add Parking Info');
+  return { user, position };
+}
+
+async function openMapWithItem({ isOwn = false } = {}) {
+  const position = createUniquePosition();
+  const author = await createTestUser();
+  await postParkingInfo(author, {
+    ...position,
+    text: ITEM_TEXT,
+    photoIds: [await uploadTestPhoto(author)],
+  });
+  await renderApp({ user: isOwn ? author : await createTestUser(), position });
+  await screen.findByLabelText('Parking Info: Sign');
+}
+
+async function openOwnItemInEditor() {
+  await openMapWithItem({ isOwn: true });
+  await pressMarker('Parking Info: Sign');
+  await pressControl('Edit or delete');
+}
+
+async function submitNewItem(user) {
+  await typeText(TEXT_FIELD, ITEM_TEXT);
+  await pressControl('Post to the map');
+  await screen.findByText('Parking Info posted. +3 points');
+  return (await user.get('/me/parking-info')).body.items[0];
+}
+
+describe('Parking Info editor', () => {
+  it('shows the new item on the map', async () => {
+    const { user } = await openEditor();
+    await pressControl('Curb rule', 'radio');
+
+    await submitNewItem(user);
+
+    expect(await screen.findByLabelText('Parking Info: Curb rule')).toBeOnTheScreen();
+  });
+
+  it('posts at the position that the user picks', async () => {
+    const { user, position } = await openEditor();
+    const region = { latitude: position.lat + 0.001, longitude: position.lng };
+
+    fireEvent(await screen.findByTestId('pin-picker'), 'regionChangeComplete', {
+      nativeEvent: { region },
+    });
+
+    expect((await submitNewItem(user)).lat).toBeCloseTo(region.latitude, 6);
+  });
+
+  it('attaches a photo', async () => {
+    const { user } = await openEditor();
+
+    await pressControl('Take photo');
+    await screen.findByLabelText('Photo 1');
+
+    expect((await submitNewItem(user)).photoIds).toHaveLength(1);
+  });
+
+  it('explains that the text is too short', async () => {
+    await openEditor();
+
+    await typeText(TEXT_FIELD, 'Permits');
+    await pressControl('Post to the map');
+
+    expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
+  });
+
+  it('keeps the text when posting fails', async () => {
+    await openEditor();
+    await typeText(TEXT_FIELD, ITEM_TEXT);
+    device.getNetworkFault = () => 'unreachable';
+
+    await pressControl('Post to the map');
+    await screen.findByText(/We can't reach Curbloop/);
+
+    expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue(ITEM_TEXT);
+  });
+
+  it('states the daily limit before the user writes', async () => {
+    const user = await createTestUser();
+    await Promise.all(
+      Array.from({ length: 10 }, () => postParkingInfo(user, createUniquePosition())),
+    );
+
+    await openEditor(user);
+
+    expect(await screen.findByText(/10 times a day/)).toBeOnTheScreen();
+  });
+
+  it("shows the author's edit in the sheet", async () => {
+    await openOwnItemInEditor();
+
+    await typeText(TEXT_FIELD, 'Permit holders only after 8 pm.');
+    await pressControl('Save changes');
+    await pressMarker('Parking Info: Sign');
+
+    expect(await screen.findByText('Permit holders only after 8 pm.')).toBeOnTheScreen();
+  });
+
+  it("removes a deleted item from the author's list", async () => {
+    await openMapWithItem({ isOwn: true });
+    await pressControl('Profile', 'tab');
+    await pressControl('My Parking Info');
+    await pressControl(`Sign: ${ITEM_TEXT}`);
+
+    await pressControl('Delete Parking Info');
+    await pressControl('Delete');
+
+    expect(await screen.findByText('Share what locals know')).toBeOnTheScreen();
+  });
+});
+
+describe('Parking Info sheet', () => {
+  it('shows the text while offline', async () => {
+    await openMapWithItem();
+    setAirplaneMode(true);
+
+    await pressMarker('Parking Info: Sign');
+
+    expect(await screen.findByText(ITEM_TEXT)).toBeOnTheScreen();
+  });
+
+  it('opens a photo in the viewer', async () => {
+    await openMapWithItem();
+    await pressMarker('Parking Info: Sign');
+
+    await pressControl('View photo 1 of 1');
+
+    expect(await screen.findByRole('button', { name: 'Close photo' })).toBeOnTheScreen();
+  });
+
+  it('offers another user Flag and not Edit', async () => {
+    await openMapWithItem();
+
+    await pressMarker('Parking Info: Sign');
+    await screen.findByRole('button', { name: 'Flag this info', disabled: false });
+
+    expect(screen.queryByText('Edit or delete')).toBeNull();
+  });
+});
