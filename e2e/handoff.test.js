@@ -4,6 +4,7 @@ import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { launchBrowser } from './support/browser.js';
 import { startDevCommand } from './support/devCommand.js';
+import { pressOfferPin } from './support/offers.js';
 import { movePhone, openPhone, pressControl, waitForText } from './support/phone.js';
 
 // Beyond the simulator's offers, so that the leaver's is the only one on the seeker's screen.
@@ -41,7 +42,7 @@ it('takes two drivers through a handoff after npm run dev', async (testContext) 
   await pressControl(leaver, 'Offer my spot');
   await waitForText(leaver, 'Cancel offer');
 
-  await pressControl(seeker, 'Switch Offer');
+  await pressOfferPin(seeker);
   await waitForText(seeker, 'Blue Mazda CX-5');
   await pressControl(seeker, 'Accept');
   await waitForText(leaver, 'Red Honda Civic');

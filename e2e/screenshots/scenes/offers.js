@@ -5,6 +5,7 @@ import {
   putSeekerPosition,
 } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { pressOfferPin } from '../../support/offers.js';
 import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 
 const NOTE = 'Outside the pharmacy, behind the white van';
@@ -37,12 +38,12 @@ async function captureSeeker(scene) {
     user: await createUser({ initialPoints: 15 }),
     position,
   });
-  await pressControl(newDriverPage, 'Switch Offer');
+  await pressOfferPin(newDriverPage);
   await savePhoneScreen(newDriverPage, 'detail-needs-points');
   await newDriverPage.close();
 
   const page = await openPhone({ user: await createUser({ initialPoints: 45 }), position });
-  await pressControl(page, 'Switch Offer');
+  await pressOfferPin(page);
   await savePhoneScreen(page, 'detail');
   await pressControl(page, /^Add your vehicle/);
   await page.getByLabel('Make').fill('Honda');
@@ -100,20 +101,35 @@ async function captureLeaver({ mapCenter, createUser, openPhone, savePhoneScreen
   await postOfferAction(seeker, offer, 'cancel');
   await waitForText(page, 'Offer again');
   await savePhoneScreen(page, 'cancelled');
+  await page.close();
+}
 
-  await leaver.post('/blocks', { targetType: 'offer', targetId: offer.id });
-  await addTestVehicle(leaver, LONG_NAMED_VEHICLE);
-  await pressControl(page, 'Back to the map');
+async function captureProfileLists({ mapCenter, createUser, openPhone, savePhoneScreen }) {
+  const user = await createUser();
+  const page = await openPhone({ user });
   await pressControl(page, 'Profile', 'tab');
+  await page.route('**/vehicles', (route) => route.abort());
   await pressControl(page, 'Vehicles');
+  await waitForText(page, "Couldn't load this");
+  await savePhoneScreen(page, 'vehicles-error');
+  await page.unrouteAll();
+  await pressControl(page, 'Retry');
+  await savePhoneScreen(page, 'vehicles-empty');
+  await addTestVehicle(user);
+  await addTestVehicle(user, LONG_NAMED_VEHICLE);
   await savePhoneScreen(page, 'vehicles');
+
   await page.getByLabel(/back$/).last().click();
   await pressControl(page, 'Settings');
   await pressControl(page, 'Blocked users');
+  await savePhoneScreen(page, 'blocked-users-empty');
+  const offer = await postOffer(await createUser(), mapCenter);
+  await user.post('/blocks', { targetType: 'offer', targetId: offer.id });
   await savePhoneScreen(page, 'blocked-users');
 }
 
 export async function captureScene(scene) {
   await captureSeeker(scene);
   await captureLeaver(scene);
+  await captureProfileLists(scene);
 }
