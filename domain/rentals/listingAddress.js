@@ -1,8 +1,14 @@
 // Digits with their suffix, as in 12, 12B, 12bis and 12-14. The 5th of "5th Avenue" is a name.
 const NUMBER =
   /#?(?<!\p{N})(?!\d+(?:st|nd|rd|th)\b)\p{N}[\p{N}\p{L}/⁄–-]*(?: (?:\p{L}|bis|ter)(?!\S))?/iu;
-const NUMBER_IN_WORDS =
-  /^(?:(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|and)(?:[ -]|$))+/i;
+const NUMBER_WORD = [
+  'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve',
+  '(?:thir|four|fif|six|seven|eigh|nine)teen',
+  '(?:twen|thir|for|fif|six|seven|eigh|nine)ty',
+  '(?:hundred|thousand)(?: and)?',
+].join('|');
+const NUMBER_IN_WORDS = `(?:(?:${NUMBER_WORD})(?:[ -]|$))+`;
+const LEADING_NUMBER_IN_WORDS = new RegExp(`^${NUMBER_IN_WORDS}`, 'i');
 const NUMBER_LABEL = '(?:no|nr|number|apt|apartment|unit|suite|flat)';
 const NUMBER_LABELS = new RegExp(
   `\\b${NUMBER_LABEL}\\b\\.? ?(?=[#\\d]|[a-z]\\b)(?:[a-z]\\b)?`,
@@ -28,7 +34,7 @@ function splitAtNumbers(address) {
       part
         .replace(NUMBER_LABELS, '')
         .trim()
-        .replace(NUMBER_IN_WORDS, '0 ')
+        .replace(LEADING_NUMBER_IN_WORDS, '0 ')
         .split(NUMBER)
         .map((run) => run.replace(/^[^\p{L}\p{N}]+/u, '').trim()),
     );
@@ -54,25 +60,32 @@ export function extractStreetName(address) {
 
 function createHouseNumberPatterns(address) {
   const text = normalizeAddress(address);
-  const digitPatterns = (text.match(/\p{N}+/gu) ?? []).map(
+  // Each number of the address, unless it is part of a longer number, a time, a price or "24/7".
+  const patterns = (text.match(/\p{N}+/gu) ?? []).map(
     (digits) =>
       `(?<!\\d[:.,]?|[$€£¥])${digits}(?![:.,]?\\d|/7\\b|${QUANTITY_SUFFIX})(?<!24/7)(?:[a-z]\\b)?`,
   );
-  const wordPatterns = (text.match(NUMBER_IN_WORDS) ?? []).map(
-    (words) => `\\b${words.trim()}\\b(?!${QUANTITY_SUFFIX})`,
-  );
-  return [...digitPatterns, ...wordPatterns].map(
-    (pattern) => new RegExp(`(?:\\b${NUMBER_LABEL}\\.? ?|#)?${pattern}[ ,/-]*`, 'gi'),
+  const [words] = text.match(LEADING_NUMBER_IN_WORDS) ?? [];
+  if (words) patterns.push(`\\b${words.trim()}\\b(?!${QUANTITY_SUFFIX})`);
+  // Any number, in digits or words, that comes directly before the street.
+  const [, streetWord] = text.replace(LEADING_NUMBER_IN_WORDS, '0 ').match(/\d\w* (\p{L}+)/u) ?? [];
+  if (streetWord) patterns.push(`\\b(?:\\d+ |${NUMBER_IN_WORDS})(?=${streetWord}(?!\\w))`);
+
+  return patterns.map(
+    (pattern) => new RegExp(`(?:\\b${NUMBER_LABEL}\\.? ?|#)?(${pattern})[ ,/-]*`, 'gi'),
   );
 }
 
-export function containsHouseNumber(text, address) {
-  return createHouseNumberPatterns(address).some((pattern) => pattern.test(text.normalize('NFKC')));
+/** The first number in `text` that gives away `address`, or undefined. */
+export function findHouseNumber(text, address) {
+  return createHouseNumberPatterns(address)
+    .map((pattern) => pattern.exec(text.normalize('NFKC'))?.[1].trim())
+    .find(Boolean);
 }
 
-/** Makes a title or rules safe for the public by removing each number that `address` holds. */
+/** Makes a title or rules safe for the public by removing each number that gives away `address`. */
 export function removeHouseNumber(text, address) {
-  if (!containsHouseNumber(text, address)) return text;
+  if (!findHouseNumber(text, address)) return text;
   return createHouseNumberPatterns(address)
     .reduce((remainder, pattern) => remainder.replace(pattern, ''), text.normalize('NFKC'))
     .trim();

@@ -48,6 +48,8 @@ describe('removeHouseNumber', () => {
     ['Oudegracht 12', 'Oudegracht 12, Utrecht', 'Oudegracht'],
     ['Garage at １２ Elm', '12 Elm St', 'Garage at Elm'],
     ['Twelve Elm garage', 'Twelve Elm St', 'Elm garage'],
+    ['Garage at twelve Elm', '12 Elm St', 'Garage at Elm'],
+    ['12 M Street garage', '12 M Street', 'M Street garage'],
   ];
   for (const [text, address, expected] of redactions) {
     it(`turns "${text}" into "${expected}"`, () => {

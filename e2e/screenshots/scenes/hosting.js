@@ -107,13 +107,27 @@ async function captureDashboard(scene) {
   await setAirplaneMode(page, true);
   await savePhoneScreen(page, 'listings-offline');
   await setAirplaneMode(page, false);
+  await pressControl(page, 'Edit');
+  await savePhoneScreen(page, 'editor-rejected');
+  await page.getByLabel(/back$/i).last().click();
   await pressControl(page, 'Block dates');
   await pressControl(page, 'Next month');
   for (const day of [12, 13, 14]) await pressControl(page, new RegExp(` ${day}$`), 'checkbox');
   await savePhoneScreen(page, 'blocked-dates');
 }
 
+async function captureViewer({ createUser, openPhone, savePhoneScreen }) {
+  const page = await openPhone({ user: await createUser() });
+  await pressControl(page, 'Bookings', 'tab');
+  await pressControl(page, 'Find a driveway');
+  await pressControl(page, /^Demo: wide paved driveway, .* total/);
+  await pressControl(page, 'View photo 1 of 2');
+  await pressControl(page, 'Next photo');
+  await savePhoneScreen(page, 'photo-viewer');
+}
+
 export async function captureScene(scene) {
+  await captureViewer(scene);
   await captureEditor(scene);
   await captureDashboard(scene);
 }

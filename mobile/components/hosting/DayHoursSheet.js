@@ -11,6 +11,7 @@ import {
   toClockTime,
   toEndTime,
 } from '../../utils/hosting/availability.js';
+import { AppText } from '../content/AppText.js';
 import { Button } from '../controls/Button.js';
 import { Chip } from '../controls/Chip.js';
 import { ChipGroup } from '../controls/ChipGroup.js';
@@ -33,26 +34,31 @@ function WindowRow({ timeWindow, number, onChange, onRemove }) {
   const { DateTimePicker } = useAdapters();
   const [start, end] = timeWindow;
   return (
-    <View style={styles.row}>
-      <Field label="From">
-        <DateTimePicker
-          mode="time"
-          label={`Start of period ${number}`}
-          value={toClockTime(start)}
-          onChange={(time) => onChange([time, end])}
-        />
-      </Field>
-      <Field label={isOvernightWindow(timeWindow) ? 'Until (next day)' : 'Until'}>
-        <DateTimePicker
-          mode="time"
-          label={`End of period ${number}`}
-          value={toClockTime(end)}
-          onChange={(time) => onChange([start, toEndTime(time)])}
-        />
-      </Field>
+    <View>
       {onRemove && (
-        <IconButton icon="trash-outline" label={`Remove period ${number}`} onPress={onRemove} />
+        <View style={styles.periodHeader}>
+          <AppText variant="section">Period {number}</AppText>
+          <IconButton icon="trash-outline" label={`Remove period ${number}`} onPress={onRemove} />
+        </View>
       )}
+      <View style={styles.row}>
+        <Field label="From">
+          <DateTimePicker
+            mode="time"
+            label={`Start of period ${number}`}
+            value={toClockTime(start)}
+            onChange={(time) => onChange([time, end])}
+          />
+        </Field>
+        <Field label={isOvernightWindow(timeWindow) ? 'Until (next day)' : 'Until'}>
+          <DateTimePicker
+            mode="time"
+            label={`End of period ${number}`}
+            value={toClockTime(end)}
+            onChange={(time) => onChange([start, toEndTime(time)])}
+          />
+        </Field>
+      </View>
     </View>
   );
 }
@@ -94,7 +100,12 @@ export function DayHoursSheet({ title, windows, onChange, onCopyToEveryDay, onCl
             onPress={() => onChange([...windows, suggestNextWindow(windows.at(-1))])}
           />
         )}
-        <Chip role="button" icon="copy-outline" label="Use every day" onPress={onCopyToEveryDay} />
+        <Chip
+          role="button"
+          icon="copy-outline"
+          label="Copy to all days"
+          onPress={onCopyToEveryDay}
+        />
       </View>
       <Button label="Done" onPress={onClose} />
     </Sheet>
@@ -102,5 +113,6 @@ export function DayHoursSheet({ title, windows, onChange, onCopyToEveryDay, onCl
 }
 
 const styles = StyleSheet.create({
+  periodHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.small },
 });

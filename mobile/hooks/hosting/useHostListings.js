@@ -33,14 +33,23 @@ export function useHostTerms() {
   }).data;
 }
 
-function useListingMutation(mutationFn, onSaved) {
+function applyChange(listings, listingId, savedListing) {
+  if (!listingId) return [savedListing, ...listings.filter(({ id }) => id !== savedListing.id)];
+  return listings
+    .map((listing) => (listing.id === listingId ? savedListing : listing))
+    .filter(Boolean);
+}
+
+/** `mutationFn` resolves with the saved listing, or with null for a deleted one. */
+function useListingMutation({ listingId, mutationFn, onSaved }) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
     onSuccess(savedListing) {
-      // The refetch takes a moment, in which a switch would jump back to its old position.
-      queryClient.setQueryData(LISTINGS_QUERY_KEY, (listings) =>
-        listings?.map((listing) => (listing.id === savedListing?.id ? savedListing : listing)),
+      // Until the refetch ends, the dashboard would show the state from before the change.
+      queryClient.setQueryData(
+        LISTINGS_QUERY_KEY,
+        (listings) => listings && applyChange(listings, listingId, savedListing),
       );
       onSaved?.();
     },
@@ -51,30 +60,38 @@ function useListingMutation(mutationFn, onSaved) {
 /** Creates a listing when `listingId` is undefined. */
 export function useSaveListing(listingId, onSaved) {
   const httpClient = useHttpClient();
-  return useListingMutation(
-    (body) =>
+  return useListingMutation({
+    listingId,
+    mutationFn: (body) =>
       listingId
         ? httpClient.patch(`/listings/${listingId}`, body)
         : httpClient.post('/listings', body),
     onSaved,
-  );
+  });
 }
 
 export function useSetListingPaused(listingId) {
   const httpClient = useHttpClient();
-  return useListingMutation((isPaused) =>
-    httpClient.post(`/listings/${listingId}/${isPaused ? 'pause' : 'resume'}`),
-  );
+  return useListingMutation({
+    listingId,
+    mutationFn: (isPaused) =>
+      httpClient.post(`/listings/${listingId}/${isPaused ? 'pause' : 'resume'}`),
+  });
 }
 
 export function useSaveBlockedDates(listingId) {
   const httpClient = useHttpClient();
-  return useListingMutation((blockedDates) =>
-    httpClient.put(`/listings/${listingId}/blocked-dates`, { blockedDates }),
-  );
+  return useListingMutation({
+    listingId,
+    mutationFn: (blockedDates) =>
+      httpClient.put(`/listings/${listingId}/blocked-dates`, { blockedDates }),
+  });
 }
 
 export function useDeleteListing(listingId) {
   const httpClient = useHttpClient();
-  return useListingMutation(() => httpClient.delete(`/listings/${listingId}`));
+  return useListingMutation({
+    listingId,
+    mutationFn: () => httpClient.delete(`/listings/${listingId}`),
+  });
 }

@@ -1,4 +1,5 @@
 import { TabStrip } from '../../components/hosting/TabStrip.js';
+import { useHostListings } from '../../hooks/hosting/useHostListings.js';
 import { EarningsTab } from './EarningsTab.js';
 import { HostBookingsTab } from './HostBookingsTab.js';
 import { ListingsTab } from './ListingsTab.js';
@@ -6,9 +7,12 @@ import { ListingsTab } from './ListingsTab.js';
 const TABS = { Listings: ListingsTab, Bookings: HostBookingsTab, Earnings: EarningsTab };
 const TAB_NAMES = Object.keys(TABS);
 
-/** `route.params.tab` is a key of `TABS`. */
+/** The route's `tab` is a key of `TABS`. Its `subjectId` is the listing or booking of a notification. */
 export function HostDashboardScreen({ navigation, route }) {
-  const tabName = route.params?.tab ?? 'Listings';
+  const { tab, subjectId } = route.params ?? {};
+  const listings = useHostListings().data;
+  const isBookingSubject = subjectId && listings?.every((listing) => listing.id !== subjectId);
+  const tabName = tab ?? (isBookingSubject ? 'Bookings' : 'Listings');
   const Tab = TABS[tabName];
   return (
     <>

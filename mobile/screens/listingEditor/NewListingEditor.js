@@ -1,8 +1,8 @@
 import { POINTS_AWARDS } from '@curbloop/domain/points.js';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { useDialog } from '../../context/DialogContext.js';
@@ -38,6 +38,20 @@ function DraftStatus({ onDiscard }) {
   );
 }
 
+/** Makes Android's back button undo Next before it leaves the screen. */
+function useBackToPreviousStep({ stepIndex, setStepIndex }) {
+  useFocusEffect(
+    useCallback(() => {
+      if (stepIndex === 0) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStepIndex(stepIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [stepIndex, setStepIndex]),
+  );
+}
+
 function DraftForm({ initialDraft, storeDraft, onDiscard }) {
   const navigation = useNavigation();
   const showToast = useToast();
@@ -49,6 +63,7 @@ function DraftForm({ initialDraft, storeDraft, onDiscard }) {
   });
   const { stepIndex, savedListing } = editor;
   const values = useWatch({ control: editor.form.control });
+  useBackToPreviousStep(editor);
 
   useEffect(() => {
     if (!savedListing) storeDraft({ values, stepIndex });

@@ -4,7 +4,7 @@ import {
   setUpPayouts,
   submitHostedPage,
 } from '@curbloop/dev/fixtures/bookings.js';
-import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
+import { submitListing, uploadTestPhoto, verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { PAYMENT_RETURN_URL } from '@curbloop/domain/rentals/payments.js';
@@ -85,6 +85,23 @@ describe('listings', () => {
     await pressControl('Save changes');
 
     expect(await screen.findByText('This needs verifying again')).toBeOnTheScreen();
+  });
+
+  it('makes a tapped photo the cover', async () => {
+    const host = await createTestUser();
+    const photoIds = [await uploadTestPhoto(host), await uploadTestPhoto(host)];
+    const listing = await submitListing(host, { ...createUniquePosition(), photoIds });
+    await openDashboard(host);
+    await pressControl('Edit');
+    await pressControl('Photos', 'tab');
+
+    await pressControl('Photo 2');
+    await pressControl('Save changes');
+
+    await screen.findByText('Saved and sent for verification.');
+    expect((await host.get(`/listings/${listing.id}`)).body.photoIds).toEqual(
+      photoIds.toReversed(),
+    );
   });
 
   it('pauses a listing', async () => {

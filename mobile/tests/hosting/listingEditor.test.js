@@ -1,7 +1,7 @@
 import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
-import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
 import { DAY_MS } from '@curbloop/domain/time.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
 import { camera, resetCamera } from '../native/photos.js';
@@ -55,30 +55,33 @@ async function submitNewListing() {
   const host = await openEditor();
   await fillLocation();
   await fillPhotoAndPrice();
-  return { host, listing: await submitForm(host) };
+  return submitForm(host);
 }
 
-async function searchAround(position) {
-  const driver = await createTestUser();
-  return (await driver.get(`/listings?bbox=${formatBbox(createBboxAround(position, 500))}`)).body
-    .items;
+async function searchAsDriver({ lat, lng }) {
+  await closeApp();
+  await AsyncStorage.clear();
+  await renderApp({ user: await createTestUser(), position: { lat, lng } });
+  await pressControl('Bookings', 'tab');
+  await pressControl('Find a driveway');
 }
 
 describe('acceptance check 8', () => {
   it('keeps a submitted listing out of search', async () => {
-    const { listing } = await submitNewListing();
+    const listing = await submitNewListing();
 
-    expect(await searchAround(listing)).toEqual([]);
+    await searchAsDriver(listing);
+
+    expect(await screen.findByText('No driveways available')).toBeOnTheScreen();
   });
 
-  it('shows the listing to a driver after an admin verifies it', async () => {
-    const { listing } = await submitNewListing();
-    await closeApp();
-
+  it('shows the listing in search after an admin verifies it', async () => {
+    const listing = await submitNewListing();
     await verifyListing(await createTestUser({ role: 'admin' }), listing);
 
-    await renderApp({ user: await createTestUser(), position: listing });
-    expect(await screen.findByText('$3.50/h')).toBeOnTheScreen();
+    await searchAsDriver(listing);
+
+    expect(await screen.findByText('Sunny driveway')).toBeOnTheScreen();
   });
 
   it('gives the host 30 points after an admin verifies it', async () => {
@@ -155,7 +158,7 @@ describe('listing editor', () => {
     await typeText('Title', 'Driveway at 742');
     await pressControl('Next');
 
-    expect(await screen.findByText(/leave out your house number/)).toBeOnTheScreen();
+    expect(await screen.findByText(/leave out “742”/)).toBeOnTheScreen();
   });
 
   it('returns to the first incomplete step on submit', async () => {
@@ -209,6 +212,21 @@ describe('photos', () => {
     await pressControl('Retry photo 1');
 
     expect(await screen.findByLabelText('Photo 1')).toBeOnTheScreen();
+  });
+
+  it('holds back the listing while a photo has not uploaded', async () => {
+    await openEditor();
+    await fillLocation();
+    await fillPhotoAndPrice();
+    device.getNetworkFault = ({ path }) => (path === '/media' ? 'unreachable' : null);
+    await pressControl('Photos', 'tab');
+    await pressControl('Take photo');
+    await screen.findByLabelText('Retry photo 2');
+
+    await pressControl('Details', 'tab');
+    await pressControl('Submit for verification');
+
+    expect(await screen.findByRole('tab', { name: 'Photos', selected: true })).toBeOnTheScreen();
   });
 
   it('explains a denied camera permission', async () => {

@@ -1,6 +1,6 @@
 import { listWallClockIntervals } from '@curbloop/domain/rentals/availability.js';
 import { MIN_DURATION_MINUTES } from '@curbloop/domain/rentals/bookingRules.js';
-import { containsHouseNumber } from '@curbloop/domain/rentals/listingAddress.js';
+import { findHouseNumber } from '@curbloop/domain/rentals/listingAddress.js';
 import {
   createListingSchema,
   MAX_PRICE_PER_HOUR_CENTS,
@@ -61,9 +61,10 @@ function isBookable(availability) {
 }
 
 function createHouseNumberCheck(fieldName) {
-  return z.refine((values) => !containsHouseNumber(values[fieldName], values.address), {
+  return z.refine((values) => !findHouseNumber(values[fieldName], values.address), {
     path: [fieldName],
-    error: 'Everyone can see this, so leave out your house number.',
+    error: ({ input }) =>
+      `Everyone can see this, so leave out “${findHouseNumber(input[fieldName], input.address)}”. It's part of your address.`,
     // By default the check would wait until the fields of later steps are valid.
     when: () => true,
   });
