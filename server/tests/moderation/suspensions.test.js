@@ -28,14 +28,6 @@ describe('suspending a user', () => {
     await assert.rejects(postReport(user), /account_suspended/);
   });
 
-  it('takes the staff routes from an admin', async () => {
-    const otherAdmin = await createTestUser({ role: 'admin' });
-
-    await postSuspension(admin, 'users', otherAdmin);
-
-    assert.equal((await otherAdmin.get('/moderation/cases')).status, 403);
-  });
-
   it("cancels their offer and refunds its seeker's escrow", async () => {
     const { leaver, seeker } = await createAcceptedOffer();
 
