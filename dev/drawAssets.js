@@ -1,5 +1,5 @@
 // Draws the app's icons and map pins into mobile/assets/. Run it with `npm run draw-assets`.
-import { mkdir } from 'node:fs/promises';
+import { copyFile, mkdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -82,6 +82,10 @@ await saveImage(
 await saveImage(
   'logo.png',
   renderSvg(100, 100, 2, `<circle cx="50" cy="50" r="50" fill="${PRIMARY}"/>${LOGO_MARK}`),
+);
+await copyFile(
+  path.join(outputDirectory, 'logo.png'),
+  path.join(import.meta.dirname, '../admin/public/logo.png'),
 );
 
 for (const [suffix, scale] of [

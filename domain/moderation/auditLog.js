@@ -10,7 +10,7 @@ export const staffActionSchema = z.object({
   action: z.string(),
   targetType: z.string(),
   targetId: idSchema,
-  targetName: z.string().nullable().describe('The current name of a user, listing or partner'),
+  targetName: z.string().nullable().describe('The current name of a user or a listing'),
   note: z.string().nullable(),
   createdAt: timestampSchema,
 });

@@ -1,7 +1,7 @@
 .site-layout {
   --header-height: 60px;
   display: grid;
-  grid-template: var(--header-height) 1fr / 240px minmax(0, 1fr);
+  grid-template: var(--header-height) 1fr / 252px minmax(0, 1fr);
   min-height: 100vh;
 }
 .site-header {

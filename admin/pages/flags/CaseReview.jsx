@@ -70,6 +70,16 @@ function FlagList({ flags, flagCount }) {
   );
 }
 
+function LocationCard({ position }) {
+  return (
+    <Card title="Location">
+      <StreetMap center={position} zoom={16}>
+        <MapPin position={position} color="red" symbol={<IoFlagOutline />} title="Flagged item" />
+      </StreetMap>
+    </Card>
+  );
+}
+
 export function CaseReview({ caseId }) {
   const query = useApiQuery(`/moderation/cases/${caseId}`);
   return (
@@ -78,21 +88,12 @@ export function CaseReview({ caseId }) {
         <>
           <ContentCard moderationCase={moderationCase} />
           <div className="columns">
-            <FlagList flags={moderationCase.flags} flagCount={moderationCase.flagCount} />
+            <div className="stack">
+              <FlagList flags={moderationCase.flags} flagCount={moderationCase.flagCount} />
+              {moderationCase.content && <LocationCard position={moderationCase.content} />}
+            </div>
             <AuthorHistory authorId={moderationCase.authorId} />
           </div>
-          {moderationCase.content && (
-            <Card title="Location">
-              <StreetMap center={moderationCase.content} zoom={17}>
-                <MapPin
-                  position={moderationCase.content}
-                  color="red"
-                  symbol={<IoFlagOutline />}
-                  title="Flagged item"
-                />
-              </StreetMap>
-            </Card>
-          )}
         </>
       )}
     </QueryView>

@@ -20,7 +20,7 @@ export function ActivityDetails({ user: { createdAt, level, points, counts } }) 
         'Parking Info': formatNumber(counts.parkingInfoCount),
         Handoffs: formatNumber(counts.handoffCount),
         'Flagged by others': `${counts.removedCount} removed, ${counts.restoredCount} kept`,
-        'Flags raised': `${counts.flagCount}, ${counts.dismissedFlagCount} dismissed`,
+        'Flags raised': `${counts.flagCount} (${counts.dismissedFlagCount} dismissed)`,
       }}
     />
   );

@@ -24,11 +24,17 @@ function AddressCheck({ geocodedAddress }) {
     return <Notice tone="warning">The map data has no such address near the pin.</Notice>;
   }
   const { label, distanceMeters, isHouseNumberMissing } = geocodedAddress;
-  const isMatch = distanceMeters <= MAX_EXPECTED_PIN_OFFSET_METERS && !isHouseNumberMissing;
+  if (isHouseNumberMissing) {
+    return (
+      <Notice tone="warning">
+        The map data has {label}, but no matching house number. The pin is{' '}
+        {formatMeters(distanceMeters)} from the point that stands for that street.
+      </Notice>
+    );
+  }
   return (
-    <Notice tone={isMatch ? 'success' : 'warning'}>
+    <Notice tone={distanceMeters <= MAX_EXPECTED_PIN_OFFSET_METERS ? 'success' : 'warning'}>
       The pin is {formatMeters(distanceMeters)} from {label}.
-      {isHouseNumberMissing && ' The map data has the street, but not this house number.'}
     </Notice>
   );
 }

@@ -31,6 +31,15 @@ function describeAvailability(availability) {
   );
 }
 
+function HostText({ label, text }) {
+  return (
+    <div>
+      <h3 className="section-label">{label}</h3>
+      <p className="user-text">{text || 'None'}</p>
+    </div>
+  );
+}
+
 export function ListingReview({ listing }) {
   return (
     <>
@@ -60,10 +69,10 @@ export function ListingReview({ listing }) {
               Submitted: formatDateTime(listing.submittedAt),
               Revision: listing.revision,
               Price: `${formatMoney(listing.pricePerHourCents, listing.currency)} an hour`,
-              'Public rules': listing.rules || 'None',
-              'Private instructions': listing.instructions || 'None',
             }}
           />
+          <HostText label="Public rules" text={listing.rules} />
+          <HostText label="Private instructions" text={listing.instructions} />
         </Card>
         <Card title="Availability">
           <DetailList details={describeAvailability(listing.availability)} />

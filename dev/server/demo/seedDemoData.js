@@ -1,6 +1,7 @@
 import { createApiUser } from '../../apiClient.js';
 import { DEMO_LOGINS } from '../testLogins.js';
 import { seedCommunity } from './community.js';
+import { seedFlags } from './flags.js';
 import { seedListings } from './listings.js';
 import { seedMapData } from './mapData.js';
 import { seedVehicles } from './vehicles.js';
@@ -15,4 +16,5 @@ export async function seedDemoData(server, environment) {
   await seedVehicles(server, users);
   await seedListings(server, users);
   await seedCommunity(server, users);
+  await seedFlags(users);
 }

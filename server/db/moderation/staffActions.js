@@ -17,7 +17,6 @@ export function selectStaffActionPage(db, { targetId, cursor, limit }) {
        CASE target_type
          WHEN 'user' THEN (SELECT display_name FROM users WHERE id = target_id)
          WHEN 'listing' THEN (SELECT title FROM listings WHERE id = target_id)
-         WHEN 'partner' THEN (SELECT name FROM partners WHERE id = target_id)
        END AS target_name
      FROM staff_actions
      WHERE ($1::uuid IS NULL OR target_id = $1) AND ($2::bigint IS NULL OR sequence < $2)
