@@ -19,6 +19,7 @@ import { parseInput } from './validation.js';
  * @property {z.ZodType} [response] Documents the result. The test client checks responses with it.
  * @property {number} [status] The default is 200.
  * @property {boolean} [allowsSuspended] Lets a suspended user make this write.
+ * @property {boolean} [skipsRateLimit] For a caller that acts for all users from a few addresses.
  * @property {boolean} [isLongRunning] The handler waits on something other than the database, so
  *   no transaction is held around it. Its service must tolerate a repeated call.
  * @property {express.RequestHandler} [parseBody] Replaces the JSON body parser.
@@ -91,7 +92,7 @@ export function createRouter(context, routes) {
     const isRead = route.method === 'get';
     const middleware = [];
     if (route.access !== 'public') middleware.push(requireToken(context));
-    middleware.push(isRead ? limitReads : limitWrites);
+    if (!route.skipsRateLimit) middleware.push(isRead ? limitReads : limitWrites);
     if (route.access !== 'public' && route.access !== 'token')
       middleware.push(requireUser(context, route));
     if (!isRead) middleware.push(route.parseBody ?? parseJsonBody);

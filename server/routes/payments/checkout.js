@@ -31,6 +31,7 @@ export const checkoutRoutes = [
     path: '/payments/webhook',
     summary: "Receive the processor's signed events",
     access: 'public',
+    skipsRateLimit: true,
     status: 204,
     // The signature covers the exact bytes of the body.
     parseBody: express.raw({ type: () => true, limit: '100kb' }),
