@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '../map/geometry.js';
+import { calculateDistanceMeters, createBboxAround } from '../map/geometry.js';
 import { findNearestPoint } from '../mapData/polyline.js';
 
 export const ROUTE_TOLERANCE_METERS = 25;
@@ -17,6 +17,17 @@ function projectOntoSegment(segment, fix) {
     offsetMeters: segment.startMeters + calculateDistanceMeters(segment.start, position),
     gapMeters: calculateDistanceMeters(position, fix),
   };
+}
+
+/** The nearest point of each segment that passes within `maxGapMeters` of `fix`. */
+function listCandidates({ segments }, fix, maxGapMeters) {
+  // Comparing latitudes first avoids projecting onto thousands of segments each second.
+  const { south, north } = createBboxAround(fix, maxGapMeters);
+  return segments
+    .filter(({ start, end }) => Math.max(start.lat, end.lat) >= south)
+    .filter(({ start, end }) => Math.min(start.lat, end.lat) <= north)
+    .map((segment) => projectOntoSegment(segment, fix))
+    .filter((candidate) => candidate.gapMeters <= maxGapMeters);
 }
 
 function isHeadingCompatible({ headingDegrees, speedMetersPerSecond }, bearingDegrees) {
@@ -40,10 +51,8 @@ export function matchFix(course, fix, expectedOffsetMeters) {
     return gapMeters + OFFSET_ERROR_WEIGHT * Math.abs(offsetMeters - expectedOffsetMeters);
   }
 
-  const [bestMatch = null] = course.segments
-    .filter((segment) => isHeadingCompatible(fix, segment.bearingDegrees))
-    .map((segment) => projectOntoSegment(segment, fix))
-    .filter((match) => match.gapMeters <= getToleranceMeters(fix))
+  const [bestMatch = null] = listCandidates(course, fix, getToleranceMeters(fix))
+    .filter((candidate) => isHeadingCompatible(fix, candidate.bearingDegrees))
     .sort((first, second) => calculateCost(first) - calculateCost(second));
   return bestMatch;
 }
@@ -51,7 +60,5 @@ export function matchFix(course, fix, expectedOffsetMeters) {
 /** Whether `fix` is no farther from the line than the origin was, as on the way out of a car park. */
 export function isApproachingCourse(course, fix) {
   const maxGapMeters = course.originGapMeters + getToleranceMeters(fix);
-  return course.segments.some(
-    (segment) => projectOntoSegment(segment, fix).gapMeters <= maxGapMeters,
-  );
+  return listCandidates(course, fix, maxGapMeters).length > 0;
 }

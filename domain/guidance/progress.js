@@ -6,6 +6,12 @@ export const ARRIVAL_RADIUS_METERS = { drive: 25, walk: 15 };
 export const MAX_GUIDANCE_ERROR_METERS = 50;
 export const OFF_ROUTE_FIX_COUNT = 3;
 export const ESTIMATE_REFRESH_METERS = 500;
+export const DEPARTURE_METERS = 100;
+
+/** Whether the user has moved away again after arriving, as when they circle the block. */
+export function hasLeftDestination(progress, fix) {
+  return progress.hasArrived && calculateDistanceMeters(progress.fix, fix) > DEPARTURE_METERS;
+}
 
 export function isFixUsable(fix) {
   return (fix.accuracyMeters ?? 0) <= MAX_GUIDANCE_ERROR_METERS;

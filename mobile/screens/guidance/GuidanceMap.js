@@ -15,6 +15,7 @@ export function GuidanceMap({ title, progress, remainder, isMuted, onToggleMute 
     <View style={styles.frame}>
       <BaseMap {...camera.mapProps} testID="guidance-map">
         {remainder && !progress.hasArrived && (
+          // The key makes a new native line, so that no dash pattern is left over.
           <RouteLine key={String(isDirect)} points={remainder.points} isDashed={isDirect} />
         )}
         <PinMarker kind="destination" lat={destination.lat} lng={destination.lng} label={title} />

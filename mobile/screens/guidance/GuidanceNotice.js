@@ -16,8 +16,9 @@ export function GuidanceNotice({ progress: { course, needsNewRoute }, isRouteFai
   if (permission === 'blocked' || permission === 'approximate') {
     return <Button label="Open phone settings" onPress={() => Linking.openSettings()} />;
   }
-  if (!isOnline && (!course.route || needsNewRoute)) return <OfflineNotice action="get a route" />;
-  if (isRouteFailing) {
+  const isRouteNeeded = !course.route || needsNewRoute;
+  if (isRouteNeeded && !isOnline) return <OfflineNotice action="get a route" />;
+  if (isRouteNeeded && isRouteFailing) {
     return <Notice tone="warning" message="We couldn't get a route. We'll keep trying." />;
   }
   if (fix && !isFixUsable(fix)) {

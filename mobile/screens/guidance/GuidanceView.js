@@ -1,11 +1,13 @@
+import { hasLeftDestination } from '@curbloop/domain/guidance/progress.js';
 import { calculateRemainder } from '@curbloop/domain/guidance/remainder.js';
 import { formatCoordinates } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Linking, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
+import { Button } from '../../components/controls/Button.js';
 import { TripSummary } from '../../components/guidance/TripSummary.js';
 import { TurnBanner } from '../../components/guidance/TurnBanner.js';
 import { usePosition } from '../../context/PositionContext.js';
@@ -18,7 +20,7 @@ import { createMapsUrl } from '../../utils/guidance/mapsUrl.js';
 import { GuidanceMap } from './GuidanceMap.js';
 import { GuidanceNotice } from './GuidanceNotice.js';
 
-function Trip({ destination, title, mode, announcement, onFix, onArrive, children }) {
+function Trip({ destination, title, mode, announcement, onFix, onArrive, onRestart, children }) {
   const insets = useSafeAreaInsets();
   const nowMs = useServerTime(MINUTE_MS);
   const { permission, fix } = usePosition();
@@ -65,6 +67,14 @@ function Trip({ destination, title, mode, announcement, onFix, onArrive, childre
             <GuidanceNotice progress={progress} isRouteFailing={isRouteFailing} />
           </>
         )}
+        {fix && hasLeftDestination(progress, fix) && (
+          <Button
+            label="Guide me back"
+            icon="navigate-outline"
+            variant="secondary"
+            onPress={onRestart}
+          />
+        )}
         {children}
       </ScrollView>
     </View>
@@ -80,8 +90,16 @@ function Trip({ destination, title, mode, announcement, onFix, onArrive, childre
  * @param {React.ReactNode} [props.children] The bottom panel's content, shown in every state.
  */
 export function GuidanceView({ mode = 'drive', ...tripProps }) {
-  const tripKey = `${mode} ${formatCoordinates(tripProps.destination)}`;
-  return <Trip key={tripKey} mode={mode} {...tripProps} />;
+  const [restartCount, setRestartCount] = useState(0);
+  const tripKey = `${restartCount} ${mode} ${formatCoordinates(tripProps.destination)}`;
+  return (
+    <Trip
+      key={tripKey}
+      mode={mode}
+      onRestart={() => setRestartCount(restartCount + 1)}
+      {...tripProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -115,6 +115,15 @@ describe('Guidance', () => {
     expect(keepAwakeTags.size).toBe(0);
   });
 
+  it('guides a driver back who has passed the destination', async () => {
+    const location = await startGuidance();
+    await driveThrough(location, [destination, origin]);
+
+    await pressControl('Guide me back');
+
+    expect(await screen.findByText('Turn left onto Main Street')).toBeOnTheScreen();
+  });
+
   it('gives walking directions', async () => {
     await startGuidance();
 

@@ -56,14 +56,16 @@ export function insertNearbyNotification(
   );
 }
 
-export async function selectRecipientNumbers(db, notificationId) {
+/** The notification's recipients in the shards that hold `candidateNumbers`. */
+export async function selectRecipientNumbers(db, notificationId, candidateNumbers) {
+  const shards = new Set(candidateNumbers.map((number) => number % RECIPIENT_SHARD_COUNT));
   // Node parses JSON natively, and PostgreSQL's array syntax one character at a time.
   const rows = await db.queryRows(
     `SELECT to_json(recipient_numbers) AS recipient_numbers
-     FROM notification_recipients WHERE notification_id = $1`,
-    [notificationId],
+     FROM notification_recipients WHERE notification_id = $1 AND shard = ANY($2)`,
+    [notificationId, [...shards]],
   );
-  return rows.flatMap((row) => row.recipientNumbers);
+  return new Set(rows.flatMap((row) => row.recipientNumbers));
 }
 
 export async function deleteRecipient(db, recipientNumber) {

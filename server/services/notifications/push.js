@@ -7,8 +7,10 @@ export function pushToUser(transaction, { id, userId }) {
 
 /** Pushes a nearby notification to its recipients that are connected to this process. */
 export async function pushToLocalRecipients({ db, io }, notificationId) {
-  const recipientNumbers = new Set(await selectRecipientNumbers(db, notificationId));
-  for (const socket of io.of('/').sockets.values()) {
+  const sockets = [...io.of('/').sockets.values()];
+  const connectedNumbers = sockets.map((socket) => socket.data.recipientNumber);
+  const recipientNumbers = await selectRecipientNumbers(db, notificationId, connectedNumbers);
+  for (const socket of sockets) {
     if (recipientNumbers.has(socket.data.recipientNumber))
       socket.emit('push', { id: notificationId });
   }
