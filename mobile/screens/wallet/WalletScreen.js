@@ -2,7 +2,7 @@ import { POINTS_AWARDS } from '@curbloop/domain/points.js';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../../components/controls/ChipGroup.js';
+import { Chip } from '../../components/controls/Chip.js';
 import { NextPageStatus } from '../../components/feedback/NextPageStatus.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
@@ -10,7 +10,7 @@ import { CardCell } from '../../components/layout/CardCell.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { LedgerRow } from '../../components/wallet/LedgerRow.js';
 import { useLedgerQuery } from '../../hooks/wallet/usePoints.js';
-import { spacing } from '../../theme.js';
+import { colors, shadows, spacing } from '../../theme.js';
 import { Balance } from './Balance.js';
 import { EarningGuide } from './EarningGuide.js';
 import { VoucherCatalog } from './VoucherCatalog.js';
@@ -31,7 +31,18 @@ export function WalletScreen() {
   const header = (
     <View style={styles.header}>
       <Balance />
-      <ChipGroup label="Wallet section" options={SECTIONS} value={section} onChange={setSection} />
+      <View role="radiogroup" aria-label="Wallet section" style={styles.sections}>
+        {SECTIONS.map(({ value, label }) => (
+          <View key={value} style={styles.section}>
+            <Chip
+              label={label}
+              isSelected={value === section}
+              onPress={() => setSection(value)}
+              style={styles.chip}
+            />
+          </View>
+        ))}
+      </View>
       {section === 'vouchers' && <VoucherCatalog />}
       {section === 'guide' && <EarningGuide />}
       {isLedgerShown && entries.length === 0 && (
@@ -71,4 +82,7 @@ export function WalletScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.medium, marginBottom: spacing.medium },
+  sections: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  section: { flexGrow: 1 },
+  chip: { backgroundColor: colors.card, ...shadows.card },
 });

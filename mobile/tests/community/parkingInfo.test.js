@@ -36,6 +36,11 @@ async function openOwnItemInEditor() {
   await pressControl('Edit or delete');
 }
 
+async function openOwnItems() {
+  await pressControl('Profile', 'tab');
+  await pressControl('My Parking Info');
+}
+
 async function submitNewItem(user) {
   await typeText(TEXT_FIELD, ITEM_TEXT);
   await pressControl('Post to the map');
@@ -104,20 +109,19 @@ describe('Parking Info editor', () => {
     expect(await screen.findByText(/10 times a day/)).toBeOnTheScreen();
   });
 
-  it("shows the author's edit in the sheet", async () => {
+  it("shows an edit in the author's list", async () => {
     await openOwnItemInEditor();
 
     await typeText(TEXT_FIELD, 'Permit holders only after 8 pm.');
     await pressControl('Save changes');
-    await pressMarker('Parking Info: Sign');
+    await openOwnItems();
 
-    expect(await screen.findByText('Permit holders only after 8 pm.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Sign: Permit holders only after 8 pm.')).toBeOnTheScreen();
   });
 
   it("removes a deleted item from the author's list", async () => {
     await openMapWithItem({ isOwn: true });
-    await pressControl('Profile', 'tab');
-    await pressControl('My Parking Info');
+    await openOwnItems();
     await pressControl(`Sign: ${ITEM_TEXT}`);
 
     await pressControl('Delete Parking Info');

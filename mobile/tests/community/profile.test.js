@@ -146,7 +146,7 @@ describe('achievements', () => {
     await pressControl('New badge: First Find');
     await pressControl('Nice!');
 
-    expect(await screen.findByText('Curbloop')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByLabelText(/^New badge/)).toBeNull());
   });
 
   it('does not announce what the account had before sign-in', async () => {
