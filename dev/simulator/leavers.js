@@ -11,7 +11,7 @@ import {
 const LEAVER_COUNT = 8;
 const OPEN_OFFER_COUNT = 4;
 const COMPLETION_DELAY_MS = 45 * SECOND_MS;
-const NOTE = 'Simulated driver. I will wait with my indicator on.';
+const NOTE = 'Simulated driver. My indicator is on.';
 
 async function advanceHandoff(driver, nowMs) {
   const { handoff } = driver;

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
 import { createScratchDatabase } from '@curbloop/dev/server/databases.js';
 import getPort from 'get-port';
 
@@ -23,6 +24,15 @@ function waitUntilReady(devProcess) {
   });
 }
 
+/** Metro builds the bundle on its first request, which can outlast a page's navigation timeout. */
+async function buildPreviewBundle(previewUrl) {
+  const html = await requireSuccess(
+    sendRequest(previewUrl, 'GET', '/', { headers: { accept: 'text/html' } }),
+  );
+  const [, bundlePath] = String(html).match(/<script src="([^"]+)"/);
+  await requireSuccess(sendRequest(previewUrl, 'GET', bundlePath));
+}
+
 /** Runs `npm run dev` on free ports and a scratch database until the test ends. */
 export async function startDevCommand(testContext) {
   const database = await createScratchDatabase();
@@ -32,6 +42,8 @@ export async function startDevCommand(testContext) {
     PORT: await getPort(),
     METRO_PORT: await getPort(),
     PREVIEW_PORT: await getPort(),
+    // Without this, `expo start` downloads React Native DevTools, even with EXPO_OFFLINE.
+    EXPO_UNSTABLE_HEADLESS: '1',
   };
   const devProcess = spawn('npm', ['run', 'dev'], {
     cwd: path.join(import.meta.dirname, '../..'),
@@ -50,8 +62,7 @@ export async function startDevCommand(testContext) {
   });
 
   await waitUntilReady(devProcess);
-  return {
-    apiUrl: `http://localhost:${settings.PORT}`,
-    previewUrl: `http://localhost:${settings.PREVIEW_PORT}`,
-  };
+  const previewUrl = `http://localhost:${settings.PREVIEW_PORT}`;
+  await buildPreviewBundle(previewUrl);
+  return { apiUrl: `http://localhost:${settings.PORT}`, previewUrl };
 }

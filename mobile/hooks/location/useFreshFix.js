@@ -6,7 +6,7 @@ import { AppError } from '../../utils/AppError.js';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
-function isRecent(fix) {
+export function isRecentFix(fix) {
   return fix !== null && Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS;
 }
 
@@ -34,9 +34,9 @@ export function useFreshFix() {
   const { fix: watchedFix } = usePosition();
 
   return async function getFreshFix() {
-    if (isRecent(watchedFix) && isAccurate(watchedFix)) return watchedFix;
+    if (isRecentFix(watchedFix) && isAccurate(watchedFix)) return watchedFix;
     const fix = await requestFix(location);
-    if (!isRecent(fix)) {
+    if (!isRecentFix(fix)) {
       throw new AppError({
         code: 'location_unavailable',
         message: `no fix within ${FIX_TIMEOUT_MS} ms`,

@@ -1,6 +1,5 @@
 import { isAtSpot } from '@curbloop/domain/offers/handoff.js';
 import { getPartyId } from '@curbloop/domain/offers/lifecycle.js';
-import { toEpochMs } from '@curbloop/domain/time.js';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
@@ -19,7 +18,7 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { spacing } from '../../theme.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
-import { formatCountdown } from '../../utils/format.js';
+import { describeLeaveTime } from '../../utils/offers/labels.js';
 
 /** The other driver's vehicle, the messages and the actions of an accepted offer, for either party. */
 export function HandoffPanel({ offer, nowMs }) {
@@ -55,9 +54,9 @@ export function HandoffPanel({ offer, nowMs }) {
     <View style={styles.panel}>
       <VehicleSummary
         vehicle={isSeeker ? offer.vehicle : offer.seekerVehicle}
-        caption={`Meet within ${formatCountdown(toEpochMs(offer.expiresAt) - nowMs)}`}
+        caption={isSeeker ? `Leaving ${describeLeaveTime(offer, nowMs)}` : 'Taking your spot'}
       />
-      {isSeeker && offer.note !== '' && <AppText>“{offer.note}”</AppText>}
+      {isSeeker && offer.note !== '' && <AppText variant="secondary">“{offer.note}”</AppText>}
       {isOnline ? (
         <HandoffNotice offer={offer} lastReceivedMessage={lastReceivedMessage} nowMs={nowMs} />
       ) : (

@@ -1,54 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Button } from '../../components/controls/Button.js';
+import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
-import { useConfig } from '../../hooks/useConfig.js';
+import { StarRating } from '../../components/offers/StarRating.js';
+import { useRateOffer } from '../../hooks/offers/useOffers.js';
+import { useParkedCarCleanup } from '../../hooks/offers/useParkedCarCleanup.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { describeOutcome } from '../../utils/offers/outcomes.js';
-import { RatingPrompt } from './RatingPrompt.js';
-
-function NextStepButton({ offer, spot }) {
-  const navigation = useNavigation();
-  const { switchOffersEnabled } = useConfig();
-  const isCompleted = offer.status === 'completed';
-
-  if (offer.role === 'seeker' && isCompleted) {
-    return (
-      <Button
-        label="I parked here"
-        icon="car-outline"
-        onPress={() => navigation.replace('MyCar', { parkedPosition: spot })}
-      />
-    );
-  }
-  if (offer.role === 'seeker') {
-    return (
-      <Button
-        label="Find another spot"
-        icon="search-outline"
-        onPress={() => navigation.popTo('FindParking', {}, { merge: true })}
-      />
-    );
-  }
-  if (!switchOffersEnabled) return null;
-  // After a completion another car is in the spot, so the new offer starts at the leaver's location.
-  const position = isCompleted ? undefined : spot;
-  return (
-    <Button
-      label="Offer again"
-      icon="refresh-outline"
-      variant={isCompleted ? 'secondary' : 'primary'}
-      onPress={() => navigation.replace('CreateOffer', { position })}
-    />
-  );
-}
+import { NextStepButton } from './NextStepButton.js';
 
 /** @param {object} [props.spot] The exact position, if this phone saw the offer before it ended. */
 export function OfferOutcome({ offer, spot }) {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const rateOffer = useRateOffer(offer.id);
+  const [stars, setStars] = useState(0);
+  const isRated = offer.ownStars !== null || rateOffer.isSuccess;
+  useParkedCarCleanup(offer);
 
   const footer = (
     <>
-      <NextStepButton offer={offer} spot={spot} />
+      {stars > 0 && !isRated ? (
+        <>
+          {isOnline ? <ErrorNotice error={rateOffer.error} /> : <OfflineNotice action="rate" />}
+          <Button
+            label="Send rating"
+            disabled={!isOnline}
+            isLoading={rateOffer.isPending}
+            onPress={() => rateOffer.mutate(stars)}
+          />
+        </>
+      ) : (
+        <NextStepButton offer={offer} spot={spot} />
+      )}
       <Button
         label="Back to the map"
         variant="text"
@@ -60,7 +46,14 @@ export function OfferOutcome({ offer, spot }) {
   return (
     <ScrollScreen footer={footer}>
       <StateMessage {...describeOutcome(offer)} />
-      {offer.status === 'completed' && <RatingPrompt offer={offer} />}
+      {offer.status === 'completed' && (
+        <StarRating
+          title={isRated ? 'Thanks for your rating' : 'How was the other driver?'}
+          value={offer.ownStars ?? stars}
+          disabled={isRated}
+          onChange={setStars}
+        />
+      )}
       {offer.seekerId && (
         <Button
           label="Flag or block"

@@ -1,10 +1,11 @@
 import { isOfferActive, isOfferOverdue } from '@curbloop/domain/offers/lifecycle.js';
-import { SECOND_MS } from '@curbloop/domain/time.js';
-import { useState } from 'react';
+import { SECOND_MS, toEpochMs } from '@curbloop/domain/time.js';
+import { useEffect, useState } from 'react';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { useOfferQuery } from '../../hooks/offers/useOffers.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
+import { formatDuration } from '../../utils/format.js';
 import { GuidanceView } from '../guidance/GuidanceView.js';
 import { HandoffPanel } from './HandoffPanel.js';
 import { LeaverView } from './LeaverView.js';
@@ -12,8 +13,13 @@ import { OfferDetailPage } from './OfferDetailPage.js';
 import { OfferOutcome } from './OfferOutcome.js';
 import { UnavailableOffer } from './UnavailableOffer.js';
 
-function PartyView({ offer }) {
-  const nowMs = useServerTime(SECOND_MS);
+function getScreenTitle(offer, nowMs) {
+  const isHandoff = offer?.role && offer.status === 'accepted' && !isOfferOverdue(offer, nowMs);
+  if (!isHandoff) return 'Switch Offer';
+  return `Handoff · ${formatDuration(toEpochMs(offer.expiresAt) - nowMs)} left`;
+}
+
+function PartyView({ offer, nowMs }) {
   // The server erases the exact position when the offer ends, but the next step can still use it.
   const [spot] = useState(offer.isApproximate ? undefined : { lat: offer.lat, lng: offer.lng });
 
@@ -36,11 +42,17 @@ function PartyView({ offer }) {
 }
 
 /** One offer, as its viewer's role and its status require. */
-export function OfferScreen({ route }) {
+export function OfferScreen({ navigation, route }) {
   const offerQuery = useOfferQuery(route.params.offerId);
+  const nowMs = useServerTime(5 * SECOND_MS);
+  const title = getScreenTitle(offerQuery.data, nowMs);
+
+  useEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
 
   function renderOffer(offer) {
-    if (offer.role) return <PartyView key={offer.id} offer={offer} />;
+    if (offer.role) return <PartyView key={offer.id} offer={offer} nowMs={nowMs} />;
     if (offer.status === 'open') return <OfferDetailPage key={offer.id} offer={offer} />;
     return <UnavailableOffer status={offer.status} />;
   }

@@ -6,7 +6,7 @@ import {
 } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRegion } from '../../utils/map/regions.js';
 import { device } from '../native/device.js';
 import { pressControl, renderApp, typeText } from '../support/renderApp.js';
@@ -55,7 +55,7 @@ describe('Create Switch Offer', () => {
     await pressControl('Offer my spot');
 
     expect(await screen.findByText('Leaving in 10 min')).toBeOnTheScreen();
-    expect(screen.getByText('By the bakery')).toBeOnTheScreen();
+    expect(screen.getByText('“By the bakery”')).toBeOnTheScreen();
   });
 
   it('posts the position that the pin was dragged to', async () => {
@@ -146,6 +146,23 @@ describe("the leaver's Handoff", () => {
     await pressControl('Complete');
 
     expect(await screen.findByText(/You earned 25 points/)).toBeOnTheScreen();
+  });
+
+  it('forgets the parked car once the spot is handed over', async () => {
+    const parkedCar = {
+      ...createUniquePosition(),
+      parkedAtMs: Date.now(),
+      note: '',
+      remindAtMs: null,
+    };
+    await device.storage.setItem('parkedCar', JSON.stringify(parkedCar));
+    const { seeker, offer, spot } = await openHandoff();
+
+    await postOfferAction(seeker, offer, 'complete', { position: spot });
+
+    await waitFor(async () =>
+      expect(JSON.parse(await device.storage.getItem('parkedCar'))).toBeNull(),
+    );
   });
 
   it('says that a distant seeker has been asked to confirm', async () => {

@@ -198,6 +198,14 @@ describe('after a completed handoff', () => {
     return fixture;
   }
 
+  it('saves the spot as My car with "I parked here"', async () => {
+    await completeHandoff();
+
+    await pressControl('I parked here');
+
+    expect(await screen.findByText('Walk to car')).toBeOnTheScreen();
+  });
+
   it('saves a rating', async () => {
     const { seeker, offer } = await completeHandoff();
 

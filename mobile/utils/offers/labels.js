@@ -12,7 +12,10 @@ export const MESSAGE_LABELS = {
 /** "now" or "in 5 min". */
 export function describeLeaveTime(offer, nowMs) {
   const remainingMs = toEpochMs(offer.leaveAt) - nowMs;
-  return remainingMs > 0 ? `in ${formatDuration(remainingMs)}` : 'now';
+  const isLeavingEarly = offer.messages?.some(
+    ({ senderId, code }) => senderId === offer.leaverId && code === 'leaving',
+  );
+  return remainingMs > 0 && !isLeavingEarly ? `in ${formatDuration(remainingMs)}` : 'now';
 }
 
 /** The state of an open or accepted offer, for its leaver. */
