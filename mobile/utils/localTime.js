@@ -3,6 +3,8 @@
 import { DAY_MS, MINUTE_MS, toEpochMs } from '@curbloop/domain/time.js';
 import { getLocales } from 'expo-localization';
 
+const RELATIVE_DAYS = ['Today', 'Tomorrow'];
+
 /** @returns {{ date: string, time: string }} `YYYY-MM-DD` and `HH:mm`. */
 export function readWallClock(localTimestamp) {
   return { date: localTimestamp.slice(0, 10), time: localTimestamp.slice(11, 16) };
@@ -53,7 +55,7 @@ export function formatLocalDay(localTimestamp, nowMs) {
   const { date } = readWallClock(localTimestamp);
   const today = readClockAtOffset(nowMs, getOffsetMs(localTimestamp)).date;
   const dayCount = (toEpochMs(date) - toEpochMs(today)) / DAY_MS;
-  return ['Today', 'Tomorrow'][dayCount] ?? formatLocalDate(date);
+  return RELATIVE_DAYS[dayCount] ?? formatLocalDate(date);
 }
 
 function formatZoneSuffix(localTimestamp) {
@@ -66,11 +68,17 @@ export function formatLocalDateTime(localTimestamp, nowMs) {
   return `${formatLocalDay(localTimestamp, nowMs)}, ${time}`;
 }
 
-/** "Today, 1:00 PM – 3:00 PM". The end has its own day if that differs. */
+/** "1:00 PM today" or "1:00 PM on Sun, Mar 14", for the middle of a sentence. */
+export function formatLocalDeadline(localTimestamp, nowMs) {
+  const day = formatLocalDay(localTimestamp, nowMs);
+  const time = formatLocalTime(localTimestamp) + formatZoneSuffix(localTimestamp);
+  return `${time} ${RELATIVE_DAYS.includes(day) ? day.toLowerCase() : `on ${day}`}`;
+}
+
+/** "Today, 1:00 PM – 3:00 PM". An end on another day has that day, and a line of its own. */
 export function formatLocalPeriod({ localStart, localEnd }, nowMs) {
-  const isOneDay = readWallClock(localStart).date === readWallClock(localEnd).date;
-  const end = isOneDay
-    ? formatLocalTime(localEnd) + formatZoneSuffix(localEnd)
-    : formatLocalDateTime(localEnd, nowMs);
-  return `${formatLocalDay(localStart, nowMs)}, ${formatLocalTime(localStart)} – ${end}`;
+  const start = `${formatLocalDay(localStart, nowMs)}, ${formatLocalTime(localStart)}`;
+  return readWallClock(localStart).date === readWallClock(localEnd).date
+    ? `${start} – ${formatLocalTime(localEnd)}${formatZoneSuffix(localEnd)}`
+    : `${start} –\n${formatLocalDateTime(localEnd, nowMs)}`;
 }

@@ -73,4 +73,10 @@ export async function captureScene({ server, createUser, openPhone, savePage, sa
   await pressControl(emptyPage, 'Find a driveway');
   await waitForText(emptyPage, 'No driveways available');
   await savePhoneScreen(emptyPage, '12-search-empty');
+  await emptyPage.route('**/listings?*', (route) => route.abort());
+  await pressControl(emptyPage, /^Change time/);
+  await pressControl(emptyPage, '4 h', 'radio');
+  await pressControl(emptyPage, 'Show driveways');
+  await waitForText(emptyPage, "Couldn't load this");
+  await savePhoneScreen(emptyPage, '13-search-error');
 }

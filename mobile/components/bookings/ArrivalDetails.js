@@ -1,5 +1,5 @@
 import { isRefundable } from '@curbloop/domain/rentals/bookingRules.js';
-import { formatLocalDateTime } from '../../utils/localTime.js';
+import { formatLocalDeadline } from '../../utils/localTime.js';
 import { AppText } from '../content/AppText.js';
 import { Notice } from '../feedback/Notice.js';
 import { Section } from '../layout/Section.js';
@@ -16,7 +16,7 @@ function Instructions({ booking, nowMs }) {
     );
   }
   const message = isRefundable(booking, nowMs)
-    ? `Shown when free cancellation ends: ${formatLocalDateTime(booking.localRefundDeadline, nowMs)}.`
+    ? `Shown when free cancellation ends, at ${formatLocalDeadline(booking.localRefundDeadline, nowMs)}.`
     : 'The instructions are ready, and load as soon as you have a connection.';
   return <Notice tone="neutral" icon="lock-closed-outline" message={message} />;
 }

@@ -20,7 +20,7 @@ function formatRange({ localStart, localEnd }) {
 
 function Alternatives({ stay, freeTimes: { date, nextFreeDate }, onChange }) {
   if (stay.suggestedTimes.length > 0) {
-    const label = `Nearest free times on ${formatLocalDate(date)}`;
+    const label = `Nearest available times on ${formatLocalDate(date)}`;
     const options = stay.suggestedTimes.map((time) => ({
       value: time,
       label: formatWallClockTime(time),
@@ -38,7 +38,7 @@ function Alternatives({ stay, freeTimes: { date, nextFreeDate }, onChange }) {
   if (!nextFreeDate) return null;
   return (
     <Button
-      label={`Next free day: ${formatLocalDate(nextFreeDate)}`}
+      label={`Next available day: ${formatLocalDate(nextFreeDate)}`}
       variant="secondary"
       onPress={() => onChange({ isNow: false, date: nextFreeDate, time: undefined })}
     />
@@ -54,7 +54,7 @@ export function FreeTimes({ stay, freeTimes, onChange }) {
     <>
       {ranges.length > 0 && (
         <AppText variant="secondary">
-          Free on {formatLocalDate(date)}: {ranges.map(formatRange).join(', ')}
+          Available on {formatLocalDate(date)}: {ranges.map(formatRange).join(', ')}
         </AppText>
       )}
       {!stay.isFree && (

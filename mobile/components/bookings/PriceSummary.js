@@ -18,7 +18,7 @@ export function PriceSummary({ quote }) {
       />
       {pointsUsed > 0 && (
         <DetailRow
-          icon="star-outline"
+          icon="sparkles-outline"
           label={formatCount(pointsUsed, 'point')}
           value={`−${formatMoney(discountCents, currency)}`}
         />

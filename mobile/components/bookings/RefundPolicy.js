@@ -1,6 +1,6 @@
 import { isRefundable } from '@curbloop/domain/rentals/bookingRules.js';
 import { tones } from '../../theme.js';
-import { formatLocalDateTime } from '../../utils/localTime.js';
+import { formatLocalDeadline } from '../../utils/localTime.js';
 import { AppText } from '../content/AppText.js';
 
 /** @param {object} props.quote A quote or a booking. */
@@ -9,7 +9,7 @@ export function RefundPolicy({ quote, nowMs }) {
   return (
     <AppText variant="caption" color={tones[isFree ? 'success' : 'warning'].color} isCentered>
       {isFree
-        ? `Free cancellation until ${formatLocalDateTime(quote.localRefundDeadline, nowMs)}`
+        ? `Free cancellation until ${formatLocalDeadline(quote.localRefundDeadline, nowMs)}`
         : 'Non-refundable'}
     </AppText>
   );

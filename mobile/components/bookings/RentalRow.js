@@ -1,3 +1,4 @@
+import { LISTING_APPROXIMATION_METERS } from '@curbloop/domain/rentals/listingPosition.js';
 import { formatMoney } from '@curbloop/domain/rentals/money.js';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme.js';
@@ -10,7 +11,9 @@ import { PhotoThumbnail } from '../photos/PhotoThumbnail.js';
 export function RentalRow({ listing, onPress }) {
   const { title, streetName, photoIds, distanceMeters, amountCents, currency } = listing;
   const total = formatMoney(amountCents, currency);
-  const location = [formatDistance(distanceMeters), streetName].filter(Boolean).join(' · ');
+  const distance =
+    distanceMeters < LISTING_APPROXIMATION_METERS ? 'Very close' : formatDistance(distanceMeters);
+  const location = [distance, streetName].filter(Boolean).join(' · ');
   return (
     <Touchable label={`${title}, ${total} total, ${location}`} onPress={onPress} style={styles.row}>
       <PhotoThumbnail photoId={photoIds[0]} />

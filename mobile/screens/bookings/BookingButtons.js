@@ -2,12 +2,12 @@ import { isRefundable } from '@curbloop/domain/rentals/bookingRules.js';
 import { formatMoney } from '@curbloop/domain/rentals/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/controls/Button.js';
-import { ErrorNotice } from '../../components/feedback/Notice.js';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { useCancelBooking } from '../../hooks/bookings/useBookingActions.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { getPayParams } from '../../utils/bookings/status.js';
+import { getErrorMessage } from '../../utils/errorMessages/index.js';
 import { formatCount } from '../../utils/format.js';
 
 export function ContinuePaymentButton({ booking }) {
@@ -21,13 +21,14 @@ export function ContinuePaymentButton({ booking }) {
   );
 }
 
-export function NavigateButton({ booking: { address, lat, lng }, variant }) {
+export function NavigateButton({ booking: { address, lat, lng }, variant, style }) {
   const navigation = useNavigation();
   return (
     <Button
       label="Navigate"
       icon="navigate-outline"
       variant={variant}
+      style={style}
       onPress={() => navigation.navigate('Guidance', { destination: { lat, lng }, title: address })}
     />
   );
@@ -38,7 +39,7 @@ function describeRefund({ totalCents, currency, pointsUsed }) {
   return `You get ${formatMoney(totalCents, currency)}${points} back.`;
 }
 
-export function CancelButton({ booking }) {
+export function CancelButton({ booking, label = 'Cancel booking' }) {
   const httpClient = useHttpClient();
   const isOnline = useIsOnline();
   const showDialog = useDialog();
@@ -55,19 +56,27 @@ export function CancelButton({ booking }) {
       cancelLabel: 'Keep booking',
       isDestructive: true,
     });
-    if (isConfirmed) cancellation.mutate({ expectsRefund });
+    if (!isConfirmed) return;
+    cancellation.mutate(
+      { expectsRefund },
+      {
+        onError: (error) =>
+          showDialog({
+            title: "Couldn't cancel",
+            message: getErrorMessage(error),
+            confirmLabel: 'OK',
+          }),
+      },
+    );
   }
 
   return (
-    <>
-      <ErrorNotice error={cancellation.error} />
-      <Button
-        label="Cancel booking"
-        variant="destructive"
-        disabled={!isOnline}
-        isLoading={cancellation.isPending}
-        onPress={confirmCancellation}
-      />
-    </>
+    <Button
+      label={label}
+      variant="destructive"
+      disabled={!isOnline}
+      isLoading={cancellation.isPending}
+      onPress={confirmCancellation}
+    />
   );
 }

@@ -40,8 +40,22 @@ function BookingInEffect({ booking, confirmation, nowMs }) {
   const [isExtending, setIsExtending] = useState(false);
   const disputeParams = { bookingId: booking.id, position: { lat: booking.lat, lng: booking.lng } };
 
+  const footer = (
+    <>
+      <NavigateButton booking={booking} />
+      {isDisputable(booking, nowMs) && (
+        <Button
+          label={booking.dispute ? 'See other parking nearby' : "Can't park here"}
+          icon={booking.dispute ? 'search-outline' : 'alert-circle-outline'}
+          variant="text"
+          onPress={() => navigation.navigate('Dispute', disputeParams)}
+        />
+      )}
+    </>
+  );
+
   return (
-    <ScrollScreen footer={<NavigateButton booking={booking} />}>
+    <ScrollScreen footer={footer}>
       {confirmation && (
         <Notice tone="success" icon="checkmark-circle-outline" message={confirmation} />
       )}
@@ -61,14 +75,6 @@ function BookingInEffect({ booking, confirmation, nowMs }) {
       </BookingCountdown>
       {!isOnline && <OfflineNotice action="extend or cancel" />}
       <ArrivalDetails booking={booking} nowMs={nowMs} />
-      {isDisputable(booking, nowMs) && (
-        <Button
-          label={booking.dispute ? 'See other parking nearby' : "Can't park here"}
-          icon={booking.dispute ? 'search-outline' : 'alert-circle-outline'}
-          variant="secondary"
-          onPress={() => navigation.navigate('Dispute', disputeParams)}
-        />
-      )}
       <Section title="Payment">
         <PriceSummary quote={booking} />
         <RefundPolicy quote={booking} nowMs={nowMs} />

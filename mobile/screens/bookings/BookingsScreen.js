@@ -12,7 +12,7 @@ import { useCurrentBookings, usePastBookings } from '../../hooks/bookings/useBoo
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
 import { listBookingRows } from '../../utils/bookings/status.js';
-import { ContinuePaymentButton, NavigateButton } from './BookingButtons.js';
+import { CancelButton, ContinuePaymentButton, NavigateButton } from './BookingButtons.js';
 
 // New bookings appear at the top, where anchoring to the old first row would hide them.
 const SCROLL_ANCHORING = { disabled: true };
@@ -57,7 +57,12 @@ export function BookingsScreen({ navigation }) {
         onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
       >
         {booking.pendingCharge && <ContinuePaymentButton booking={booking} />}
-        {isInEffect(booking, nowMs) && <NavigateButton booking={booking} variant="secondary" />}
+        {isInEffect(booking, nowMs) && (
+          <View key={booking.id} style={styles.actions}>
+            {booking.status === 'confirmed' && <CancelButton booking={booking} label="Cancel" />}
+            <NavigateButton booking={booking} variant="secondary" style={styles.mainAction} />
+          </View>
+        )}
       </BookingCard>
     );
   }
@@ -94,5 +99,7 @@ export function BookingsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  mainAction: { flexGrow: 1 },
   sectionTitle: { marginTop: spacing.large, marginBottom: spacing.medium },
 });

@@ -28,7 +28,7 @@ export function NearbyAlternatives({ booking, position }) {
 
   function renderListings(listings) {
     const alternatives = listings.filter(({ id }) => id !== booking.listingId);
-    if (alternatives.length === 0) return <AppText>No other driveway is free nearby.</AppText>;
+    if (alternatives.length === 0) return <AppText>No other driveway is available nearby.</AppText>;
     return (
       <Rows>
         {alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map((listing) => (
@@ -56,7 +56,7 @@ export function NearbyAlternatives({ booking, position }) {
   return (
     <ScrollScreen footer={footer}>
       <BookingNotices booking={booking} />
-      <Section title="Nearest free driveways">
+      <Section title="Driveways available nearby">
         <QueryView query={searchQuery}>{renderListings}</QueryView>
       </Section>
     </ScrollScreen>

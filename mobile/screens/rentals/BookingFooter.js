@@ -13,7 +13,7 @@ import { formatLocalPeriod } from '../../utils/localTime.js';
 import { ContinuePaymentButton } from '../bookings/BookingButtons.js';
 
 /** The total and the button that holds the slot, or the way back to the driver's own unpaid hold. */
-export function BookingFooter({ request, isNow, quote, quoteQuery, isQuotable, nowMs }) {
+export function BookingFooter({ request, stay, quote, quoteQuery, isQuotable, nowMs }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const creation = useCreateBooking();
@@ -53,10 +53,15 @@ export function BookingFooter({ request, isNow, quote, quoteQuery, isQuotable, n
     );
   }
 
-  const action = isNow ? 'Park now' : 'Reserve';
+  const action = stay.isNow ? 'Park now' : 'Reserve';
   return (
     <>
       <ErrorNotice error={creation.error} />
+      {!stay.isFree && (
+        <AppText variant="label" isCentered>
+          Not available for the chosen time
+        </AppText>
+      )}
       {quote && (
         <View>
           <AppText variant="label" isCentered>

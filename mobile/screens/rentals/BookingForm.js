@@ -32,7 +32,7 @@ export function BookingForm({ listing, initialChoice }) {
         // A new choice clears the refusal of the previous one.
         key={JSON.stringify(choice)}
         request={{ ...request, vehicleId }}
-        isNow={stay.isNow}
+        stay={stay}
         quote={quote}
         quoteQuery={quoteQuery}
         isQuotable={isQuotable}

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BaseMap } from '../../components/map/BaseMap.js';
+import { PinMarker } from '../../components/map/PinMarker.js';
 import { UserMarker } from '../../components/map/UserMarker.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useRentalSearch } from '../../hooks/bookings/useRentals.js';
@@ -29,12 +30,18 @@ export function RentalSearchScreen({ navigation, route }) {
   const nowMs = useServerTime(MINUTE_MS);
   const [initialCenter] = useState(route.params?.position ?? fix ?? mapCenter);
   const [stay, setStay] = useState(() => createInitialStay(nowMs));
+  const [destination, setDestination] = useState(null);
   const camera = useMapCamera(initialCenter, null);
   const searchQuery = useRentalSearch(camera.bbox, stay);
   const pins = (searchQuery.data ?? []).map((listing) => ({ ...listing, layer: 'listings' }));
 
   function openListing({ id }) {
     navigation.navigate('Rental', { listingId: id, ...stay });
+  }
+
+  function showDestination(newDestination) {
+    setDestination(newDestination);
+    camera.showPosition(newDestination);
   }
 
   function handlePressGroup(group) {
@@ -49,7 +56,7 @@ export function RentalSearchScreen({ navigation, route }) {
         nowMs={nowMs}
         biasPosition={initialCenter}
         onChangeStay={(changes) => setStay((previousStay) => ({ ...previousStay, ...changes }))}
-        onSelectDestination={camera.showPosition}
+        onSelectDestination={showDestination}
       />
       <View style={styles.map}>
         <BaseMap {...camera.mapProps}>
@@ -60,6 +67,14 @@ export function RentalSearchScreen({ navigation, route }) {
             hiddenLayers={[]}
             onPressGroup={handlePressGroup}
           />
+          {destination && (
+            <PinMarker
+              kind="destination"
+              lat={destination.lat}
+              lng={destination.lng}
+              label={destination.label}
+            />
+          )}
           {fix && <UserMarker lat={fix.lat} lng={fix.lng} />}
         </BaseMap>
       </View>

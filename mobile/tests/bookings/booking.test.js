@@ -166,7 +166,7 @@ describe('choosing a time', () => {
     await pressControl(/^Test driveway, \$6.00 total/);
 
     expect(
-      await screen.findByText(/^Free cancellation until Sun, Mar 14, 1:00\sPM/),
+      await screen.findByText(/^Free cancellation until 1:00\sPM.* on Sun, Mar 14/),
     ).toBeOnTheScreen();
   });
 

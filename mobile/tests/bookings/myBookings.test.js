@@ -51,7 +51,7 @@ describe('a booking', () => {
   it('shows its instructions once free cancellation ends', async () => {
     await renderWithBooking(AT_TWO);
     await openBooking();
-    await screen.findByText(/^Shown when free cancellation ends: Today, 1:00\sPM/);
+    await screen.findByText(/^Shown when free cancellation ends, at 1:00\sPM/);
 
     await advanceClock(HOUR_MS);
 
@@ -142,7 +142,7 @@ describe("Can't park here", () => {
     await pressControl('Take photo');
     await screen.findByLabelText('Photo 1');
     await pressControl('Send and find another spot');
-    await screen.findByText('Nearest free driveways');
+    await screen.findByText('Driveways available nearby');
   }
 
   it('asks for a photo', async () => {
