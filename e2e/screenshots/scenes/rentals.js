@@ -2,10 +2,12 @@ import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
 import { verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { submitDemoDriveway } from '@curbloop/dev/server/demo/listings.js';
+import { createWeeklyAvailability, WEEKDAYS } from '@curbloop/domain/rentals/availability.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 
 const LONG_TITLE = 'Demo: covered carport behind the old brick schoolhouse';
+const WEEKDAY_HOURS = createWeeklyAvailability(WEEKDAYS.slice(0, 5), ['07:00', '22:30']);
 
 async function openHostedPage(page, buttonLabel) {
   const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(page, buttonLabel)]);
@@ -42,7 +44,10 @@ export async function captureScene({ server, createUser, openPhone, savePage, sa
   await admin.post('/dev/clock', { now: '2027-03-10T12:01:00-05:00' });
   const host = await createUser();
   const draft = await submitDemoDriveway(server, host, 2);
-  const { body: listing } = await host.patch(`/listings/${draft.id}`, { title: LONG_TITLE });
+  const { body: listing } = await host.patch(`/listings/${draft.id}`, {
+    title: LONG_TITLE,
+    availability: WEEKDAY_HOURS,
+  });
   await verifyListing(await createUser({ role: 'admin' }), listing);
   await bookListing(await createUser(), listing, { durationMinutes: 60 });
   const driver = await createUser({ initialPoints: 200 });

@@ -20,6 +20,7 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { getCurrentStatus } from '../../utils/bookings/status.js';
 import { formatLocalPeriod } from '../../utils/localTime.js';
+import { PermissionPrompt } from '../notifications/PermissionPrompt.js';
 import { CancelButton, ContinuePaymentButton, NavigateButton } from './BookingButtons.js';
 import { ExtensionSheet } from './ExtensionSheet.js';
 
@@ -75,6 +76,7 @@ function BookingInEffect({ booking, confirmation, nowMs }) {
       </BookingCountdown>
       {!isOnline && <OfflineNotice action="extend or cancel" />}
       <ArrivalDetails booking={booking} nowMs={nowMs} />
+      <PermissionPrompt />
       <Section title="Payment">
         <PriceSummary quote={booking} />
         <RefundPolicy quote={booking} nowMs={nowMs} />

@@ -2,6 +2,7 @@ import { LISTING_APPROXIMATION_METERS } from '@curbloop/domain/rentals/listingPo
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { HourlyPrice } from '../../components/bookings/HourlyPrice.js';
+import { WeeklyHours } from '../../components/bookings/WeeklyHours.js';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
@@ -32,6 +33,9 @@ export function RentalLayout({ listing, footer, children }) {
           <AppText>{rules}</AppText>
         </Section>
       )}
+      <Section title="Opening hours">
+        <WeeklyHours availability={listing.availability} />
+      </Section>
       <Section title="Location">
         <MapThumbnail center={{ lat, lng }}>
           {isApproximate ? (

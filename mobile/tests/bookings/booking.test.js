@@ -146,6 +146,16 @@ describe('Pay', () => {
 });
 
 describe('choosing a time', () => {
+  it('groups the days that have the same opening hours', async () => {
+    const { listing } = await createVerifiedListing({
+      availability: { sun: [['13:00', '18:00']] },
+    });
+
+    await openRental(listing);
+
+    expect(await screen.findByText('Monday – Saturday')).toBeOnTheScreen();
+  });
+
   it('carries the searched date and time to the listing, with the refund deadline', async () => {
     const { listing } = await createVerifiedListing({
       availability: { sun: [['13:00', '18:00']] },
