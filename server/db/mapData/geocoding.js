@@ -3,6 +3,8 @@ import { buildDistanceOrder } from './distance.js';
 
 const MAX_SCANNED_ROWS_PER_TERM = 400;
 const MAX_FEATURES_PER_TERM = 16;
+// Puts a place whose whole name was typed before the streets that merely start with it.
+const PREFIX_PRIORITY_PENALTY = 1.5;
 
 // In the C collation '~' follows every character of a term, and '.' directly follows '-', which
 // separates the parts of a number key. So the key "12" also finds "12-a" on a street with no 12.
@@ -18,7 +20,8 @@ const SEARCH_CANDIDATES = `
         ORDER BY term
         LIMIT ${MAX_SCANNED_ROWS_PER_TERM}
       ) AS scanned
-      ORDER BY priority, term <> query_term || '.', ${buildDistanceOrder('$3', '$4')}
+      ORDER BY priority + CASE WHEN term = query_term || '.' THEN 0 ELSE ${PREFIX_PRIORITY_PENALTY} END,
+        ${buildDistanceOrder('$3', '$4')}
       LIMIT ${MAX_FEATURES_PER_TERM}
     ) AS best
   )

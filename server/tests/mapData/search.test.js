@@ -78,6 +78,7 @@ const QUERIES_BY_LABEL = {
   '12 테헤란로, 서울': ['서울 테헤란로12'],
   '1 Hauptstraße, Dorf T': ['Hauptstr. 1 Dorf T'],
   'Café Olé, Saint Paul Street, Springfield': ['cafe ole', 'Cafe O', 'Ole St Paul St'],
+  'H&A, Main Street, Springfield': ['H&A'],
   'Café Olé, 5th Avenue, Springfield': ['Cafe Ole 5th Ave'],
 };
 
@@ -131,7 +132,7 @@ describe('GET /geocode', () => {
     assert.deepEqual(await listResults('7th Avenue'), []);
   });
 
-  for (const query of ['', '   ', '%_*?!', '🚗', 'Zzyzx Street']) {
+  for (const query of ['', '   ', '%_*?!', '🚗', 'Zzyzx Street', '1 Zzyzx Road, Main']) {
     it(`returns an empty list for "${query}"`, async () => {
       assert.deepEqual(await listResults(query), []);
     });

@@ -72,5 +72,6 @@ export async function createSearchFixture({ context }) {
   for (const street of ['Saint Paul Street', '5th Avenue']) {
     writer.addNode(FIRST_TOWN_CENTER, { amenity: 'cafe', name: 'Café Olé', 'addr:street': street });
   }
+  writer.addNode(FIRST_TOWN_CENTER, { shop: 'clothes', name: 'H&A', 'addr:street': 'Main Street' });
   await importMap(context, await writeMapFile(writer.encodeBlocks()));
 }

@@ -24,7 +24,7 @@ export const COSTS = {
   postcodeAsName: 0.5,
   unexplainedShortWord: 0.7,
   unexplainedTrailingWord: 1,
-  unexplainedWord: 1.5,
+  unexplainedWord: 2,
 
   // What the result is, and where.
   prominentPlace: 0.03,

@@ -96,6 +96,21 @@ function getUnexplainedCost(word, isAfterName) {
   return isAfterName ? COSTS.unexplainedTrailingWord : COSTS.unexplainedWord;
 }
 
+function isPlausible(nameMatch, query, { unexplainedWords, wordsAfterName }) {
+  // After unknown words only an exact name counts: "Unknown St, Baltimore" is not Baltimore Avenue.
+  const isExact = nameMatch.cost < COSTS.omittedGenericWord;
+  const isLeading = unexplainedWords.every((word) => wordsAfterName.includes(word));
+  if (nameMatch.isComplete && (isExact || isLeading)) return true;
+
+  const nameWords = query.words.filter(
+    (word, index) => isCovered(index, nameMatch.ranges) && !word.isGeneric,
+  );
+  return (
+    countLetters(nameWords) >=
+    countLetters([...nameWords, ...unexplainedWords]) * MIN_EXPLAINED_SHARE
+  );
+}
+
 /** Explains the rest of the query after `nameMatch`. Returns null when too little of it fits. */
 function interpretQuery(nameMatch, query, feature) {
   const nameSpan = {
@@ -115,16 +130,8 @@ function interpretQuery(nameMatch, query, feature) {
   const unexplainedWords = query.words.filter(
     (word, index) => !isCovered(index, interpretation.ranges),
   );
-  const nameWords = query.words.filter(
-    (word, index) => isCovered(index, nameMatch.ranges) && !word.isGeneric,
-  );
-  const isPlausible =
-    nameMatch.isComplete ||
-    countLetters(nameWords) >=
-      countLetters([...nameWords, ...unexplainedWords]) * MIN_EXPLAINED_SHARE;
-  if (!isPlausible) return null;
-
   const wordsAfterName = query.words.slice(nameSpan.end);
+  if (!isPlausible(nameMatch, query, { unexplainedWords, wordsAfterName })) return null;
   const cost = sumBy(unexplainedWords, (word) =>
     getUnexplainedCost(word, wordsAfterName.includes(word)),
   );

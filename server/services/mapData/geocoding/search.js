@@ -12,7 +12,7 @@ const MAX_QUERY_WORDS = 20;
 const MAX_RESULTS = 8;
 /** A result that costs this much more than the best is noise. */
 const MAX_COST_SPREAD = 0.9;
-const DUPLICATE_DISTANCE_METERS = { street: 2000, address: 200, place: 200 };
+const DUPLICATE_DISTANCE_METERS = { street: 2000, address: 200, place: 500 };
 
 // "Apt 4B" anywhere after a house number.
 const UNIT = new RegExp(
