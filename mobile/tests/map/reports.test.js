@@ -1,7 +1,7 @@
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { encodeCell } from '@curbloop/domain/map/cells.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { colors } from '../../theme.js';
 import { setAirplaneMode, setAppState } from '../native/device.js';
 import { closeApp, pressControl, pressMarker, renderApp } from '../support/renderApp.js';
@@ -70,6 +70,46 @@ describe('acceptance check 12', () => {
   });
 });
 
+describe('offline cache', () => {
+  const readRealTime = Date.now;
+  afterEach(() => {
+    Date.now = readRealTime;
+  });
+
+  async function advanceOfflineClock(advanceMs) {
+    setAirplaneMode(true);
+    await screen.findByText("You're offline");
+    Date.now = () => readRealTime() + advanceMs;
+  }
+
+  it('turns a red zone grey after 20 minutes', async () => {
+    const position = await openMapWithReports(['full']);
+    await waitForZoneColor(position, colors.red);
+
+    await advanceOfflineClock(20 * MINUTE_MS);
+
+    await waitForZoneColor(position, colors.unknown);
+  });
+
+  it('drops a pin after 20 minutes', async () => {
+    await openMapWithReports(['empty']);
+    await screen.findByLabelText('Empty spot report');
+
+    await advanceOfflineClock(20 * MINUTE_MS);
+
+    await waitForElementToBeRemoved(() => screen.queryByLabelText('Empty spot report'));
+  });
+
+  it('gives the age of the data in the banner', async () => {
+    await openMapWithReports(['empty']);
+    await screen.findByLabelText('Empty spot report');
+
+    await advanceOfflineClock(7.5 * MINUTE_MS);
+
+    expect(await screen.findByText('Map updated 7 min ago')).toBeOnTheScreen();
+  });
+});
+
 describe('Report sheet', () => {
   it.each([
     ['Empty spot', 'Report posted. +5 points'],
@@ -80,6 +120,17 @@ describe('Report sheet', () => {
     await submitReport(typeLabel);
 
     expect(await screen.findByText(toastText)).toBeOnTheScreen();
+  });
+
+  it('says why the 11th empty-spot report of a day earns nothing', async () => {
+    const user = await createTestUser();
+    for (let count = 0; count < 10; count += 1)
+      await user.post('/reports', { ...createUniquePosition(), type: 'empty' });
+    await renderApp({ user });
+
+    await submitReport('Empty spot');
+
+    expect(await screen.findByText(/Only your first 10 empty spots each day/)).toBeOnTheScreen();
   });
 
   it('posts above 15 km/h once the user confirms that they are a passenger', async () => {

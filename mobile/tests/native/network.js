@@ -44,7 +44,7 @@ class NativeRequest extends SharedObject {
       sendHttpRequest(url, options, resolve).on('error', reject).end(body);
     });
     this.response.bodyBytes = await buffer(this.response.message);
-    if (fault === 'lostResponse') throw new Error('the connection was lost');
+    if (fault === 'lostResponse' || !device.isConnected) throw new Error('the connection was lost');
   }
 
   cancel() {}

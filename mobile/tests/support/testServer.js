@@ -10,7 +10,7 @@ export const testServer = {};
 /**
  * Runs the real server on a scratch database for this file. Call it once, at the top level.
  *
- * @param {{ settings?: object, hasDemoTown?: boolean }} [options]
+ * @param {{ settings?: object, hasDemoTown?: boolean, pinCount?: number }} [options]
  */
 export function startTestServer(options = {}) {
   let serverProcess;
