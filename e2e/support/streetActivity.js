@@ -3,7 +3,7 @@ import { postOffer } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 
 const REPORTS = [
-  { type: 'empty', spaces: 2, distanceMeters: 190, bearingDegrees: 270 },
+  { type: 'empty', spaces: 2, distanceMeters: 140, bearingDegrees: 215 },
   { type: 'empty', distanceMeters: 330, bearingDegrees: 180 },
   { type: 'busy', distanceMeters: 380, bearingDegrees: 90 },
   { type: 'full', distanceMeters: 440, bearingDegrees: 0 },

@@ -4,7 +4,16 @@ import { useAdapters } from '../../context/AdaptersContext.js';
 import { colors, radii, spacing, withAlpha } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
 
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const CLUSTER_HEIGHT = 44;
+const PRICE_HEIGHT = 32;
+// Prices and clusters stand above their position, as pins do, so that they do not cover a pin to
+// the south. Google Maps reads `anchor`, and Apple Maps `centerOffset`.
+const PLACEMENTS = {
+  cluster: { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -CLUSTER_HEIGHT / 2 } },
+  price: { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PRICE_HEIGHT / 2 } },
+  rank: { anchor: { x: 0.5, y: 0.5 } },
+  zone: { anchor: { x: 0.5, y: 0.5 } },
+};
 const TEXT_PROPS = {
   cluster: { variant: 'strong', color: colors.onPrimary },
   price: { variant: 'label', color: colors.primary },
@@ -30,7 +39,7 @@ export const LabelMarker = memo(function LabelMarker({
       accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={label}
       coordinate={{ latitude: lat, longitude: lng }}
-      anchor={CENTER_ANCHOR}
+      {...PLACEMENTS[variant]}
       tracksViewChanges={false}
       zIndex={variant === 'zone' ? 1 : 3}
       onPress={() => onPress?.(id)}
@@ -59,14 +68,14 @@ const styles = StyleSheet.create({
   },
   cluster: {
     minWidth: 44,
-    height: 44,
+    height: CLUSTER_HEIGHT,
     borderWidth: 4,
     borderColor: colors.pinBorder,
     backgroundColor: colors.wordmark,
   },
   price: {
     minWidth: 44,
-    height: 32,
+    height: PRICE_HEIGHT,
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.card,

@@ -45,6 +45,13 @@ export function OptionCard({ option, rank, nowMs, hasDriveTime, onChoose }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.small, paddingVertical: spacing.medium },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.large, paddingLeft: 52 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.large,
+    rowGap: spacing.tiny,
+    paddingLeft: 52,
+  },
   action: { flexShrink: 1, minWidth: 84, minHeight: sizes.touchTarget, marginLeft: 'auto' },
 });

@@ -12,9 +12,16 @@ export function OptionSummary({ option, rank, nowMs }) {
     <View accessible style={styles.row}>
       <View style={[styles.icon, { backgroundColor: tones[tone].backgroundColor }]}>
         <Icon name={icon} color={tones[tone].color} />
+        {rank && (
+          <View style={styles.rank}>
+            <AppText variant="tag" color={colors.onPrimary} allowFontScaling={false}>
+              {rank}
+            </AppText>
+          </View>
+        )}
       </View>
       <View style={styles.text}>
-        <AppText variant="strong">{rank ? `${rank}. ${title}` : title}</AppText>
+        <AppText variant="strong">{title}</AppText>
         <AppText variant="secondary">
           <AppText variant="label" color={isFreeOption(option) ? colors.green : colors.title}>
             {cost}
@@ -29,5 +36,16 @@ export function OptionSummary({ option, rank, nowMs }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   icon: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 20 },
+  rank: {
+    position: 'absolute',
+    top: -6,
+    left: -6,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    backgroundColor: colors.primary,
+  },
   text: { flex: 1, gap: 2 },
 });

@@ -1,3 +1,4 @@
+import { encodeCell } from '@curbloop/domain/map/cells.js';
 import {
   calculateDistanceMeters,
   createBboxAround,
@@ -11,6 +12,8 @@ import { useHttpClient } from '../../context/ApiContext.js';
 
 const NEARBY_INFO_RADIUS_METERS = 150;
 const MAX_NEARBY_INFO_ITEMS = 5;
+// A geohash cell of about 150 m. A fix in another cell needs a new route at once.
+const WALK_ORIGIN_PRECISION = 7;
 const WALK_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /** The query for the Parking Info around `car`, nearest first, each with `distanceMeters`. */
@@ -35,7 +38,7 @@ export function useWalkToCar(car, fix) {
   const httpClient = useHttpClient();
   const destination = formatCoordinates(car);
   return useQuery({
-    queryKey: ['walkToCar', destination],
+    queryKey: ['walkToCar', destination, fix && encodeCell(fix, WALK_ORIGIN_PRECISION)],
     queryFn: () =>
       httpClient.get('/routes', { origin: formatCoordinates(fix), destination, mode: 'walk' }),
     enabled: useIsFocused() && Boolean(fix),

@@ -43,7 +43,7 @@ export function MapActions({ destination, hasParkedCar, onLocate, onReport }) {
         />
         <Button
           label={destination ? 'Find parking here' : 'Find parking'}
-          icon="navigate-outline"
+          icon={destination ? undefined : 'navigate-outline'}
           onPress={() => navigation.navigate('FindParking', { destination })}
           style={styles.findButton}
         />

@@ -30,7 +30,7 @@ export function LocationBanner() {
     <Banner
       icon="location-outline"
       title={permission === 'approximate' ? 'Precise location is off' : 'Location is off'}
-      message="Reports need your exact position. Search still works."
+      message="Reporting a spot needs your exact position."
       actionLabel={canAskAgain ? 'Allow' : 'Settings'}
       onAction={canAskAgain ? requestPermission : () => Linking.openSettings()}
     />

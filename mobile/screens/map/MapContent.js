@@ -29,7 +29,7 @@ export const MapContent = memo(function MapContent({
   return (
     <>
       {viewport?.includesZones && !hiddenLayers.includes('zones') && (
-        <ZoneTiles bbox={bbox} zones={zones} onPress={handlePressZone} />
+        <ZoneTiles bbox={bbox} zones={zones} pins={pins} onPress={handlePressZone} />
       )}
       <MapMarkers
         bbox={bbox}

@@ -8,6 +8,7 @@ import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { Notice } from '../../components/feedback/Notice.js';
 import { ButtonPair } from '../../components/parking/ButtonPair.js';
+import { OptionSummary } from '../../components/parking/OptionSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useIsReportGone } from '../../hooks/map/useIsReportGone.js';
 import { useMapEvents } from '../../hooks/map/useMapEvents.js';
@@ -51,7 +52,7 @@ function ParkingTrip({ option, search, skippedIds = [] }) {
   const isGone = useIsReportGone(isReport ? option : null, nowMs);
   useMapEvents(createBboxAround(option, WATCH_RADIUS_METERS));
 
-  const { title, cost, evidence } = describeOption(option, nowMs);
+  const { title } = describeOption(option, nowMs);
   // A car park can be much larger than the distance at which a driver counts as at a spot.
   const isAtSpot =
     fix && (isStoppedAtSpot(fix, option, hasRouteEnded) || (hasRouteEnded && !isReport));
@@ -86,7 +87,9 @@ function ParkingTrip({ option, search, skippedIds = [] }) {
     }
     return (
       <View style={styles.statusRow}>
-        <AppText variant="secondary" style={styles.status}>{`${cost} · ${evidence}`}</AppText>
+        <View style={styles.status}>
+          <OptionSummary option={option} nowMs={nowMs} />
+        </View>
         <Button
           label="End"
           accessibilityLabel="End directions"

@@ -21,6 +21,7 @@ export function SaveCarForm({ suggestedPosition, isReplacing, onSave }) {
     <ScrollScreen
       footer={<Button label="I parked here" icon="car-outline" onPress={() => onSave(position)} />}
     >
+      {isReplacing && <Notice message="This replaces your saved spot." />}
       <PinPicker value={position} caption="Drag the map to your car" onChange={setChosenPosition} />
       {!chosenPosition && (
         <Notice tone="warning" message="We don't have your location, so check the pin first." />
@@ -32,7 +33,6 @@ export function SaveCarForm({ suggestedPosition, isReplacing, onSave }) {
         Get a walking route back and a reminder to move your car. The spot is saved on this phone
         only.
       </AppText>
-      {isReplacing && <Notice message="This replaces the spot you saved before." />}
     </ScrollScreen>
   );
 }

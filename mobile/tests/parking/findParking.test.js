@@ -1,3 +1,4 @@
+import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { postOffer } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
@@ -125,7 +126,33 @@ describe('Find parking', () => {
 
     await searchAddress('fountain p', /^Fountain Park,/);
 
-    expect(await screen.findByText('1. Fountain Park Lot')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getAllByRole('button', { name: /^Go: / })[0]).toHaveAccessibleName(
+        'Go: Fountain Park Lot',
+      ),
+    );
+  });
+
+  it('ranks again when the driver is far from where the list was loaded', async () => {
+    const { location } = await renderApp({ user: await createTestUser() });
+    await pressControl('Find parking');
+    await screen.findByText('No parking found nearby');
+
+    location.moveTo(testServer.mapCenter);
+
+    expect(await screen.findByText('Town Hall Garage')).toBeOnTheScreen();
+  });
+
+  it('prices a driveway for the chosen stay', async () => {
+    const position = createUniquePosition();
+    const listing = await submitListing(await createTestUser(), position);
+    await verifyListing(await createTestUser({ role: 'admin' }), listing);
+    await renderApp({ user: await createTestUser(), position });
+    await pressControl('Find parking');
+
+    await pressControl('4 h', 'radio');
+
+    expect(await screen.findByText('$12.00')).toBeOnTheScreen();
   });
 
   it('opens a Switch Offer from its row', async () => {

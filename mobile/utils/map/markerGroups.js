@@ -3,13 +3,15 @@ import Supercluster from 'supercluster';
 
 export const MAX_MARKER_GROUPS = 110;
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 38;
 const MAX_ZOOM = 20;
+const ZOOM_STEP = 0.25;
 const WORLD_BBOX = [-180, -90, 180, 90];
 
+/** Rounded to `ZOOM_STEP`, so that a pan does not change it. */
 export function calculateZoom(bbox, viewWidth) {
   const zoom = Math.log2((360 / calculateLongitudeSpan(bbox)) * (viewWidth / TILE_SIZE));
-  return Math.max(0, Math.min(MAX_ZOOM, Math.round(zoom)));
+  return Math.max(0, Math.min(MAX_ZOOM, Math.round(zoom / ZOOM_STEP) * ZOOM_STEP));
 }
 
 function toFeature(point) {
@@ -27,13 +29,15 @@ function toFeature(point) {
  * @returns {{ id: string, lat: number, lng: number, count: number, pins: object[] }[]}
  */
 export function groupMarkers(points, zoom) {
+  // Supercluster has whole zoom levels only, so the fraction goes into the radius.
+  const level = Math.floor(zoom);
   const index = new Supercluster({
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS / 2 ** (zoom - level),
     extent: TILE_SIZE,
-    minZoom: zoom,
-    maxZoom: zoom,
+    minZoom: level,
+    maxZoom: level,
   });
-  const features = index.load(points.map(toFeature)).getClusters(WORLD_BBOX, zoom);
+  const features = index.load(points.map(toFeature)).getClusters(WORLD_BBOX, level);
   if (features.length > MAX_MARKER_GROUPS) return groupMarkers(points, zoom - 1);
 
   return features.map((feature) => {
