@@ -11,6 +11,8 @@ export const staffActionSchema = z.object({
   targetType: z.string(),
   targetId: idSchema,
   targetName: z.string().nullable().describe('The current name of a user or a listing'),
+  authorId: idSchema.nullable().describe('The author, if the target was flagged'),
+  authorName: z.string().nullable(),
   note: z.string().nullable(),
   createdAt: timestampSchema,
 });

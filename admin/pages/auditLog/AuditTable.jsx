@@ -21,12 +21,18 @@ const ACTION_TAGS = {
   remove_codes: { label: 'Codes removed', tone: 'warning' },
 };
 
-function renderSubject({ targetType, targetId, targetName }) {
-  if (!targetName) return TARGET_LABELS[targetType];
+function renderSubject({ targetType, targetId, targetName, authorId, authorName }) {
+  if (targetType === 'user') return <UserLink id={targetId} name={targetName} />;
   return (
     <>
-      {TARGET_LABELS[targetType]}:{' '}
-      {targetType === 'user' ? <UserLink id={targetId} name={targetName} /> : targetName}
+      {TARGET_LABELS[targetType]}
+      {targetName && ` “${targetName}”`}
+      {authorId && (
+        <>
+          {' '}
+          by <UserLink id={authorId} name={authorName} />
+        </>
+      )}
     </>
   );
 }

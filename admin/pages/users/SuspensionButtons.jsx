@@ -37,6 +37,7 @@ function SuspensionButton({ path, name, isSuspended, suspensionEffect, liftEffec
 }
 
 export function UserSuspensionButton({ user }) {
+  if (user.isDeleted) return null;
   return (
     <SuspensionButton
       path={`/moderation/users/${user.id}`}

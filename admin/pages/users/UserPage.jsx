@@ -18,7 +18,7 @@ function UserDetails({ user }) {
     <Page
       title={user.displayName}
       description={user.role === 'admin' ? 'Staff member' : 'User'}
-      actions={!user.isDeleted && <UserSuspensionButton user={user} />}
+      actions={<UserSuspensionButton user={user} />}
     >
       {user.isDeleted && <Notice tone="neutral">This user has deleted their account.</Notice>}
       {user.suspendedAt && (

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@curbloop/domain/rentals/availability.js';
 import { formatMoney } from '@curbloop/domain/rentals/money.js';
 import { DetailList } from '../../components/content/DetailList.jsx';
 import { PhotoGrid } from '../../components/content/PhotoGrid.jsx';
@@ -8,24 +9,14 @@ import { formatDateTime } from '../../utils/format.js';
 import { ListingDecision } from './ListingDecision.jsx';
 import { ListingLocation } from './ListingLocation.jsx';
 
-const WEEKDAY_LABELS = {
-  mon: 'Monday',
-  tue: 'Tuesday',
-  wed: 'Wednesday',
-  thu: 'Thursday',
-  fri: 'Friday',
-  sat: 'Saturday',
-  sun: 'Sunday',
-};
-
 function formatWindow([start, end]) {
   return start === '00:00' && end === '24:00' ? 'All day' : `${start}–${end}`;
 }
 
 function describeAvailability(availability) {
   return Object.fromEntries(
-    Object.entries(WEEKDAY_LABELS).map(([weekday, label]) => [
-      label,
+    WEEKDAYS.map((weekday) => [
+      `${weekday[0].toUpperCase()}${weekday.slice(1)}`,
       availability[weekday].map(formatWindow).join(', ') || 'Closed',
     ]),
   );

@@ -20,6 +20,7 @@ CREATE UNIQUE INDEX moderation_cases_one_undecided ON moderation_cases (target_i
   WHERE decided_at IS NULL;
 CREATE INDEX moderation_cases_queue ON moderation_cases (sequence) WHERE status = 'open';
 CREATE INDEX ON moderation_cases (author_id, sequence);
+CREATE INDEX ON moderation_cases (target_id);
 
 CREATE TABLE flags (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

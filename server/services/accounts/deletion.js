@@ -58,8 +58,11 @@ async function eraseUnbookedListings(transaction, hostId) {
 
 export async function eraseRemainingListings(context, hostId) {
   await runInTransaction(context, async (transaction) => {
+    await lockAccountDeletion(transaction.db);
     await lockUsers(transaction.db, [hostId]);
     await eraseUnbookedListings(transaction, hostId);
+    // A flag or a dispute since the deletion can have copied text from the listing.
+    await eraseAccountRows(transaction.db, hostId);
   });
 }
 

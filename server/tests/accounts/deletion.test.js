@@ -23,6 +23,7 @@ import {
   runConcurrently,
 } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
+import { postFlag } from '../support/moderation.js';
 import { createAcceptedOffer, createOpenOffer, createSeeker } from '../support/offers.js';
 import { connectSocket } from '../support/sockets.js';
 import {
@@ -235,6 +236,16 @@ describe('deletion with bookings', () => {
     await advanceClock(2 * HOUR_MS);
 
     assert.deepEqual(await findStoredPhotos(listing.photoIds), []);
+  });
+
+  it("erases a parked guest's later flag along with the listing", async () => {
+    const { host, driver, listing } = await createActiveBooking();
+    await host.delete('/me');
+    await postFlag(driver, 'listing', listing, 'Quoted address');
+
+    await advanceClock(2 * HOUR_MS);
+
+    assert.deepEqual(await findStoredValues(['Quoted address']), []);
   });
 
   it('pays the money owed, and then erases the payout id', async () => {

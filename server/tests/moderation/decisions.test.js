@@ -182,14 +182,19 @@ describe('history', () => {
   });
 
   it('writes the decision to the audit log', async () => {
-    const { report } = await createHiddenReport();
+    const { author, report } = await createHiddenReport();
 
     await decideOpenCase(admin, report, 'remove', 'A bus stop');
 
     const { body } = await admin.get(`/moderation/audit-log?targetId=${report.id}`);
     assert.deepEqual(
-      body.items.map(({ staffName, action, note }) => [staffName, action, note]),
-      [['Test Admin', 'remove', 'A bus stop']],
+      body.items.map(({ staffName, action, authorId, note }) => [
+        staffName,
+        action,
+        authorId,
+        note,
+      ]),
+      [['Test Admin', 'remove', author.id, 'A bus stop']],
     );
   });
 });

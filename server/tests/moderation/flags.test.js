@@ -126,6 +126,14 @@ describe('the flagged-content queue', () => {
     assert.deepEqual({ authorId, flagCount }, { authorId: author.id, flagCount: 3 });
   });
 
+  it('has the size that GET /moderation/queue-counts gives', async () => {
+    await createHiddenReport();
+
+    const { body } = await admin.get('/moderation/queue-counts');
+
+    assert.equal(body.caseCount, (await admin.get('/moderation/cases')).body.items.length);
+  });
+
   it('omits a report with two flags', async () => {
     const report = await postReport(await createTestUser());
 
