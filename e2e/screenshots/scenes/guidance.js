@@ -16,11 +16,11 @@ export async function captureScene({ mapCenter, createUser, openPhone, savePhone
   const destination = offsetPosition(mapCenter, 160, 42);
   const user = await createUser();
   await user.put('/me/saved-position', origin);
-  await (await createUser()).post('/reports', { ...destination, type: 'empty' });
+  await (await createUser()).post('/reports', { ...destination, type: 'busy' });
 
   async function openGuidance(page) {
     await pressControl(page, /^Inbox/);
-    await pressControl(page, /Empty spot nearby/);
+    await pressControl(page, /Parking is busy nearby/);
     await pressControl(page, 'Navigate');
   }
 

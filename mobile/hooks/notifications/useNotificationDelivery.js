@@ -8,7 +8,7 @@ import { useOpenSubject } from './useOpenSubject.js';
 import { usePushGateway } from './usePushGateway.js';
 
 // An alert would cover the next turn, or repeat the row that has just appeared.
-const SCREENS_WITHOUT_NEARBY_ALERTS = ['Guidance', 'FindParking', 'Offer', 'Inbox'];
+const SCREENS_WITHOUT_NEARBY_ALERTS = ['Guidance', 'ParkingTrip', 'Offer', 'Inbox'];
 
 /** Shows push messages as system notifications, and opens the subject of one that is tapped. */
 export function useNotificationDelivery() {

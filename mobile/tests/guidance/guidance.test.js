@@ -20,7 +20,7 @@ beforeAll(async () => {
   origin = offsetPosition(testServer.mapCenter, 200, 279);
   destination = offsetPosition(testServer.mapCenter, 160, 42);
   reporter = await createTestUser();
-  await reporter.post('/reports', { ...destination, type: 'empty' });
+  await reporter.post('/reports', { ...destination, type: 'busy' });
 });
 
 beforeEach(() => {
@@ -29,7 +29,7 @@ beforeEach(() => {
 
 async function openReport(options) {
   const app = await renderApp({ user: await createTestUser(), position: origin, ...options });
-  await pressMarker('Empty spot report');
+  await pressMarker('Busy report');
   return app;
 }
 
@@ -144,7 +144,7 @@ describe('Guidance', () => {
 
   it('says that a route outside the imported streets is an estimate', async () => {
     const position = createUniquePosition();
-    await reporter.post('/reports', { ...offsetPosition(position, 300, 0), type: 'empty' });
+    await reporter.post('/reports', { ...offsetPosition(position, 200, 90), type: 'busy' });
     await openReport({ position });
 
     await pressControl('Navigate');

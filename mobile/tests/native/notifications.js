@@ -1,4 +1,6 @@
-const { modules, NativeModule } = globalThis.expo;
+import { addDeviceListener, device } from './device.js';
+
+const { modules } = globalThis.expo;
 
 /** What the phone's notification system holds. It serves the real `localNotifications` adapter. */
 export const notificationCenter = {};
@@ -12,10 +14,7 @@ resetNotificationCenter();
 /** Taps one of `notificationCenter.requests`, whether or not the app is running. */
 export function tapNotification(request) {
   notificationCenter.lastResponse = { notification: { request } };
-  modules.ExpoNotificationsEmitter.emit(
-    'onDidReceiveNotificationResponse',
-    notificationCenter.lastResponse,
-  );
+  device.events.emit('onDidReceiveNotificationResponse', notificationCenter.lastResponse);
 }
 
 async function getPermissionsAsync() {
@@ -30,11 +29,12 @@ modules.ExpoNotificationPermissionsModule = {
     return getPermissionsAsync();
   },
 };
-modules.ExpoNotificationsEmitter = Object.assign(new NativeModule(), {
+modules.ExpoNotificationsEmitter = {
   __expo_module_name__: 'ExpoNotificationsEmitter',
   getLastNotificationResponse: () => notificationCenter.lastResponse,
   clearLastNotificationResponse: () => (notificationCenter.lastResponse = null),
-});
+  addListener: addDeviceListener,
+};
 modules.ExpoNotificationScheduler = {
   scheduleNotificationAsync: async (identifier, content, trigger) =>
     notificationCenter.requests.push({ identifier, content, trigger }),

@@ -4,10 +4,10 @@ export const spokenTexts = [];
 /** The tags that keep the screen on. */
 export const keepAwakeTags = new Set();
 
-globalThis.expo.modules.ExpoSpeech = Object.assign(new globalThis.expo.NativeModule(), {
+globalThis.expo.modules.ExpoSpeech = {
   speak: async (id, text) => spokenTexts.push(text),
   stop: async () => {},
-});
+};
 
 globalThis.expo.modules.ExpoKeepAwake = {
   activate: async (tag) => keepAwakeTags.add(tag),

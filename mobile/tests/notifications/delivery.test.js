@@ -4,7 +4,7 @@ import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { localNotifications } from '../../adapters/localNotifications.js';
 import { createSocketPushGateway } from '../../adapters/socketPushGateway.js';
 import { device, setAirplaneMode, setAppState } from '../native/device.js';
@@ -180,7 +180,8 @@ describe('settings', () => {
     fireEvent(await screen.findByLabelText('Parking reports'), 'valueChange', false);
 
     await screen.findByText(/can't reach Curbloop/);
-    expect(screen.getByLabelText('Parking reports')).toBeChecked();
+    const valuePropName = Platform.OS === 'android' ? 'on' : 'value';
+    expect(screen.getByLabelText('Parking reports')).toHaveProp(valuePropName, true);
   });
 
   it('pin the saved position', async () => {
