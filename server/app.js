@@ -8,7 +8,8 @@ import { createRequestLogger } from './middleware/requestLogger.js';
 import { createAdminSiteRouter } from './routes/adminSite.js';
 import { routes } from './routes/index.js';
 import { createRouter } from './routes/router.js';
-import { createCellCache } from './services/map/cellCache.js';
+import { listenForMapChanges } from './services/map/changes.js';
+import { createMapCache } from './services/map/mapCache.js';
 import { createRoutePlanner } from './services/mapData/routePlanner.js';
 import { createSocketServer, registerSocketHandlers } from './sockets/socketServer.js';
 
@@ -49,10 +50,11 @@ export async function createApp({ config, adapters }) {
     logger,
     db,
     io,
-    cellCache: createCellCache(db, adapters.clock),
+    mapCache: createMapCache(db, adapters.clock),
     routePlanner: createRoutePlanner({ config, db, logger }),
   };
   registerSocketHandlers(context);
+  const mapListener = await listenForMapChanges(context);
   const worker = await startWorker(context, backgroundPool);
 
   return {
@@ -63,7 +65,7 @@ export async function createApp({ config, adapters }) {
     async close() {
       await worker.stop();
       await io.close();
-      await Promise.all([requestPool.end(), backgroundPool.end()]);
+      await Promise.all([mapListener.stop(), requestPool.end(), backgroundPool.end()]);
     },
   };
 }

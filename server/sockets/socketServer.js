@@ -57,5 +57,4 @@ export function registerSocketHandlers(context) {
       context.logger.warn({ err: error, notificationId }, 'push failed'),
     ),
   );
-  context.io.on('evictCell', context.cellCache.evictCell);
 }

@@ -1,7 +1,8 @@
 import { splitAtAntimeridian } from '@curbloop/domain/map/geometry.js';
 
-const LIVE_IN_BBOX =
-  '(point(lng, lat) <@ $1::box OR point(lng, lat) <@ $2::box) AND expires_at > $3';
+/** Carries `{ cell, id }` for each pin that a transaction changed, when that transaction commits. */
+export const MAP_CHANGE_CHANNEL = 'map_changes';
+const NOTIFY_CHANGE = `pg_notify('${MAP_CHANGE_CHANNEL}', json_build_object('cell', cell, 'id', id)::text)`;
 
 /** Two `box` parameters for `bbox`. The second is NULL unless `bbox` crosses the antimeridian. */
 export function toBoxParameters(bbox) {
@@ -18,13 +19,14 @@ export async function insertMapPin(
   await db.execute(
     `INSERT INTO map_pins
        (id, layer, cell, lat, lng, expires_at, report_type, excluded_user_ids, content)
-     VALUES ($1, $2, $3, $4, $5, coalesce($6, timestamptz 'infinity'), $7, $8, $9)`,
+     VALUES ($1, $2, $3, $4, $5, coalesce($6, timestamptz 'infinity'), $7, $8, $9)
+     RETURNING ${NOTIFY_CHANGE}`,
     [id, layer, cell, lat, lng, expiresAt, reportType, excludedUserIds, content],
   );
 }
 
 export function deleteMapPin(db, id) {
-  return db.queryRow('DELETE FROM map_pins WHERE id = $1 RETURNING cell', [id]);
+  return db.queryRow(`DELETE FROM map_pins WHERE id = $1 RETURNING cell, ${NOTIFY_CHANGE}`, [id]);
 }
 
 export function selectCellPins(db, cells, now) {
@@ -41,21 +43,18 @@ export function selectCellPins(db, cells, now) {
   );
 }
 
-export async function selectOccupiedCells(db, bbox, now, limit) {
-  const rows = await db.queryRows(
-    `SELECT DISTINCT cell FROM map_pins WHERE ${LIVE_IN_BBOX} LIMIT $4`,
-    [...toBoxParameters(bbox), now, limit],
-  );
-  return rows.map((row) => row.cell);
-}
-
-/** The count and centroid of each layer's pins in each square of a `gridDegrees` grid. */
-export function selectPinAggregates(db, { bbox, now, gridDegrees, viewerId }) {
+/**
+ * The count, centroid and first expiry of the live pins that share a cell, a layer and an audience.
+ *
+ * @param {string[] | null} cells Null selects every cell.
+ */
+export function selectPinAggregates(db, cells, now) {
   return db.queryRows(
-    `SELECT layer, count(*), avg(lat) AS lat, avg(lng) AS lng
+    `SELECT cell, layer, excluded_user_ids, count(content), avg(lat) AS lat, avg(lng) AS lng,
+       round(date_part('epoch', min(expires_at)) * 1000) AS expires_at_ms
      FROM map_pins
-     WHERE ${LIVE_IN_BBOX} AND content IS NOT NULL AND ($5 = ANY(excluded_user_ids)) IS NOT TRUE
-     GROUP BY layer, floor(lat / $4), floor(lng / $4)`,
-    [...toBoxParameters(bbox), now, gridDegrees, viewerId],
+     WHERE ($1::text[] IS NULL OR cell = ANY($1)) AND expires_at > $2
+     GROUP BY cell, layer, excluded_user_ids, content IS NULL`,
+    [cells, now],
   );
 }

@@ -29,4 +29,4 @@ CREATE TABLE map_pins (
   content json
 );
 CREATE INDEX ON map_pins (cell, expires_at);
-CREATE INDEX ON map_pins USING gist (point(lng, lat));
+CREATE INDEX ON map_pins (expires_at);

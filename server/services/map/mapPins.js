@@ -1,11 +1,15 @@
 import { encodeCell } from '@curbloop/domain/map/cells.js';
 import { deleteMapPin, insertMapPin } from '../../db/map/mapPins.js';
-import { publishMapChange } from '../events.js';
+
+// The change's notification evicts the cell too, but can arrive after the writer's next read.
+function evictAfterCommit({ db, mapCache }, cell) {
+  db.afterCommit(() => mapCache.evictCell(cell));
+}
 
 /** Takes an entity off the map. Does nothing if it has no pin. */
 export async function removeMapPin(transaction, id) {
   const pin = await deleteMapPin(transaction.db, id);
-  if (pin) publishMapChange(transaction, pin.cell, id);
+  if (pin) evictAfterCommit(transaction, pin.cell);
 }
 
 /**
@@ -37,5 +41,5 @@ export async function saveMapPin(
     excludedUserIds,
     content: isZoneOnly ? null : content,
   });
-  publishMapChange(transaction, cell, id);
+  evictAfterCommit(transaction, cell);
 }
