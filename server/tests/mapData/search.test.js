@@ -132,7 +132,16 @@ describe('GET /geocode', () => {
     assert.deepEqual(await listResults('7th Avenue'), []);
   });
 
-  for (const query of ['', '   ', '%_*?!', '🚗', 'Zzyzx Street', '1 Zzyzx Road, Main']) {
+  for (const query of [
+    '',
+    '   ',
+    '%_*?!',
+    '🚗',
+    'Zzyzx Street',
+    '5 Zzyzx Zigzag',
+    '5 Zzyzx Ave',
+    '1 Zzyzx Road, Main',
+  ]) {
     it(`returns an empty list for "${query}"`, async () => {
       assert.deepEqual(await listResults(query), []);
     });

@@ -3,7 +3,7 @@ import { sumBy } from '../collections.js';
 import { COSTS } from './costs.js';
 import { isCovered, matchName, overlapsAny } from './nameMatching.js';
 import { NUMBER_MARKERS } from './vocabulary.js';
-import { countLetters, hasDigit, transliterate } from './words.js';
+import { countLetters, hasDigit, isNumber, transliterate } from './words.js';
 
 const MAX_SHORT_WORD_LENGTH = 2;
 const NEARBY_METERS = 500;
@@ -97,14 +97,16 @@ function getUnexplainedCost(word, isAfterName) {
 }
 
 function isPlausible(nameMatch, query, { unexplainedWords, wordsAfterName }) {
-  // After unknown words only an exact name counts: "Unknown St, Baltimore" is not Baltimore Avenue.
-  const isExact = nameMatch.cost < COSTS.omittedGenericWord;
-  const isLeading = unexplainedWords.every((word) => wordsAfterName.includes(word));
-  if (nameMatch.isComplete && (isExact || isLeading)) return true;
-
   const nameWords = query.words.filter(
     (word, index) => isCovered(index, nameMatch.ranges) && !word.isGeneric,
   );
+  const isExact = nameMatch.cost < COSTS.omittedGenericWord;
+  const isLeading = unexplainedWords.every((word) => wordsAfterName.includes(word));
+  // "Unknown St, Baltimore" is not Baltimore Avenue, and "3 Unknown Ave" is not 3rd Avenue.
+  const isBareNumber = nameWords.length > 0 && nameWords.every(isNumber);
+  const isDeliberate = isBareNumber ? isExact && isLeading : isExact || isLeading;
+  if (nameMatch.isComplete && isDeliberate) return true;
+
   return (
     countLetters(nameWords) >=
     countLetters([...nameWords, ...unexplainedWords]) * MIN_EXPLAINED_SHARE

@@ -1,5 +1,5 @@
 import { listDistinct } from '../collections.js';
-import { listPhrases, splitWords } from './words.js';
+import { isNumber, listPhrases, splitWords } from './words.js';
 
 // A search looks each of its terms up as a prefix in one B-tree and reads a bounded number of rows,
 // so its cost does not grow with the map.
@@ -82,10 +82,6 @@ export function listIndexTerms({ type, names, town, postcodes }) {
       PRIORITY.context,
     );
   return terms;
-}
-
-function isNumber(word) {
-  return /^\d+$/.test(word.text);
 }
 
 function isDistinctive(word) {

@@ -106,6 +106,10 @@ export function countLetters(words) {
   return sumBy(words, (word) => word.text.length);
 }
 
+export function isNumber(word) {
+  return /^\d+$/.test(word.text);
+}
+
 export function hasDigit(text) {
   return /\d/.test(text);
 }
