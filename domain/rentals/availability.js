@@ -31,7 +31,7 @@ export function createWeeklyAvailability(weekdays, timeWindow) {
 }
 
 /** Milliseconds from midnight to the `HH:MM` time. */
-export function parseClockTime(time) {
+function parseClockTime(time) {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * HOUR_MS + minutes * MINUTE_MS;
 }

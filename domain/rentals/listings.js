@@ -7,10 +7,10 @@ import { availabilitySchema, blockedDatesSchema } from './availability.js';
 export const MAX_LISTINGS_PER_HOST = 100;
 export const MAX_LISTING_PHOTOS = 6;
 export const MAX_PRICE_PER_HOUR_CENTS = 10_000_000;
-export const MAX_TITLE_LENGTH = 80;
-export const MAX_ADDRESS_LENGTH = 200;
-export const MAX_LISTING_TEXT_LENGTH = 1000;
-export const MAX_REJECTION_REASON_LENGTH = 500;
+const MAX_TITLE_LENGTH = 80;
+const MAX_ADDRESS_LENGTH = 200;
+const MAX_LISTING_TEXT_LENGTH = 1000;
+const MAX_REJECTION_REASON_LENGTH = 500;
 export const DUPLICATE_RADIUS_METERS = 50;
 
 /** For each action, the status that it leads to from each status that allows it. */

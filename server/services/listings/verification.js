@@ -83,13 +83,16 @@ async function saveReview(transaction, staff, { action, reviewedListing, title, 
   return listing;
 }
 
+function describeBookability({ suspendedAt, isPaused }) {
+  if (suspendedAt) return 'It stays hidden while it is suspended.';
+  return isPaused ? 'Resume it to take bookings.' : 'Drivers can book it now.';
+}
+
 export function verifyListing(context, staff, listingId, { revision }) {
   return runInTransaction(context, async (transaction) => {
     const listing = await lockListingForReview(transaction, staff, listingId, revision);
     const status = getNextListingStatus(listing.status, 'verify');
-    const sentences = [
-      listing.isPaused ? 'Resume it to take bookings.' : 'Drivers can book it now.',
-    ];
+    const sentences = [describeBookability(listing)];
     if (!listing.firstVerifiedAt) {
       const award = { userId: listing.hostId, reason: 'listing_verified', refId: listingId };
       sentences.push(`You earned ${await awardPoints(transaction, award)} points.`);

@@ -188,3 +188,22 @@ describe('earnings', () => {
     expect(await screen.findByLabelText('Paid: $6.00')).toBeOnTheScreen();
   });
 });
+
+describe('photo viewer', () => {
+  it("pages through a listing's photos", async () => {
+    const host = await createTestUser();
+    const position = createUniquePosition();
+    const photoIds = [await uploadTestPhoto(host), await uploadTestPhoto(host)];
+    const listing = await submitListing(host, { ...position, photoIds });
+    await verifyListing(await createTestUser({ role: 'admin' }), listing);
+    await renderApp({ user: await createTestUser(), position });
+    await pressControl('Bookings', 'tab');
+    await pressControl('Find a driveway');
+    await pressControl(/^Test driveway, .* total/);
+
+    await pressControl('View photo 1 of 2');
+    await pressControl('Next photo');
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+});
