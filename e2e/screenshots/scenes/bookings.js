@@ -34,7 +34,7 @@ async function captureDispute(page, savePhoneScreen) {
   await choosePhotos(page, (await drawDrivewayPictures(0)).slice(0, 1));
   await savePhoneScreen(page, '08-dispute');
   await pressControl(page, 'Send and find another spot');
-  await waitForText(page, 'Nearest free driveways');
+  await waitForText(page, 'Driveways available nearby');
   await savePhoneScreen(page, '09-alternatives');
 }
 

@@ -84,4 +84,11 @@ export async function captureScene({ server, createUser, openPhone, savePage, sa
   await pressControl(emptyPage, 'Show driveways');
   await waitForText(emptyPage, "Couldn't load this");
   await savePhoneScreen(emptyPage, '13-search-error');
+
+  server.context.paymentProcessor = null;
+  const noPaymentsPage = await openPhone({ user: await createUser() });
+  await pressControl(noPaymentsPage, 'Demo: wide paved driveway');
+  await pressControl(noPaymentsPage, 'See times and book');
+  await waitForText(noPaymentsPage, "Payments aren't switched on");
+  await savePhoneScreen(noPaymentsPage, '14-payments-disabled');
 }

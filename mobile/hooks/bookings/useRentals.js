@@ -18,7 +18,10 @@ export function useRentalSearch(bbox, { isNow, date, time, durationMinutes }) {
     placeholderData: keepPreviousData,
     refetchInterval: MINUTE_MS,
   });
-  return { ...result, data: result.data?.filter((listing) => !listing.isOwn) };
+  const listings = result.data?.filter((listing) => !listing.isOwn);
+  // The previous search's empty result would claim that this one has found nothing.
+  const isEmptyPlaceholder = result.isPlaceholderData && listings.length === 0;
+  return { ...result, data: isEmptyPlaceholder ? undefined : listings };
 }
 
 export function useRental(listingId) {
