@@ -14,7 +14,7 @@ async function createNearbyOffer({ initialPoints = 25, ...offerFields } = {}) {
   const leaver = await createTestUser();
   const offer = await postOffer(leaver, { ...spot, ...offerFields });
   const seeker = await createTestUser({ initialPoints });
-  return { spot, leaver, offer, seeker, position: offsetPosition(spot, 200, 180) };
+  return { spot, leaver, offer, seeker, position: offsetPosition(spot, 200, 0) };
 }
 
 async function openOfferSheet(options) {
