@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { IoLogOutOutline } from 'react-icons/io5';
-import { NavLink, Outlet } from 'react-router';
+import { NavLink, Outlet, useLocation } from 'react-router';
 import { signOut } from '../../api/signIn.js';
 import { useQueueCountsQuery } from '../../hooks/useQueueCounts.js';
 import { formatNumber } from '../../utils/format.js';
@@ -30,6 +31,11 @@ function SiteNavigation() {
 }
 
 export function SiteLayout({ user }) {
+  const { pathname } = useLocation();
+  useEffect(() => {
+    window.scrollTo(0, 0);
+  }, [pathname]);
+
   return (
     <div className="site-layout">
       <header className="site-header">
