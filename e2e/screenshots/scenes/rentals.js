@@ -78,7 +78,9 @@ export async function captureScene({ server, createUser, openPhone, savePage, sa
   await pressControl(emptyPage, 'Find a driveway');
   await waitForText(emptyPage, 'No driveways available');
   await savePhoneScreen(emptyPage, '12-search-empty');
-  await emptyPage.route('**/listings?*', (route) => route.abort());
+  await emptyPage.route('**/listings?*', (route) =>
+    route.fulfill({ status: 503, json: { error: { code: 'service_unavailable' } } }),
+  );
   await pressControl(emptyPage, /^Change time/);
   await pressControl(emptyPage, '4 h', 'radio');
   await pressControl(emptyPage, 'Show driveways');
