@@ -47,7 +47,7 @@ export function ZoneTiles({ bbox, zones, pins, onPress }) {
           key={id}
           id={id}
           variant="zone"
-          {...findZoneLabelPosition(id, pins)}
+          {...findZoneLabelPosition(id, pins, bbox)}
           text={OCCUPANCY_LABELS[occupancies.get(id)]}
           label={`Zone: ${OCCUPANCY_LABELS[occupancies.get(id)]}`}
           onPress={onPress}

@@ -1,11 +1,12 @@
 import { decodeCellBbox } from '@curbloop/domain/map/cells.js';
+import { isInsideBbox } from '@curbloop/domain/map/geometry.js';
 
 // Fractions of the zone's width or height, in order of preference.
-const LABEL_FRACTIONS = [0.5, 0.2, 0.8];
-const CLEARANCE_FRACTION = 0.2;
+const LABEL_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
+const CLEARANCE_FRACTION = 0.15;
 
-/** The centre of the zone or, if a pin would cover the label there, a clear position inside it. */
-export function findZoneLabelPosition(zoneId, pins) {
+/** A position near the zone's centre that, if possible, is inside `bbox` and clear of `pins`. */
+export function findZoneLabelPosition(zoneId, pins, bbox) {
   const { west, south, east, north } = decodeCellBbox(zoneId);
   const widthDegrees = east - west;
   const heightDegrees = north - south;
@@ -24,5 +25,6 @@ export function findZoneLabelPosition(zoneId, pins) {
     );
   }
 
-  return positions.find(isClear) ?? positions[0];
+  const visiblePositions = positions.filter((position) => isInsideBbox(position, bbox));
+  return visiblePositions.find(isClear) ?? visiblePositions[0] ?? positions[0];
 }
