@@ -9,7 +9,7 @@ export const POINTS_AWARDS = {
 };
 
 const XP_LEVEL_FACTOR = 50;
-const EARNING_REASONS = [...Object.keys(POINTS_AWARDS), 'escrow_release'];
+export const EARNING_REASONS = [...Object.keys(POINTS_AWARDS), 'escrow_release'];
 
 export const POINTS_REASONS = [
   ...EARNING_REASONS,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { calculateLevelThreshold } from '../points.js';
 import { timestampSchema } from '../schemas.js';
 
 /** A badge unlocks when its `counter` reaches `target`. Keys are stored, so never rename one. */
@@ -8,7 +9,7 @@ export const BADGES = [
     name: 'First Find',
     description: 'Earn points for an empty-spot report',
     icon: 'megaphone-outline',
-    counter: 'reportCount',
+    counter: 'report',
     target: 1,
   },
   {
@@ -16,7 +17,7 @@ export const BADGES = [
     name: 'Street Scout',
     description: 'Earn points for 25 empty-spot reports',
     icon: 'compass-outline',
-    counter: 'reportCount',
+    counter: 'report',
     target: 25,
   },
   {
@@ -24,7 +25,7 @@ export const BADGES = [
     name: 'Eagle Eye',
     description: 'Earn points for 250 empty-spot reports',
     icon: 'eye-outline',
-    counter: 'reportCount',
+    counter: 'report',
     target: 250,
   },
   {
@@ -32,7 +33,7 @@ export const BADGES = [
     name: 'Fine Print',
     description: 'Add Parking Info to the map',
     icon: 'reader-outline',
-    counter: 'parkingInfoCount',
+    counter: 'parking_info',
     target: 1,
   },
   {
@@ -40,7 +41,7 @@ export const BADGES = [
     name: 'Local Expert',
     description: 'Add Parking Info in 10 places',
     icon: 'map-outline',
-    counter: 'parkingInfoCount',
+    counter: 'parking_info',
     target: 10,
   },
   {
@@ -48,7 +49,7 @@ export const BADGES = [
     name: 'Regular',
     description: 'Earn points on 7 different days',
     icon: 'flame-outline',
-    counter: 'activeDayCount',
+    counter: 'active_day',
     target: 7,
   },
   {
@@ -56,7 +57,7 @@ export const BADGES = [
     name: 'Good Turn',
     description: 'Hand your spot to another driver',
     icon: 'swap-horizontal-outline',
-    counter: 'leaverHandoffCount',
+    counter: 'offer_completed',
     target: 1,
     requiresSwitchOffers: true,
   },
@@ -65,7 +66,7 @@ export const BADGES = [
     name: 'Switch Pro',
     description: 'Hand your spot to another driver 25 times',
     icon: 'people-outline',
-    counter: 'leaverHandoffCount',
+    counter: 'offer_completed',
     target: 25,
     requiresSwitchOffers: true,
   },
@@ -74,7 +75,7 @@ export const BADGES = [
     name: 'Good Timing',
     description: 'Park in a spot from a Switch Offer',
     icon: 'stopwatch-outline',
-    counter: 'seekerHandoffCount',
+    counter: 'seeker_handoff',
     target: 1,
     requiresSwitchOffers: true,
   },
@@ -83,7 +84,7 @@ export const BADGES = [
     name: 'Open Gate',
     description: 'Get a driveway verified',
     icon: 'home-outline',
-    counter: 'verifiedListingCount',
+    counter: 'listing_verified',
     target: 1,
   },
   {
@@ -91,7 +92,7 @@ export const BADGES = [
     name: 'Warm Welcome',
     description: 'Host 10 completed bookings',
     icon: 'heart-outline',
-    counter: 'hostBookingCount',
+    counter: 'host_booking',
     target: 10,
   },
   {
@@ -99,7 +100,7 @@ export const BADGES = [
     name: 'House Guest',
     description: 'Complete a driveway booking',
     icon: 'key-outline',
-    counter: 'driverBookingCount',
+    counter: 'driver_booking',
     target: 1,
   },
   {
@@ -107,24 +108,24 @@ export const BADGES = [
     name: 'Deal Hunter',
     description: 'Redeem a partner voucher',
     icon: 'ticket-outline',
-    counter: 'voucherCount',
+    counter: 'voucher',
     target: 1,
   },
   {
     key: 'level_5',
     name: 'Rising Star',
-    description: 'Reach level 5',
+    description: 'Earn enough XP for level 5',
     icon: 'star-outline',
-    counter: 'level',
-    target: 5,
+    counter: 'xp',
+    target: calculateLevelThreshold(5),
   },
   {
     key: 'level_10',
     name: 'Curb Legend',
-    description: 'Reach level 10',
+    description: 'Earn enough XP for level 10',
     icon: 'trophy-outline',
-    counter: 'level',
-    target: 10,
+    counter: 'xp',
+    target: calculateLevelThreshold(10),
   },
 ];
 

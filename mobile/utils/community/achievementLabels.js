@@ -6,7 +6,7 @@ export function formatXp(xp) {
 
 export function describeBadgeStatus({ progress, target, unlockedAt }) {
   if (unlockedAt) return `Unlocked ${formatDate(unlockedAt)}`;
-  return target === 1 ? 'Locked' : `${progress} of ${target}`;
+  return target === 1 ? 'Locked' : `${formatNumber(progress)} of ${formatNumber(target)}`;
 }
 
 export function describeLeaderboardEntry({ rank, displayName, level, xp }) {

@@ -1,42 +1,62 @@
-import { POINTS_AWARDS } from '@curbloop/domain/points.js';
+import { EARNING_REASONS } from '@curbloop/domain/points.js';
 
-/** The counters that `BADGES` name, except `level`. An award that was reversed does not count. */
-export function selectBadgeCounters(db, userId, timeZone) {
-  return db.queryRow(
+// One row for each event that advances a counter of `BADGES`. A reversed award does not count; the
+// escrow that came with it is never reversed. $1 is the user, $2 the time zone, $3 EARNING_REASONS.
+const WITH_ACTIVITY = `
+  WITH earnings AS (
+    SELECT reason, delta, created_at FROM points_entries AS entry
+    WHERE user_id = $1 AND reason = ANY($3) AND NOT EXISTS (
+      SELECT FROM points_entries
+      WHERE user_id = $1 AND reason = 'adjustment' AND ref_id = entry.ref_id
+        AND entry.reason <> 'escrow_release'
+    )
+  ), activity (counter, amount, occurred_at) AS (
+    SELECT reason, 1, created_at FROM earnings
+    UNION ALL SELECT 'xp', delta, created_at FROM earnings
+    UNION ALL SELECT 'active_day', 1, min(created_at) FROM earnings
+      GROUP BY (created_at AT TIME ZONE $2)::date
+    UNION ALL SELECT 'seeker_handoff', 1, ended_at FROM switch_offers
+      WHERE seeker_id = $1 AND status = 'completed'
+    UNION ALL SELECT 'host_booking', 1, "end" FROM bookings
+      WHERE host_id = $1 AND status = 'completed'
+    UNION ALL SELECT 'driver_booking', 1, "end" FROM bookings
+      WHERE driver_id = $1 AND status = 'completed'
+    UNION ALL SELECT 'voucher', 1, redeemed_at FROM partner_vouchers WHERE user_id = $1
+  )`;
+
+/** @returns {Promise<Map<string, number>>} The total of each counter that is above 0. */
+export async function selectBadgeCounters(db, userId, timeZone) {
+  const rows = await db.queryRows(
     {
       name: 'selectBadgeCounters',
-      text: `
-        SELECT count(*) FILTER (WHERE reason = 'report') AS report_count,
-          count(*) FILTER (WHERE reason = 'parking_info') AS parking_info_count,
-          count(*) FILTER (WHERE reason = 'offer_completed') AS leaver_handoff_count,
-          count(*) FILTER (WHERE reason = 'listing_verified') AS verified_listing_count,
-          count(DISTINCT (created_at AT TIME ZONE $2)::date) AS active_day_count,
-          (SELECT count(*) FROM switch_offers WHERE seeker_id = $1 AND status = 'completed')
-            AS seeker_handoff_count,
-          (SELECT count(*) FROM bookings WHERE host_id = $1 AND status = 'completed')
-            AS host_booking_count,
-          (SELECT count(*) FROM bookings WHERE driver_id = $1 AND status = 'completed')
-            AS driver_booking_count,
-          (SELECT count(*) FROM partner_vouchers WHERE user_id = $1) AS voucher_count
-        FROM points_entries AS award
-        WHERE user_id = $1 AND reason = ANY($3) AND NOT EXISTS (
-          SELECT FROM points_entries
-          WHERE user_id = $1 AND reason = 'adjustment' AND ref_id = award.ref_id
-        )`,
+      text: `${WITH_ACTIVITY} SELECT counter, sum(amount) AS total FROM activity GROUP BY counter`,
     },
-    [userId, timeZone, Object.keys(POINTS_AWARDS)],
+    [userId, timeZone, EARNING_REASONS],
   );
+  return new Map(rows.map(({ counter, total }) => [counter, total]));
 }
 
-export function selectUnlockedBadges(db, userId) {
-  return db.queryRows('SELECT * FROM badges WHERE user_id = $1', [userId]);
+/** @returns {Promise<Map<string, Date>>} By badge key. */
+export async function selectUnlockTimes(db, userId) {
+  const rows = await db.queryRows('SELECT * FROM badges WHERE user_id = $1', [userId]);
+  return new Map(rows.map(({ badgeKey, unlockedAt }) => [badgeKey, unlockedAt]));
 }
 
-export async function insertBadges(db, { userId, badgeKeys, unlockedAt }) {
+/** Stores a badge with the time of the event that brought its counter to its target. */
+export async function insertBadge(db, userId, timeZone, { key, counter, target }) {
   await db.execute(
-    `INSERT INTO badges (user_id, badge_key, unlocked_at) SELECT $1, unnest($2::text[]), $3
+    `${WITH_ACTIVITY}
+     INSERT INTO badges (user_id, badge_key, unlocked_at)
+     SELECT $1, $4, occurred_at
+     FROM (
+       SELECT occurred_at, sum(amount) OVER (ORDER BY occurred_at) AS total
+       FROM activity WHERE counter = $5
+     ) AS running_totals
+     WHERE total >= $6
+     ORDER BY occurred_at
+     LIMIT 1
      ON CONFLICT DO NOTHING`,
-    [userId, badgeKeys, unlockedAt],
+    [userId, timeZone, EARNING_REASONS, key, counter, target],
   );
 }
 

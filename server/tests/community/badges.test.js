@@ -3,9 +3,11 @@ import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { DAY_MS } from '@curbloop/domain/time.js';
 import { listBadges } from '../../services/community/badges.js';
+import { recordPoints } from '../../services/points.js';
 import { createConfirmedBooking } from '../support/bookings.js';
 import { createUniquePosition, postReport, runConcurrently } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
+import { decideOpenCase, postFlag } from '../support/moderation.js';
 import { createCompletedOffer } from '../support/offers.js';
 import { advanceClock, createTestUser, setClock, startTestServer } from '../support/testServer.js';
 
@@ -23,11 +25,18 @@ async function getUnlockedKeys(user) {
   return (await getBadges(user)).filter((badge) => badge.unlockedAt).map((badge) => badge.badgeKey);
 }
 
+async function getLatestEntryTime(user) {
+  return (await user.get('/points/ledger')).body.items[0].createdAt;
+}
+
 describe('GET /me/badges', () => {
   it('lists 15 locked badges for a new user', async () => {
     const badges = await getBadges(await createTestUser());
 
-    assert.deepEqual(badges.map((badge) => badge.unlockedAt), Array(15).fill(null));
+    assert.deepEqual(
+      badges.map((badge) => badge.unlockedAt),
+      Array(15).fill(null),
+    );
   });
 
   it('unlocks a badge for the first rewarded report', async () => {
@@ -44,7 +53,10 @@ describe('GET /me/badges', () => {
     await runConcurrently(3, () => postReport(user));
 
     const { progress, target, unlockedAt } = await getBadge(user, 'reports_25');
-    assert.deepEqual({ progress, target, unlockedAt }, { progress: 3, target: 25, unlockedAt: null });
+    assert.deepEqual(
+      { progress, target, unlockedAt },
+      { progress: 3, target: 25, unlockedAt: null },
+    );
   });
 
   it('unlocks one badge for each side of a handoff', async () => {
@@ -77,12 +89,41 @@ describe('GET /me/badges', () => {
     assert.deepEqual(await getUnlockedKeys(user), ['first_voucher']);
   });
 
-  it('unlocks the level 5 badge at 800 XP', async () => {
+  it('dates a badge from the award that earned it, not from the read', async () => {
     const user = await createTestUser();
+    await postReport(user);
+    const awardTime = await getLatestEntryTime(user);
+    await advanceClock(DAY_MS);
+    await postReport(user);
 
-    await context.db.execute('UPDATE users SET xp = 800 WHERE id = $1', [user.id]);
+    assert.equal((await getBadge(user, 'first_report')).unlockedAt, awardTime);
+  });
 
-    assert.deepEqual(await getUnlockedKeys(user), ['level_5']);
+  it("dates a booking's badge from the booking's end", async () => {
+    const { driver, booking } = await createConfirmedBooking();
+
+    await advanceClock(3 * DAY_MS);
+
+    assert.equal((await getBadge(driver, 'first_booking')).unlockedAt, booking.end);
+  });
+
+  it('dates the level 5 badge from the award that reaches 800 XP', async () => {
+    const user = await createTestUser();
+    await recordPoints(context, { userId: user.id, delta: 795, reason: 'report', refId: user.id });
+    await advanceClock(DAY_MS);
+
+    await postReport(user);
+
+    assert.equal((await getBadge(user, 'level_5')).unlockedAt, await getLatestEntryTime(user));
+  });
+
+  it("counts a removed offer's escrow, as the leaver's XP does", async () => {
+    const { offer, leaver, seeker } = await createCompletedOffer();
+    await postFlag(seeker, 'offer', offer);
+
+    await decideOpenCase(await createTestUser({ role: 'admin' }), offer, 'remove');
+
+    assert.equal((await getBadge(leaver, 'level_5')).progress, (await leaver.get('/me')).body.xp);
   });
 
   it('counts active days in SERVICE_TIME_ZONE', async () => {
@@ -130,6 +171,9 @@ describe('GET /me/badges', () => {
 
     const badges = await listBadges({ ...context, config }, user);
 
-    assert.deepEqual(badges.filter((badge) => badge.key.includes('handoff')), []);
+    assert.deepEqual(
+      badges.filter((badge) => badge.key.includes('handoff')),
+      [],
+    );
   });
 });
