@@ -1,7 +1,11 @@
 import * as z from 'zod';
+import { DAY_MS } from './time.js';
 
 /** What the other party of a past booking or handoff sees in place of a deleted user's name. */
 export const DELETED_DISPLAY_NAME = 'Deleted user';
+
+/** The longest time for which a deleted account's suspension applies to the same login. */
+export const SUSPENDED_LOGIN_RETENTION_MS = 365 * DAY_MS;
 
 export const deletionImpactSchema = z.object({
   points: z.int(),

@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import express from 'express';
 import Provider from 'oidc-provider';
 import { renderHtmlPage } from './htmlPage.js';
-import { DEMO_LOGINS, getTestSubject } from './testLogins.js';
+import { DEMO_LOGINS, getTestLogin, getTestSubject } from './testLogins.js';
 
 // The paths follow Keycloak's, so that the production identity adapter runs unchanged.
 export const REALM_PATH = '/identity/realms/curbloop';
@@ -65,10 +65,14 @@ function createProvider({ issuer, clientId, clientSecret }) {
         token_endpoint_auth_method: 'client_secret_post',
       },
     ],
+    claims: { openid: ['sub', 'preferred_username'] },
     cookies: { keys: [randomUUID()] },
     expiresWithSession: () => false,
     features: { devInteractions: { enabled: false }, clientCredentials: { enabled: true } },
-    findAccount: (koaContext, accountId) => ({ accountId, claims: () => ({ sub: accountId }) }),
+    findAccount: (koaContext, accountId) => ({
+      accountId,
+      claims: () => ({ sub: accountId, preferred_username: getTestLogin(accountId) }),
+    }),
     interactions: { url: (koaContext, interaction) => `/identity/interactions/${interaction.uid}` },
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     pkce: { required: () => true },

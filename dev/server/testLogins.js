@@ -8,6 +8,8 @@ import { createSession } from '@curbloop/server/services/accounts/sessions.js';
 import { recordPoints } from '@curbloop/server/services/points.js';
 import { runInTransaction } from '@curbloop/server/services/transaction.js';
 
+const SUBJECT_PREFIX = 'test-login:';
+
 /** The demo accounts on the sign-in page. */
 export const DEMO_LOGINS = [
   {
@@ -44,7 +46,11 @@ export const DEMO_LOGINS = [
 ];
 
 export function getTestSubject(login) {
-  return `test-login:${login}`;
+  return `${SUBJECT_PREFIX}${login}`;
+}
+
+export function getTestLogin(authSubject) {
+  return authSubject.slice(SUBJECT_PREFIX.length);
 }
 
 /** Signs in a test login. `initialPoints`, `displayName` and `tutorialDone` set up a new account. */
@@ -57,7 +63,7 @@ export function signInTestLogin(
     const { db } = transaction;
     await db.execute('SELECT pg_advisory_xact_lock(hashtext($1))', [authSubject]);
     const isNewAccount = !(await selectUserBySubject(db, authSubject));
-    const session = await createSession(transaction, authSubject);
+    const session = await createSession(transaction, { authSubject, loginName: login });
     const userId = session.user.id;
 
     if (isNewAccount) await updateUserProfile(db, userId, { displayName, tutorialDone });

@@ -47,7 +47,7 @@ export function createOidcIdentity({
     },
 
     /**
-     * @returns {Promise<string>} The provider's subject for the user who signed in.
+     * @returns {Promise<{ authSubject: string, loginName: string }>} The user who signed in.
      * @throws {AuthenticationError} The code, its verifier or the nonce is wrong.
      */
     async exchangeCode({ code, codeVerifier, redirectUri, nonce }) {
@@ -61,7 +61,9 @@ export function createOidcIdentity({
           pkceCodeVerifier: codeVerifier,
           expectedNonce: nonce,
         });
-        return tokens.claims().sub;
+        // OpenID Connect makes preferred_username optional.
+        const { sub: authSubject, preferred_username: loginName = authSubject } = tokens.claims();
+        return { authSubject, loginName };
       } catch (error) {
         if (!isRefusedGrant(error)) throw new UnavailableError('identity provider', error);
         throw new AuthenticationError('sign_in_refused', 'code, codeVerifier or nonce is invalid');

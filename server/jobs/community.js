@@ -1,4 +1,5 @@
 import { mergeXpHistogram } from '../services/community/leaderboard.js';
+import { compactPointsTotals } from '../services/moderation/overview.js';
 
-// The database trigger enqueue_xp_histogram_merge adds this job.
-export const communityTasks = { mergeXpHistogram };
+// Database triggers add these jobs, through the function enqueue_job.
+export const communityTasks = { compactPointsTotals, mergeXpHistogram };

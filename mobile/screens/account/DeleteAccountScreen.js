@@ -12,6 +12,7 @@ import {
   useDeleteAccount,
   useDeletionImpactQuery,
 } from '../../hooks/account/useAccountDeletion.js';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser.js';
 import { usePayoutOnboarding } from '../../hooks/hosting/usePayouts.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
@@ -41,6 +42,7 @@ function PayoutOffer({ amount }) {
 
 function DeletionSummary({ impact }) {
   const { currency } = useConfig();
+  const { isSuspended } = useCurrentUser();
   const isOnline = useIsOnline();
   const showDialog = useDialog();
   const deleteAccount = useDeleteAccount();
@@ -109,6 +111,13 @@ function DeletionSummary({ impact }) {
             title="Kept without your name"
             subtitle="Your reports, Parking Info, ratings and payment records."
           />
+          {isSuspended && (
+            <ListRow
+              icon="lock-closed-outline"
+              title="Your suspension stays"
+              subtitle="For up to a year, a new account with the same sign-in is suspended too."
+            />
+          )}
         </RowCard>
       </Section>
     </ScrollScreen>

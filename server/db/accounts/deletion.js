@@ -52,7 +52,8 @@ export function selectUserSessions(db, userId) {
 export async function markUserDeleted(db, userId, { displayName, deletedAt }) {
   await db.execute(
     `UPDATE users
-     SET auth_subject = NULL, display_name = $2, deleted_at = $3, role = 'user', suspended_at = NULL
+     SET auth_subject = NULL, login_hash = NULL, display_name = $2, deleted_at = $3,
+       role = 'user', suspended_at = NULL
      WHERE id = $1`,
     [userId, displayName, deletedAt],
   );

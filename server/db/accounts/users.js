@@ -1,10 +1,9 @@
-export function upsertUser(db, { authSubject, displayName, createdAt }) {
-  // The no-op update makes RETURNING yield an existing row.
+export function upsertUser(db, { authSubject, loginHash, displayName, createdAt }) {
   return db.queryRow(
-    `INSERT INTO users (auth_subject, display_name, created_at) VALUES ($1, $2, $3)
-     ON CONFLICT (auth_subject) DO UPDATE SET role = users.role
+    `INSERT INTO users (auth_subject, login_hash, display_name, created_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (auth_subject) DO UPDATE SET login_hash = excluded.login_hash
      RETURNING *`,
-    [authSubject, displayName, createdAt],
+    [authSubject, loginHash, displayName, createdAt],
   );
 }
 

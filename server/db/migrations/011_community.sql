@@ -91,12 +91,13 @@ END $$;
 CREATE TRIGGER record_xp_histogram_change AFTER INSERT OR DELETE OR UPDATE OF ranked_xp ON users
   FOR EACH ROW EXECUTE FUNCTION record_xp_histogram_change();
 
-CREATE FUNCTION enqueue_xp_histogram_merge() RETURNS trigger LANGUAGE plpgsql AS $$
+-- The trigger's argument is the name of the job.
+CREATE FUNCTION enqueue_job() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM graphile_worker.add_job('mergeXpHistogram');
+  PERFORM graphile_worker.add_job(TG_ARGV[0]);
   RETURN NULL;
 END $$;
 
 -- Merging by row count rather than by time bounds the rows that a rank query reads at any write rate.
 CREATE TRIGGER enqueue_xp_histogram_merge AFTER INSERT ON xp_histogram_changes
-  FOR EACH ROW WHEN (NEW.sequence % 500 = 0) EXECUTE FUNCTION enqueue_xp_histogram_merge();
+  FOR EACH ROW WHEN (NEW.sequence % 500 = 0) EXECUTE FUNCTION enqueue_job('mergeXpHistogram');

@@ -34,6 +34,11 @@ CREATE TABLE flags (
 );
 CREATE INDEX ON flags (case_id);
 
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+-- With fastupdate, an occasional award would wait for the index's whole pending list to be merged.
+CREATE INDEX users_name_search ON users USING gin (display_name gin_trgm_ops)
+  WITH (fastupdate = off);
+CREATE INDEX users_newest ON users (created_at DESC, id);
 CREATE INDEX users_suspended ON users (suspended_at) WHERE suspended_at IS NOT NULL;
 
 -- Lifting a host's suspension brings back only the listings that it took down.
@@ -46,5 +51,37 @@ CREATE TABLE identity_deletions (
   auth_subject text NOT NULL
 );
 
+-- A keyed hash of the name that the user signs in with. NULL once the account is deleted.
+ALTER TABLE users ADD login_hash bytea;
+
+-- The logins of accounts that were deleted while suspended. No column links one to its account.
+CREATE TABLE suspended_logins (
+  login_hash bytea PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);
+
 -- The photos of anonymised Parking Info outlive their uploader's account.
 ALTER TABLE photos ALTER user_id DROP NOT NULL;
+
+-- The ledger's sums are the sums of these rows. Entries append here, so that they share no row lock,
+-- and a job compacts the table to one row per reason.
+CREATE TABLE points_totals (
+  sequence bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  reason text NOT NULL,
+  credited bigint NOT NULL,
+  debited bigint NOT NULL
+);
+
+CREATE FUNCTION record_points_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO points_totals (reason, credited, debited)
+  SELECT reason, sum(greatest(delta, 0)), sum(greatest(-delta, 0)) FROM new_entries GROUP BY reason;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER record_points_totals AFTER INSERT ON points_entries
+  REFERENCING NEW TABLE AS new_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION record_points_totals();
+
+CREATE TRIGGER enqueue_points_totals_compaction AFTER INSERT ON points_totals
+  FOR EACH ROW WHEN (NEW.sequence % 500 = 0) EXECUTE FUNCTION enqueue_job('compactPointsTotals');

@@ -18,8 +18,21 @@ export function selectPointsTotals(db) {
     `SELECT coalesce(json_object_agg(reason, totals), '{}') AS ledger_totals,
        (SELECT coalesce(sum(points), 0) FROM users WHERE auth_subject IS NULL) AS deleted_balance
      FROM (
-       SELECT reason, sum(greatest(delta, 0)) AS credited, sum(greatest(-delta, 0)) AS debited
-       FROM points_entries GROUP BY reason
+       SELECT reason, sum(credited) AS credited, sum(debited) AS debited
+       FROM points_totals GROUP BY reason
      ) AS totals`,
+  );
+}
+
+/** Replaces the rows of `points_totals` with their sums. Concurrent calls take disjoint rows. */
+export async function mergePointsTotalRows(db) {
+  await db.execute(
+    `WITH deleted_rows AS (
+       DELETE FROM points_totals
+       WHERE sequence = ANY(ARRAY(SELECT sequence FROM points_totals FOR UPDATE SKIP LOCKED))
+       RETURNING *
+     )
+     INSERT INTO points_totals (reason, credited, debited)
+     SELECT reason, sum(credited), sum(debited) FROM deleted_rows GROUP BY reason`,
   );
 }

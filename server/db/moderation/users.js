@@ -1,19 +1,26 @@
+function escapeLikePattern(text) {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
 /**
  * Newest first, with one row beyond `limit` for `createPage`. Users have no sequence column, so the
  * cursor is an offset.
  *
  * @param {string} [search.userId] Matches one user. Otherwise `namePart` matches display names.
  */
-export async function selectUserPage(db, { userId, namePart, isSuspended, cursor = 0, limit }) {
+export async function selectUserPage(
+  db,
+  { userId, namePart = '', isSuspended, cursor = 0, limit },
+) {
   const users = await db.queryRows(
     `SELECT * FROM users
      WHERE deleted_at IS NULL
        AND ($1::uuid IS NULL OR id = $1)
-       AND ($2 = '' OR strpos(lower(display_name), lower($2)) > 0)
+       AND display_name ILIKE $2
        AND ($3::boolean IS NULL OR (suspended_at IS NOT NULL) = $3)
      ORDER BY created_at DESC, id
      OFFSET $4 LIMIT $5 + 1`,
-    [userId, namePart ?? '', isSuspended, cursor, limit],
+    [userId, `%${escapeLikePattern(namePart)}%`, isSuspended, cursor, limit],
   );
   return users.map((user, index) => ({ ...user, sequence: cursor + index + 1 }));
 }

@@ -1,5 +1,9 @@
-import { DELETED_DISPLAY_NAME } from '@curbloop/domain/accountDeletion.js';
+import {
+  DELETED_DISPLAY_NAME,
+  SUSPENDED_LOGIN_RETENTION_MS,
+} from '@curbloop/domain/accountDeletion.js';
 import { getOfferRole, isOfferOverdue } from '@curbloop/domain/offers/lifecycle.js';
+import { addMilliseconds } from '@curbloop/domain/time.js';
 import {
   deleteIdentityDeletion,
   eraseAccountRows,
@@ -10,6 +14,7 @@ import {
   selectOwnedRecordCounts,
   selectUserSessions,
 } from '../../db/accounts/deletion.js';
+import { insertSuspendedLogin } from '../../db/accounts/suspendedLogins.js';
 import { lockUsers } from '../../db/accounts/users.js';
 import { selectLastBookingEnd } from '../../db/bookings/slots.js';
 import { selectHostListings, updateListingState } from '../../db/listings/listings.js';
@@ -68,10 +73,12 @@ export async function eraseRemainingListings(context, hostId) {
 
 async function closeAccount(transaction, user) {
   const { db } = transaction;
-  await markUserDeleted(db, user.id, {
-    displayName: DELETED_DISPLAY_NAME,
-    deletedAt: transaction.clock.now(),
-  });
+  const deletedAt = transaction.clock.now();
+  await markUserDeleted(db, user.id, { displayName: DELETED_DISPLAY_NAME, deletedAt });
+  if (user.suspendedAt) {
+    const expiresAt = addMilliseconds(deletedAt, SUSPENDED_LOGIN_RETENTION_MS);
+    await insertSuspendedLogin(db, { loginHash: user.loginHash, expiresAt });
+  }
   for (const { id } of await selectUserSessions(db, user.id)) await revokeSession(transaction, id);
   await insertIdentityDeletion(db, user);
   await enqueueJob(transaction, 'deleteIdentity', { userId: user.id });

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { REFRESH_REUSE_GRACE_MS, REFRESH_TOKEN_LIFETIME_MS } from '@curbloop/domain/accounts.js';
 import { AuthenticationError } from '@curbloop/domain/errors.js';
 import { addMilliseconds } from '@curbloop/domain/time.js';
@@ -10,6 +10,7 @@ import {
   markRefreshTokenUsed,
   selectSessionUser,
 } from '../../db/accounts/sessions.js';
+import { inheritSuspension } from '../../db/accounts/suspendedLogins.js';
 import { selectUser, upsertUser } from '../../db/accounts/users.js';
 import { getSessionRoom } from '../events.js';
 import { runInTransaction } from '../transaction.js';
@@ -18,6 +19,10 @@ import { generatePseudonym } from './pseudonyms.js';
 
 function hashRefreshToken(refreshToken) {
   return createHash('sha256').update(refreshToken).digest();
+}
+
+function hashLoginName({ signingKey }, loginName) {
+  return createHmac('sha256', signingKey).update(`login:${loginName}`).digest();
 }
 
 async function issueTokens(transaction, user, sessionId) {
@@ -38,16 +43,18 @@ export async function revokeSession(transaction, sessionId) {
 }
 
 /** Signs in the owner of a verified `authSubject`, creating their account if it is new. */
-export function createSession(context, authSubject) {
+export function createSession(context, { authSubject, loginName }) {
   return runInTransaction(context, async (transaction) => {
     const createdAt = context.clock.now();
     const user = await upsertUser(transaction.db, {
       authSubject,
+      loginHash: hashLoginName(context.config, loginName),
       displayName: generatePseudonym(),
       createdAt,
     });
+    const suspendedUser = await inheritSuspension(transaction.db, user, createdAt);
     const session = await insertSession(transaction.db, { userId: user.id, createdAt });
-    return issueTokens(transaction, user, session.id);
+    return issueTokens(transaction, suspendedUser ?? user, session.id);
   });
 }
 

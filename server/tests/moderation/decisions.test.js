@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
+import { compactPointsTotals } from '../../services/moderation/overview.js';
 import { assertPaymentRecords, createConfirmedBooking } from '../support/bookings.js';
 import {
   createUniquePosition,
@@ -20,7 +21,7 @@ import {
 import { createAcceptedOffer } from '../support/offers.js';
 import { createTestUser, drainJobs, startTestServer } from '../support/testServer.js';
 
-await startTestServer();
+const { context } = await startTestServer();
 const admin = await createTestUser({ role: 'admin', displayName: 'Test Admin' });
 
 describe('restoring', () => {
@@ -196,5 +197,31 @@ describe('history', () => {
       ]),
       [['Test Admin', 'remove', author.id, 'A bus stop']],
     );
+  });
+});
+
+describe('the points totals', () => {
+  async function getIssuedPoints() {
+    return (await admin.get('/moderation/points')).body.issued.total;
+  }
+
+  it('count each award once when compactions and awards run concurrently', async () => {
+    const user = await createTestUser();
+    const initialPoints = await getIssuedPoints();
+
+    await runConcurrently(10, () => Promise.all([postReport(user), compactPointsTotals(context)]));
+
+    assert.equal(await getIssuedPoints(), initialPoints + 50);
+  });
+
+  it('are compacted to one row per reason at every 500th row', async () => {
+    const user = await createTestUser();
+    await context.db.execute('ALTER TABLE points_totals ALTER sequence RESTART 999');
+
+    await runConcurrently(2, () => postReport(user));
+
+    await drainJobs();
+    const rows = await context.db.queryRows(`SELECT FROM points_totals WHERE reason = 'report'`);
+    assert.equal(rows.length, 1);
   });
 });

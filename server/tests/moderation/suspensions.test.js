@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { SUSPENDED_LOGIN_RETENTION_MS } from '@curbloop/domain/accountDeletion.js';
+import { createSession } from '../../services/accounts/sessions.js';
 import { assertPaymentRecords, createConfirmedBooking } from '../support/bookings.js';
 import {
   getMapAround,
@@ -10,9 +12,15 @@ import {
 import { createVerifiedListing } from '../support/listings.js';
 import { postSuspension } from '../support/moderation.js';
 import { createAcceptedOffer } from '../support/offers.js';
-import { createTestUser, startTestServer } from '../support/testServer.js';
+import { authorizeLogin } from '../support/signIn.js';
+import {
+  advanceClock,
+  createTestUser,
+  sendAnonymousRequest,
+  startTestServer,
+} from '../support/testServer.js';
 
-await startTestServer();
+const { context } = await startTestServer();
 const admin = await createTestUser({ role: 'admin' });
 
 async function listIds(path) {
@@ -90,6 +98,52 @@ describe("lifting a user's suspension", () => {
     await admin.post(`/moderation/users/${host.id}/reinstate`);
 
     assert.deepEqual((await getMapAround(admin, listing)).listings, []);
+  });
+});
+
+describe('signing in after deleting a suspended account', () => {
+  async function createDeletedSuspendedUser() {
+    const user = await createTestUser();
+    await postSuspension(admin, 'users', user);
+    await user.delete('/me');
+    return user;
+  }
+
+  it('gives a suspended account', async () => {
+    const { login } = await createDeletedSuspendedUser();
+    const { body: config } = await sendAnonymousRequest('GET', '/config');
+    const authorization = await authorizeLogin(config.signIn, login);
+
+    const { body } = await sendAnonymousRequest('POST', '/auth/session', authorization);
+
+    assert.equal(body.user.isSuspended, true);
+  });
+
+  it('recognises the login under a new subject', async () => {
+    const { login: loginName } = await createDeletedSuspendedUser();
+
+    const { user } = await createSession(context, { authSubject: 'new-subject', loginName });
+
+    assert.notEqual(user.suspendedAt, null);
+  });
+
+  it('stays active once staff lift the suspension', async () => {
+    const { login } = await createDeletedSuspendedUser();
+    await admin.post(`/moderation/users/${(await createTestUser({ login })).id}/reinstate`);
+
+    const user = await createTestUser({ login });
+
+    assert.equal((await user.get('/me')).body.isSuspended, false);
+  });
+
+  it('gives an active account after a year', async (testContext) => {
+    const { login } = await createDeletedSuspendedUser();
+    await advanceClock(SUSPENDED_LOGIN_RETENTION_MS);
+    testContext.after(() => context.clock.advanceBy(-SUSPENDED_LOGIN_RETENTION_MS));
+
+    const user = await createTestUser({ login });
+
+    assert.equal((await user.get('/me')).body.isSuspended, false);
   });
 });
 

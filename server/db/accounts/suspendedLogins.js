@@ -1,0 +1,26 @@
+export async function insertSuspendedLogin(db, { loginHash, expiresAt }) {
+  // An exact time would match the deleted account's deleted_at.
+  await db.execute(
+    `INSERT INTO suspended_logins (login_hash, expires_at)
+     VALUES ($1, date_trunc('month', $2::timestamptz))
+     ON CONFLICT (login_hash) DO UPDATE SET expires_at = excluded.expires_at`,
+    [loginHash, expiresAt],
+  );
+}
+
+/**
+ * Moves the suspension of a deleted account to `user`, if they have the same login. It skips the
+ * tutorial, because finishing it is a write.
+ *
+ * @returns The updated user, or undefined if the login is not suspended.
+ */
+export function inheritSuspension(db, { id, loginHash }, now) {
+  return db.queryRow(
+    `WITH suspension AS (DELETE FROM suspended_logins WHERE login_hash = $2 RETURNING expires_at)
+     UPDATE users SET suspended_at = $3, tutorial_done = true
+     FROM suspension
+     WHERE id = $1 AND expires_at > $3
+     RETURNING users.*`,
+    [id, loginHash, now],
+  );
+}
