@@ -1,12 +1,22 @@
 import { ForbiddenError } from '@curbloop/domain/errors.js';
+import { LRUCache } from 'lru-cache';
 import { verifyAccessToken } from '../services/accounts/accessTokens.js';
 import { getSessionUser } from '../services/accounts/sessions.js';
 
-/** Sets `request.claims` from the bearer token. */
+const MAX_CACHED_TOKENS = 20_000;
+
+/** Sets `request.claims` from the bearer token, whose signature is checked on its first use. */
 export function requireToken(context) {
+  const claimsByHeader = new LRUCache({ max: MAX_CACHED_TOKENS });
+
   return function checkToken(request, response, next) {
-    const accessToken = request.headers.authorization?.match(/^Bearer +(.+)$/i)?.[1];
-    request.claims = verifyAccessToken(context, accessToken);
+    const { authorization = '' } = request.headers;
+    let claims = claimsByHeader.get(authorization);
+    if (!claims || claims.expiresAtMs <= context.clock.now().getTime()) {
+      claims = verifyAccessToken(context, authorization.match(/^Bearer +(.+)$/i)?.[1]);
+      claimsByHeader.set(authorization, claims);
+    }
+    request.claims = claims;
     next();
   };
 }

@@ -1,16 +1,14 @@
-import { pinoHttp } from 'pino-http';
-import { serializeError } from '../logger.js';
-
 /** Logs one line per request, without headers (tokens) or the query string (positions). */
 export function createRequestLogger(logger) {
-  return pinoHttp({
-    logger,
-    wrapSerializers: false,
-    customLogLevel: (request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    serializers: {
-      req: (request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
-      res: (response) => ({ status: response.statusCode }),
-      err: serializeError,
-    },
-  });
+  return function logRequest(request, response, next) {
+    const startMs = performance.now();
+    const { method, path } = request;
+    response.on('close', () => {
+      const { statusCode: status, err } = response;
+      const durationMs = Math.round(performance.now() - startMs);
+      const message = response.writableEnded ? 'request completed' : 'request aborted';
+      logger[status >= 500 ? 'error' : 'info']({ method, path, status, durationMs, err }, message);
+    });
+    next();
+  };
 }

@@ -85,13 +85,14 @@ function createRequestHandler(context, route) {
 /** @param {Route[]} routes */
 export function createRouter(context, routes) {
   const router = express.Router();
+  const checkToken = requireToken(context);
   const limitReads = createRateLimiter(context.config.readsPerMinute);
   const limitWrites = createRateLimiter(context.config.writesPerMinute);
 
   for (const route of routes) {
     const isRead = route.method === 'get';
     const middleware = [];
-    if (route.access !== 'public') middleware.push(requireToken(context));
+    if (route.access !== 'public') middleware.push(checkToken);
     if (!route.skipsRateLimit) middleware.push(isRead ? limitReads : limitWrites);
     if (route.access !== 'public' && route.access !== 'token')
       middleware.push(requireUser(context, route));

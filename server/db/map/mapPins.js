@@ -3,6 +3,7 @@ import { splitAtAntimeridian } from '@curbloop/domain/map/geometry.js';
 /** Carries `{ cell, id }` for each pin that a transaction changed, when that transaction commits. */
 export const MAP_CHANGE_CHANNEL = 'map_changes';
 const NOTIFY_CHANGE = `pg_notify('${MAP_CHANGE_CHANNEL}', json_build_object('cell', cell, 'id', id)::text)`;
+const EXPIRY_MS = `round(date_part('epoch', expires_at) * 1000)`;
 
 /** Two `box` parameters for `bbox`. The second is NULL unless `bbox` crosses the antimeridian. */
 export function toBoxParameters(bbox) {
@@ -29,18 +30,50 @@ export function deleteMapPin(db, id) {
   return db.queryRow(`DELETE FROM map_pins WHERE id = $1 RETURNING cell, ${NOTIFY_CHANGE}`, [id]);
 }
 
-export function selectCellPins(db, cells, now) {
-  return db.queryRows(
+function readDouble(bytes, index) {
+  return bytes.readDoubleBE(index * Float64Array.BYTES_PER_ELEMENT);
+}
+
+function expandPinGroup({ layer, excludedUserIds, lats, lngs, expiriesMs, types, jsonLines }) {
+  return jsonLines.split('\n').map((json, index) => ({
+    layer,
+    lat: readDouble(lats, index),
+    lng: readDouble(lngs, index),
+    expiresAtMs: readDouble(expiriesMs, index),
+    type: types?.[index],
+    excludedUserIds,
+    json,
+    byteCount: Buffer.byteLength(json),
+  }));
+}
+
+/**
+ * The live pins of `cells`. `json` is empty for a report that only counts toward its zone.
+ *
+ * A dense viewport has thousands of pins, and parsing a text row for each would be most of the read,
+ * so they travel in groups, with binary numbers. `layer` travels as JSON because parsing interns it.
+ *
+ * @returns {Promise<{ cell: string, pins: object[] }[]>}
+ */
+export async function selectPinGroups(db, cells, now) {
+  const rows = await db.queryRows(
     {
-      name: 'selectCellPins',
-      text: `SELECT cell, layer, lat, lng, report_type AS type, excluded_user_ids,
-               round(date_part('epoch', expires_at) * 1000) AS expires_at_ms,
-               content::text AS json, octet_length(content::text) AS byte_count
-             FROM map_pins
-             WHERE cell = ANY($1) AND expires_at > $2`,
+      name: 'selectPinGroups',
+      text: `SELECT * FROM unnest($1::text[]) AS requested (cell), LATERAL (
+               SELECT to_json(layer) AS layer, excluded_user_ids,
+                 string_agg(float8send(lat), '') AS lats,
+                 string_agg(float8send(lng), '') AS lngs,
+                 string_agg(float8send(${EXPIRY_MS}), '') AS expiries_ms,
+                 json_agg(report_type) FILTER (WHERE report_type IS NOT NULL) AS types,
+                 string_agg(coalesce(content::text, ''), E'\\n') AS json_lines
+               FROM map_pins
+               WHERE cell = requested.cell AND expires_at > $2
+               GROUP BY map_pins.layer, excluded_user_ids
+             ) AS pin_groups`,
     },
     [cells, now],
   );
+  return rows.map((row) => ({ cell: row.cell, pins: expandPinGroup(row) }));
 }
 
 /**
@@ -51,7 +84,7 @@ export function selectCellPins(db, cells, now) {
 export function selectPinAggregates(db, cells, now) {
   return db.queryRows(
     `SELECT cell, layer, excluded_user_ids, count(content), avg(lat) AS lat, avg(lng) AS lng,
-       round(date_part('epoch', min(expires_at)) * 1000) AS expires_at_ms
+       min(${EXPIRY_MS}) AS expires_at_ms
      FROM map_pins
      WHERE ($1::text[] IS NULL OR cell = ANY($1)) AND expires_at > $2
      GROUP BY cell, layer, excluded_user_ids, content IS NULL`,

@@ -13,6 +13,6 @@ export const viewportRoutes = [
     async handle(context, { claims, query }) {
       return serializeViewport(await readViewport(context, claims.userId, query.bbox));
     },
-    sendResult: (response, json) => response.type('json').send(json),
+    sendResult: (response, body) => response.type('json').end(body),
   },
 ];

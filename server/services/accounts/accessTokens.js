@@ -28,7 +28,7 @@ export function signAccessToken({ config, clock }, user, sessionId) {
 /**
  * Checks the signature and expiry, without reading the database.
  *
- * @returns {{ userId: string, sessionId: string }}
+ * @returns {{ userId: string, sessionId: string, expiresAtMs: number }}
  * @throws {AuthenticationError} `token_expired` or `token_invalid`
  */
 export function verifyAccessToken({ config, clock }, accessToken) {
@@ -39,7 +39,7 @@ export function verifyAccessToken({ config, clock }, accessToken) {
       audience: AUDIENCE,
       clockTimestamp: getEpochSeconds(clock),
     });
-    return { userId: claims.uid, sessionId: claims.sid };
+    return { userId: claims.uid, sessionId: claims.sid, expiresAtMs: claims.exp * SECOND_MS };
   } catch (error) {
     const code = error instanceof jwt.TokenExpiredError ? 'token_expired' : 'token_invalid';
     throw new AuthenticationError(code, `Authorization bearer token was refused: ${error.message}`);

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { selectCellPins } from '../../db/map/mapPins.js';
+import { selectPinGroups } from '../../db/map/mapPins.js';
 
 const MAX_CACHED_PINS = 150_000;
 
@@ -18,10 +18,12 @@ export function createCellCache(db, clock) {
 
   async function queryCells(cellIds) {
     const cells = new Map(cellIds.map((id) => [id, { id, pins: [], reports: [] }]));
-    for (const pin of await selectCellPins(db, cellIds, clock.now())) {
-      const cell = cells.get(pin.cell);
-      if (pin.json !== null) cell.pins.push(pin);
-      if (pin.layer === 'reports') cell.reports.push(pin);
+    for (const group of await selectPinGroups(db, cellIds, clock.now())) {
+      const cell = cells.get(group.cell);
+      for (const pin of group.pins) {
+        if (pin.json) cell.pins.push(pin);
+        if (pin.layer === 'reports') cell.reports.push(pin);
+      }
     }
     return cells;
   }

@@ -1,7 +1,9 @@
 import { calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
 
 const MAX_GRID_SQUARES_PER_SIDE = 8;
-const MAX_PIN_BYTES = 34_000;
+// A viewport that is not aligned with the grid touches one more square each way.
+export const MAX_CLUSTERS = (MAX_GRID_SQUARES_PER_SIDE + 1) ** 2;
+export const MAX_PIN_BYTES = 34_000;
 // A viewport with this grid is a few hundred metres wide: zooming in no longer separates its pins.
 const STREET_LEVEL_GRID_DEGREES = 2 ** -10;
 

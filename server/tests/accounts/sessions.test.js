@@ -30,6 +30,7 @@ function getUser({ accessToken }) {
 describe('sessions', () => {
   it('refuses an access token after 15 minutes', async () => {
     const session = await createSession();
+    await getUser(session);
 
     await advanceClock(15 * MINUTE_MS);
 

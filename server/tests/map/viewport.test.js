@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
+import { requireSuccess } from '@curbloop/dev/apiClient.js';
+import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createBboxAround, formatBbox, offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
+import { calculateZone } from '@curbloop/domain/map/zones.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { serializeViewport } from '../../serializers/map.js';
+import { clusterAggregates, MAX_CLUSTERS, MAX_PIN_BYTES } from '../../services/map/clusters.js';
+import { MAX_DETAILED_CELLS } from '../../services/map/viewport.js';
 import {
   createUniquePosition,
   getMapAround,
@@ -16,6 +23,11 @@ const user = await createTestUser();
 
 function countPins({ reports, clusters }) {
   return clusters.reduce((count, cluster) => count + cluster.count, reports.length);
+}
+
+async function countWorldPins(viewer, layer) {
+  const { clusters } = await requireSuccess(viewer.get('/map?bbox=-180,-90,180,90'));
+  return clusters.reduce((count, cluster) => count + (cluster.layerCounts[layer] ?? 0), 0);
 }
 
 describe('GET /map', () => {
@@ -100,6 +112,80 @@ describe('GET /map with 300 spread and 300 identical positions', () => {
 
   it('lists pins at street level although they share one position', async () => {
     assert.ok((await getMapAround(user, center, 100)).reports.length > 100);
+  });
+
+  it('leaves cells outside a large bbox out of its clusters', async () => {
+    const { body } = await user.get('/map?bbox=20,-90,0,90');
+
+    assert.equal(countPins(body), 0);
+  });
+
+  it("counts a new offer in the world's clusters on the next read", async () => {
+    const previousCount = await countWorldPins(user, 'offers');
+
+    await postOffer(await createTestUser(), createUniquePosition());
+
+    assert.equal(await countWorldPins(user, 'offers'), previousCount + 1);
+  });
+
+  it("stops counting a cancelled offer in the world's clusters on the next read", async () => {
+    const leaver = await createTestUser();
+    const offer = await postOffer(leaver, createUniquePosition());
+    const previousCount = await countWorldPins(user, 'offers');
+
+    await postOfferAction(leaver, offer, 'cancel');
+
+    assert.equal(await countWorldPins(user, 'offers'), previousCount - 1);
+  });
+
+  it("leaves a blocked user's offer out of the world's clusters", async () => {
+    const blocker = await createTestUser();
+    const offer = await postOffer(await createTestUser(), createUniquePosition());
+
+    await requireSuccess(blocker.post('/blocks', { targetType: 'offer', targetId: offer.id }));
+
+    const publicCount = await countWorldPins(user, 'offers');
+    assert.equal(await countWorldPins(blocker, 'offers'), publicCount - 1);
+  });
+
+  it("stops counting reports in the world's clusters when they expire", async () => {
+    await advanceClock(10 * MINUTE_MS);
+    await postReport(user, center);
+    await runConcurrently(MAX_DETAILED_CELLS, () => postReport(user, { type: 'busy' }));
+    await countWorldPins(user, 'reports');
+
+    await advanceClock(10 * MINUTE_MS);
+
+    assert.equal(await countWorldPins(user, 'reports'), MAX_DETAILED_CELLS + 1);
+  });
+});
+
+describe('serializeViewport', () => {
+  it('fits the most zones, clusters and pins, each with its longest values, into 60 KB', () => {
+    const zone = {
+      ...calculateZone('dphgr6', [{ type: 'busy', expiresAtMs: Date.now() }], 0),
+      score: 0.0000012345678901234567,
+      reportCount: 9999,
+    };
+    const aggregates = PIN_LAYERS.map((layer) => ({
+      layer,
+      lat: -89.12345,
+      lng: -179.12345,
+      count: 9999,
+    }));
+    const [cluster] = clusterAggregates(aggregates, 2 ** -10);
+    // Pins shorter than any real one need the most separators.
+    const pin = { layer: 'reports', json: '1'.repeat(100) };
+
+    const body = serializeViewport({
+      serverTime: new Date(),
+      includesZones: true,
+      zones: Array(MAX_DETAILED_CELLS).fill(zone),
+      clusters: Array(MAX_CLUSTERS).fill(cluster),
+      pins: Array(MAX_PIN_BYTES / pin.json.length).fill(pin),
+    });
+
+    assert.ok(body.length <= 60_000, `the response has ${body.length} bytes`);
   });
 });
 

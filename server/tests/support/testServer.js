@@ -2,19 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
 import { createApiUser, requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
+import { findRoute } from '@curbloop/dev/server/findRoute.js';
 import { startScratchServer } from '@curbloop/dev/server/scratchServer.js';
-import { routes } from '../../routes/index.js';
 
 let server;
-
-function findRoute(method, url) {
-  const [pathname] = url.split('?');
-  return routes.find(
-    (route) =>
-      route.method === method.toLowerCase() &&
-      new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`).test(pathname),
-  );
-}
 
 /** Fails the test when a response has a field that its route's schema lacks, or the reverse. */
 function assertDocumentedResponse(method, url, { status, body }) {

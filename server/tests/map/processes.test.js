@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, afterEach, describe, it } from 'node:test';
+import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
+import { startDevServer } from '@curbloop/dev/server/devServer.js';
+import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
+import { removeMapPin, saveMapPin } from '../../services/map/mapPins.js';
+import { runInTransaction } from '../../services/transaction.js';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
+import { createUniquePosition, postReport } from '../support/fixtures.js';
+import { connectSocket, waitForChange } from '../support/sockets.js';
+import { createTestUser, startTestServer } from '../support/testServer.js';
+
+const { context } = await startTestServer();
+const proxy = await startDatabaseProxy(context.config.databaseUrl);
+const secondServer = await startDevServer({
+  PORT: '0',
+  LOG_LEVEL: 'error',
+  DATABASE_URL: proxy.url,
+  DATA_DIRECTORY: context.config.dataDirectory,
+});
+const user = await createTestUser();
+
+function sendToSecondServer(method, path, body) {
+  const headers = { authorization: `Bearer ${user.getSession().accessToken}` };
+  return requireSuccess(sendRequest(secondServer.url, method, path, { body, headers }));
+}
+
+/** A phone on the second server that has read a new area, and so cached it, and watches it. */
+async function openMap(testContext) {
+  const position = createUniquePosition();
+  const bbox = formatBbox(createBboxAround(position, 1000));
+  const socket = await connectSocket(testContext, user, secondServer.url);
+  await socket.emitWithAck('watchViewport', bbox);
+
+  async function readPinIds() {
+    const { reports, parkingInfo } = await sendToSecondServer('GET', `/map?bbox=${bbox}`);
+    return [...reports, ...parkingInfo].map(({ id }) => id);
+  }
+  async function waitForPinIds() {
+    let pinIds = [];
+    while (pinIds.length === 0 && !testContext.signal.aborted) pinIds = await readPinIds();
+    return pinIds;
+  }
+  await readPinIds();
+  return { position, socket, readPinIds, waitForPinIds };
+}
+
+/** Commits, and runs none of the callbacks that follow a commit. */
+function commitWithoutCallbacks(write) {
+  return runInTransaction(context, ({ db }) =>
+    write({ ...context, db: { ...db, afterCommit() {} } }),
+  );
+}
+
+describe('a second server on the same database', { timeout: 60_000 }, () => {
+  afterEach(() => proxy.restoreListener());
+  after(() => secondServer.close());
+
+  it("has evicted a cell by the time it tells a phone of the first server's write", async (testContext) => {
+    const { position, socket, readPinIds } = await openMap(testContext);
+    const refetchedIds = waitForChange(socket, 'map').then(readPinIds);
+
+    const report = await postReport(user, position);
+
+    assert.deepEqual(await refetchedIds, [report.id]);
+  });
+
+  it('shows a pin whose writer died right after the commit', async (testContext) => {
+    const { position, socket, readPinIds } = await openMap(testContext);
+    const refetchedIds = waitForChange(socket, 'map').then(readPinIds);
+    const pin = { id: randomUUID(), ...position };
+
+    await commitWithoutCallbacks((transaction) => saveMapPin(transaction, 'parkingInfo', pin));
+
+    assert.deepEqual(await refetchedIds, [pin.id]);
+  });
+
+  it('drops a pin whose remover died right after the commit', async (testContext) => {
+    const { position, socket, readPinIds } = await openMap(testContext);
+    const [report] = await Promise.all([
+      postReport(user, position),
+      waitForChange(socket, 'map').then(readPinIds),
+    ]);
+    const refetchedIds = waitForChange(socket, 'map').then(readPinIds);
+
+    await commitWithoutCallbacks((transaction) => removeMapPin(transaction, report.id));
+
+    assert.deepEqual(await refetchedIds, []);
+  });
+
+  it('shows its own write on the next read, without the notification', async (testContext) => {
+    const { position, readPinIds } = await openMap(testContext);
+    proxy.stallListener();
+
+    const report = await sendToSecondServer('POST', '/reports', { ...position, type: 'full' });
+
+    assert.deepEqual(await readPinIds(), [report.id]);
+  });
+
+  it('shows a write while its listener is stalled', async (testContext) => {
+    const { position, waitForPinIds } = await openMap(testContext);
+    proxy.stallListener();
+
+    const report = await postReport(user, position);
+
+    assert.deepEqual(await waitForPinIds(), [report.id]);
+  });
+
+  it('tells its phones to refetch what they missed once its listener reconnects', async (testContext) => {
+    const { position, socket, readPinIds } = await openMap(testContext);
+    proxy.blockListener();
+    const report = await postReport(user, position);
+    const refetchedIds = waitForChange(socket, 'map').then(readPinIds);
+
+    proxy.restoreListener();
+
+    assert.deepEqual(await refetchedIds, [report.id]);
+  });
+
+  it('shows a write while its listener cannot reconnect', async (testContext) => {
+    const { position, waitForPinIds } = await openMap(testContext);
+    proxy.blockListener();
+
+    const report = await postReport(user, position);
+
+    assert.deepEqual(await waitForPinIds(), [report.id]);
+  });
+});
