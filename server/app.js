@@ -1,8 +1,10 @@
 import express from 'express';
 import helmet from 'helmet';
+import { createBroadcastPool } from './db/broadcastPool.js';
 import { createDatabase, createPool } from './db/database.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
+import { startMetricsServer } from './metrics.js';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { createAdminSiteRouter } from './routes/adminSite.js';
@@ -11,15 +13,15 @@ import { createRouter } from './routes/router.js';
 import { listenForMapChanges } from './services/map/changes.js';
 import { createMapCache } from './services/map/mapCache.js';
 import { createRoutePlanner } from './services/mapData/routePlanner.js';
+import { schedulePurge } from './services/purge.js';
+import { trackConnections } from './shutdown.js';
 import { createSocketServer, registerSocketHandlers } from './sockets/socketServer.js';
 
-// The job worker and the socket adapter each hold one of these connections for LISTEN.
-const BACKGROUND_POOL_SIZE = 6;
-
-function createExpressApp(context) {
+function createExpressApp(context, metricsServer) {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
+  if (metricsServer) app.use(metricsServer.measureRequest);
   app.use(createRequestLogger(context.logger));
   app.use('/admin', createAdminSiteRouter());
   app.use(helmet());
@@ -27,6 +29,11 @@ function createExpressApp(context) {
   app.use(rejectUnknownRoute);
   app.use(handleError);
   return app;
+}
+
+/** A client whose transport closes connects again, is authenticated again, and refetches. */
+function reconnectSockets(io) {
+  io.of('/').sockets.forEach((socket) => socket.conn.close());
 }
 
 /**
@@ -38,10 +45,14 @@ function createExpressApp(context) {
  */
 export async function createApp({ config, adapters }) {
   const logger = createLogger(config.logLevel);
-  const requestPool = createPool(config.databaseUrl, config.databasePoolSize, logger);
-  const backgroundPool = createPool(config.databaseUrl, BACKGROUND_POOL_SIZE, logger);
-  const db = createDatabase(requestPool);
-  const io = createSocketServer(backgroundPool, logger);
+  function openPool(size) {
+    return createPool(config.databaseUrl, size, logger, config.databaseTimeoutMs);
+  }
+  const requestPool = openPool(config.databasePoolSize);
+  const db = createDatabase(requestPool, logger);
+  // Events and sign-outs from other processes are lost while this one is not listening.
+  const broadcastPool = createBroadcastPool(openPool, { onListen: () => reconnectSockets(io) });
+  const io = createSocketServer(broadcastPool, logger);
 
   // The first parameter of every service function.
   const context = {
@@ -55,17 +66,24 @@ export async function createApp({ config, adapters }) {
   };
   registerSocketHandlers(context);
   const mapListener = await listenForMapChanges(context);
-  const worker = await startWorker(context, backgroundPool);
+  await schedulePurge(context);
+  const worker = startWorker(context, openPool);
+  const metricsServer =
+    config.metricsPort === undefined ? null : await startMetricsServer(context, requestPool);
+  let drainConnections;
 
   return {
     context,
-    handleRequest: createExpressApp(context),
-    attachSockets: (httpServer) => io.attach(httpServer),
+    handleRequest: createExpressApp(context, metricsServer),
+    attachSockets(httpServer) {
+      io.attach(httpServer);
+      drainConnections = trackConnections(httpServer);
+    },
     /** Closes the attached HTTP server too, and waits for running requests and jobs. */
     async close() {
-      await worker.stop();
-      await io.close();
-      await Promise.all([mapListener.stop(), requestPool.end(), backgroundPool.end()]);
+      drainConnections?.();
+      await Promise.all([io.close(), worker.stop(), metricsServer?.close()]);
+      await Promise.all([mapListener.stop(), requestPool.end(), broadcastPool.end()]);
     },
   };
 }

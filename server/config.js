@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import path from 'node:path';
 import { coordinatesQuerySchema } from '@curbloop/domain/schemas.js';
+import { HOUR_MS, SECOND_MS } from '@curbloop/domain/time.js';
 import currencyCodes from 'currency-codes';
 import { IANAZone } from 'luxon';
 import * as z from 'zod';
@@ -18,13 +19,18 @@ const secretSchema = z
     'must be random; generate it with `openssl rand -hex 32`',
   );
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
+const portSchema = z.coerce.number().int().min(0).max(65535);
 const countSchema = z.coerce.number().int().positive();
+const timeoutSchema = countSchema.max(HOUR_MS);
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: countSchema.default(10),
+  DATABASE_TIMEOUT_MS: timeoutSchema.default(5 * SECOND_MS),
   DATA_DIRECTORY: z.string().transform((directory) => path.resolve(directory)),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_PORT: portSchema.optional(),
+  SHUTDOWN_TIMEOUT_MS: timeoutSchema.default(30 * SECOND_MS),
   PUBLIC_URL: httpUrlSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().nonnegative().default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -69,8 +75,11 @@ export function loadConfig(environment) {
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     dataDirectory: settings.DATA_DIRECTORY,
     port: settings.PORT,
+    metricsPort: settings.METRICS_PORT,
+    shutdownTimeoutMs: settings.SHUTDOWN_TIMEOUT_MS,
     publicUrl: settings.PUBLIC_URL,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     logLevel: settings.LOG_LEVEL,

@@ -5,6 +5,7 @@ import { systemClock } from './adapters/systemClock.js';
 import { createApp } from './app.js';
 import { ConfigError, loadConfig } from './config.js';
 import { migrateDatabase } from './db/migrate.js';
+import { closeOnSignal } from './shutdown.js';
 
 async function main() {
   const config = loadConfig(process.env);
@@ -25,10 +26,8 @@ async function main() {
   const httpServer = createServer(app.handleRequest);
   app.attachSockets(httpServer);
   await once(httpServer.listen(config.port), 'listening');
+  closeOnSignal(app);
   app.context.logger.info({ port: httpServer.address().port }, 'listening');
-
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  await app.close();
 }
 
 try {

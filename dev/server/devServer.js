@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { createOidcIdentity } from '@curbloop/server/adapters/oidcIdentity.js';
 import { createApp } from '@curbloop/server/app.js';
 import { loadConfig, loadSettings } from '@curbloop/server/config.js';
-import { createPool } from '@curbloop/server/db/database.js';
+import { createDatabase, createPool } from '@curbloop/server/db/database.js';
 import { migrateDatabase } from '@curbloop/server/db/migrate.js';
 import { createLogger } from '@curbloop/server/logger.js';
 import cors from 'cors';
@@ -93,7 +93,8 @@ export async function startDevServer(settings, { adapters, seedData } = {}) {
       await pool.end();
     },
   };
-  await seedData?.(server);
+  // A map import outlasts DATABASE_TIMEOUT_MS, which does not apply to the stand-ins' pool.
+  await seedData?.({ ...server, context: { ...app.context, db: createDatabase(pool) } });
   isReady = true;
   return server;
 }

@@ -1,5 +1,5 @@
-import { once } from 'node:events';
 import { ConfigError } from '@curbloop/server/config.js';
+import { closeOnSignal } from '@curbloop/server/shutdown.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { resolveMapSettings } from './demo/mapData.js';
 import { seedDemoData } from './demo/seedDemoData.js';
@@ -17,10 +17,8 @@ async function main() {
   const server = await startDevServer(settings, {
     seedData: (startingServer) => seedDemoData(startingServer, process.env),
   });
+  closeOnSignal(server);
   console.log(`API ready at ${server.url}`);
-
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  await server.close();
 }
 
 try {

@@ -16,6 +16,8 @@ export async function startScratchServer(settings, options) {
       PORT: '0',
       LOG_LEVEL: 'error',
       DATABASE_URL: database.url,
+      // Tests and benchmarks load their data through the server's pool, often on a busy machine.
+      DATABASE_TIMEOUT_MS: '600000',
       DATA_DIRECTORY: dataDirectory,
       ...settings,
     },

@@ -10,11 +10,13 @@ export function selectIdempotencyRecord(db, userId, keyHash) {
   ]);
 }
 
+/** @returns {Promise<boolean>} False if the key already has a record. */
 export async function insertIdempotencyRecord(db, { userId, keyHash, encryptedResult, createdAt }) {
-  await db.execute(
+  const rowCount = await db.execute(
     `INSERT INTO idempotency_records (user_id, key_hash, encrypted_result, created_at)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT DO NOTHING`,
     [userId, keyHash, encryptedResult, createdAt],
   );
+  return rowCount === 1;
 }

@@ -4,6 +4,7 @@ import { communityTasks } from './community.js';
 import { listingTasks } from './listings.js';
 import { notificationTasks } from './notifications.js';
 import { offerTasks } from './offers.js';
+import { purgeTasks } from './purge.js';
 
 /** Job name to `async (context, payload)`. A task that throws is retried with backoff. */
 export const tasks = {
@@ -13,4 +14,5 @@ export const tasks = {
   ...listingTasks,
   ...notificationTasks,
   ...offerTasks,
+  ...purgeTasks,
 };

@@ -1,5 +1,7 @@
 import { ApiError, NotFoundError, ValidationError } from '@curbloop/domain/errors.js';
 
+const RETRY_AFTER_SECONDS = 2;
+
 function toApiError(error) {
   if (error instanceof ApiError) return error;
   // Express and its body parsers set `status` on the errors that a request causes.
@@ -21,5 +23,6 @@ export function handleError(error, request, response, next) {
   const { status, code, message, details } = toApiError(error);
   // The request logger writes `response.err`.
   if (status >= 500) response.err = error;
+  if (status === 503) response.setHeader('Retry-After', RETRY_AFTER_SECONDS);
   response.status(status).json({ error: { code, message, details } });
 }

@@ -33,27 +33,31 @@ function decryptJson(bytes, secret) {
   return JSON.parse(Buffer.concat([decipher.update(ciphertext), decipher.final()]));
 }
 
-async function replayOrExecute(context, { userId, key, secret, requestHash }, execute) {
+function replayRecord(record, { key, secret, requestHash }) {
+  const stored = decryptJson(record.encryptedResult, secret);
+  if (stored.requestHash === requestHash) return stored.result;
+  throw new RuleError(
+    'idempotency_key_reused',
+    `Idempotency-Key ${key} belongs to another request`,
+  );
+}
+
+async function replayOrExecute(context, request, execute) {
+  const { userId, secret, requestHash } = request;
   const keyHash = hashValue(secret);
   const record = await selectIdempotencyRecord(context.db, userId, keyHash);
-  if (record) {
-    const stored = decryptJson(record.encryptedResult, secret);
-    if (stored.requestHash === requestHash) return stored.result;
-    throw new RuleError(
-      'idempotency_key_reused',
-      `Idempotency-Key ${key} belongs to another request`,
-    );
-  }
+  if (record) return replayRecord(record, request);
 
   const result = await execute(context);
-  const encryptedResult = encryptJson({ requestHash, result }, secret);
-  await insertIdempotencyRecord(context.db, {
+  const isInserted = await insertIdempotencyRecord(context.db, {
     userId,
     keyHash,
-    encryptedResult,
+    encryptedResult: encryptJson({ requestHash, result }, secret),
     createdAt: context.clock.now(),
   });
-  return result;
+  if (isInserted) return result;
+  // A request that is not atomic holds no lock, so a concurrent repeat can finish first.
+  return replayRecord(await selectIdempotencyRecord(context.db, userId, keyHash), request);
 }
 
 /**

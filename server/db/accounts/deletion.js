@@ -16,6 +16,7 @@ const ERASURE_STATEMENTS = [
   `UPDATE flags SET user_id = NULL, reason = '' WHERE user_id = $1`,
   `UPDATE moderation_cases SET author_id = NULL, flagged_text = '' WHERE author_id = $1`,
   'UPDATE reports SET user_id = NULL WHERE user_id = $1',
+  'DELETE FROM purged_report_counts WHERE user_id = $1',
   'UPDATE photos SET user_id = NULL WHERE user_id = $1',
   // An entry's reference and exact time would link the anonymised items into a location history.
   `UPDATE points_entries SET ref_id = id, created_at = date_trunc('month', created_at)

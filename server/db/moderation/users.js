@@ -28,7 +28,9 @@ export async function selectUserPage(
 export function selectActivityCounts(db, userId) {
   return db.queryRow(
     `SELECT
-       (SELECT count(*) FROM reports WHERE user_id = $1) AS report_count,
+       (SELECT count(*) FROM reports WHERE user_id = $1)
+         + coalesce((SELECT report_count FROM purged_report_counts WHERE user_id = $1), 0)
+         AS report_count,
        (SELECT count(*) FROM parking_info WHERE user_id = $1) AS parking_info_count,
        (SELECT count(*) FROM switch_offers
         WHERE status = 'completed' AND (leaver_id = $1 OR seeker_id = $1)) AS handoff_count,

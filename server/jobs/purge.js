@@ -1,0 +1,3 @@
+import { purgeOldRecords } from '../services/purge.js';
+
+export const purgeTasks = { purgeOldRecords };
