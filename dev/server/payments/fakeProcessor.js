@@ -1,8 +1,9 @@
-import { addMilliseconds, DAY_MS } from '@curbloop/domain/time.js';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '@curbloop/domain/time.js';
 import { verifySignature } from './webhooks.js';
 
 export const PAGES_PATH = '/fake-processor';
 const CHECKOUT_LIFETIME_MS = DAY_MS;
+const IDEMPOTENCY_KEY_LIFETIME_MS = HOUR_MS;
 const MIN_CHARGE_CENTS = 50;
 
 /** The pages share the host of `returnUrl`, which is the address that the phone can reach. */
@@ -19,10 +20,26 @@ export function getCheckoutStatus(checkout, now) {
   return now < checkout.expiresAt ? 'open' : 'closed';
 }
 
+/** The id for the record of `reference`: the earlier call's, or a new one if its key has expired. */
+async function resolveRecordId({ db, clock }, reference) {
+  const now = clock.now();
+  await db.execute(
+    'DELETE FROM fake_processor.idempotency_keys WHERE reference = $1 AND expires_at <= $2',
+    [reference, now],
+  );
+  const { recordId } = await db.queryRow(
+    `INSERT INTO fake_processor.idempotency_keys (reference, expires_at) VALUES ($1, $2)
+     ON CONFLICT (reference) DO UPDATE SET reference = $1
+     RETURNING record_id`,
+    [reference, addMilliseconds(now, IDEMPOTENCY_KEY_LIFETIME_MS)],
+  );
+  return recordId;
+}
+
 /**
  * A `PaymentProcessor` with the least convenient behaviour that real ones have: a page that is
- * already loaded stays payable after a decline and after `closeCheckout`, and nothing but
- * `reference` prevents a second refund or transfer.
+ * already loaded stays payable after a decline and after `closeCheckout`, and a refund or transfer
+ * that is repeated after an hour moves the money again.
  */
 export function createFakeProcessor({ db, clock }) {
   return {
@@ -70,14 +87,22 @@ export function createFakeProcessor({ db, clock }) {
     },
 
     async refundPayment({ reference, paymentId, amountCents }) {
-      const { id } = await db.queryRow(
-        `INSERT INTO fake_processor.refunds (reference, payment_id, amount_cents)
-         VALUES ($1, $2, $3)
-         ON CONFLICT (reference) DO UPDATE SET reference = $1
-         RETURNING id`,
-        [reference, paymentId, amountCents],
+      const refundId = await resolveRecordId({ db, clock }, reference);
+      await db.execute(
+        `INSERT INTO fake_processor.refunds (id, reference, payment_id, amount_cents)
+         VALUES ($1, $2, $3, $4)
+         ON CONFLICT (id) DO NOTHING`,
+        [refundId, reference, paymentId, amountCents],
       );
-      return { refundId: id, status: 'succeeded' };
+      return { refundId, status: 'succeeded' };
+    },
+
+    async findRefund({ reference }) {
+      const refund = await db.queryRow(
+        'SELECT id FROM fake_processor.refunds WHERE reference = $1',
+        [reference],
+      );
+      return refund ? { refundId: refund.id, status: 'succeeded' } : null;
     },
 
     async startOnboarding({ reference, returnUrl }) {
@@ -101,15 +126,23 @@ export function createFakeProcessor({ db, clock }) {
     },
 
     async createTransfer({ reference, accountId, amountCents }) {
-      const transfer = await db.queryRow(
-        `INSERT INTO fake_processor.transfers (reference, account_id, amount_cents)
-         SELECT $1, id, $3 FROM fake_processor.accounts WHERE id = $2 AND is_ready
-         ON CONFLICT (reference) DO UPDATE SET reference = $1
-         RETURNING id`,
-        [reference, accountId, amountCents],
+      const transferId = await resolveRecordId({ db, clock }, reference);
+      const rowCount = await db.execute(
+        `INSERT INTO fake_processor.transfers (id, reference, account_id, amount_cents)
+         SELECT $1, $2, id, $4 FROM fake_processor.accounts WHERE id = $3 AND is_ready
+         ON CONFLICT (id) DO UPDATE SET reference = $2`,
+        [transferId, reference, accountId, amountCents],
       );
-      if (!transfer) throw new Error(`account ${accountId} cannot receive transfers`);
-      return { transferId: transfer.id };
+      if (rowCount === 0) throw new Error(`account ${accountId} cannot receive transfers`);
+      return { transferId };
+    },
+
+    async findTransfer({ reference }) {
+      const transfer = await db.queryRow(
+        'SELECT id FROM fake_processor.transfers WHERE reference = $1',
+        [reference],
+      );
+      return transfer ? { transferId: transfer.id } : null;
     },
   };
 }

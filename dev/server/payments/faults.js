@@ -5,9 +5,11 @@ const NETWORK_METHODS = [
   'getCheckout',
   'closeCheckout',
   'refundPayment',
+  'findRefund',
   'startOnboarding',
   'syncPayoutAccount',
   'createTransfer',
+  'findTransfer',
 ];
 
 /**

@@ -20,9 +20,15 @@ CREATE TABLE IF NOT EXISTS fake_processor.checkouts (
 );
 CREATE INDEX IF NOT EXISTS checkouts_booking_id ON fake_processor.checkouts (booking_id);
 
+CREATE TABLE IF NOT EXISTS fake_processor.idempotency_keys (
+  reference text PRIMARY KEY,
+  record_id text NOT NULL DEFAULT gen_random_uuid(),
+  expires_at timestamptz NOT NULL
+);
+
 CREATE TABLE IF NOT EXISTS fake_processor.refunds (
-  id text PRIMARY KEY DEFAULT 'refund_' || gen_random_uuid(),
-  reference text NOT NULL UNIQUE,
+  id text PRIMARY KEY,
+  reference text NOT NULL,
   payment_id text NOT NULL REFERENCES fake_processor.checkouts (payment_id),
   amount_cents bigint NOT NULL CHECK (amount_cents > 0)
 );
@@ -36,8 +42,8 @@ CREATE TABLE IF NOT EXISTS fake_processor.accounts (
 );
 
 CREATE TABLE IF NOT EXISTS fake_processor.transfers (
-  id text PRIMARY KEY DEFAULT 'transfer_' || gen_random_uuid(),
-  reference text NOT NULL UNIQUE,
+  id text PRIMARY KEY,
+  reference text NOT NULL,
   account_id text NOT NULL REFERENCES fake_processor.accounts,
   amount_cents bigint NOT NULL CHECK (amount_cents > 0)
 );

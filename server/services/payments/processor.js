@@ -5,8 +5,8 @@ import { RuleError, UnavailableError } from '@curbloop/domain/errors.js';
  * docs/payments.md explains how to write one. Amounts are integers in ISO 4217 minor units.
  * Every asynchronous method rejects within 10 seconds if the processor does not answer.
  *
- * A call can take effect and still reject. Repeating a call with the same `reference`, however
- * much later, therefore returns the first call's record and creates no other.
+ * A call can take effect and still reject. `reference` is the idempotency key: a repeat within an
+ * hour returns the first call's record. A later repeat may create another.
  *
  * @typedef {object} PaymentProcessor
  * @property {(currency: string) => { minChargeCents: number }} getCurrencyRules
@@ -18,13 +18,19 @@ import { RuleError, UnavailableError } from '@curbloop/domain/errors.js';
  * @property {(request: { rawBody: Buffer, headers: object }) => Promise<WebhookEvent[]>}
  *   parseWebhook Rejects with a `ValidationError` unless the signature covers `rawBody`.
  * @property {(request: { reference, paymentId, amountCents, currency }) =>
- *   Promise<{ refundId: string, status: 'pending' | 'succeeded' | 'failed' }>} refundPayment
+ *   Promise<Refund>} refundPayment
+ * @property {(request: { reference, paymentId }) => Promise<?Refund>} findRefund The current state
+ *   of the refund that was created with `reference`, at any age.
  * @property {(request: { reference, accountId?, returnUrl }) =>
  *   Promise<{ accountId: string, onboardingUrl: string }>} startOnboarding Each call returns a new
  *   single-use link.
  * @property {(request: { accountId }) => Promise<{ isReady: boolean }>} syncPayoutAccount
  * @property {(request: { reference, accountId, amountCents, currency }) =>
  *   Promise<{ transferId: string }>} createTransfer
+ * @property {(request: { reference, accountId }) => Promise<?{ transferId: string }>} findTransfer
+ *   The transfer that was created with `reference`, at any age.
+ *
+ * @typedef {{ refundId: string, status: 'pending' | 'succeeded' | 'failed' }} Refund
  *
  * @typedef {object} CheckoutState
  * @property {'open' | 'succeeded' | 'closed'} status `closed` can never be paid.

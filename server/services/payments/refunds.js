@@ -28,6 +28,9 @@ export async function queueRefund(transaction, checkoutId) {
 
 async function requestRefund(context, { reference, paymentId, paidCents, paidCurrency }) {
   if (!paymentId) return { errorMessage: 'the processor has not reported the payment id' };
+  // An earlier attempt may have taken effect, and its idempotency key may have expired since.
+  const lookup = await tryProcessorCall(context, 'findRefund', { reference, paymentId });
+  if (lookup.result !== null) return lookup;
   return tryProcessorCall(context, 'refundPayment', {
     reference,
     paymentId,

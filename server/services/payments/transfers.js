@@ -63,6 +63,9 @@ async function checkHolds(transaction, { id: transferId, bookingId }) {
 async function requestTransfer(context, { id, amountCents, currency }, { accountId }) {
   // A commission of 100 percent leaves nothing to send, and processors refuse an amount of 0.
   if (amountCents === 0) return { result: { transferId: null } };
+  // An earlier attempt may have taken effect, and its idempotency key may have expired since.
+  const lookup = await tryProcessorCall(context, 'findTransfer', { reference: id, accountId });
+  if (lookup.result !== null) return lookup;
   const request = { reference: id, accountId, amountCents, currency };
   return tryProcessorCall(context, 'createTransfer', request);
 }

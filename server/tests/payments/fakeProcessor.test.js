@@ -3,8 +3,8 @@ import { describe, it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
 import { getCheckoutUrl, submitHostedPage } from '@curbloop/dev/fixtures/bookings.js';
 import { createSignedWebhook } from '@curbloop/dev/server/payments/webhooks.js';
-import { DAY_MS } from '@curbloop/domain/time.js';
-import { createPendingBooking } from '../support/bookings.js';
+import { HOUR_MS } from '@curbloop/domain/time.js';
+import { createConfirmedBooking, createPendingBooking } from '../support/bookings.js';
 import { describeProcessorContract } from '../support/processorContract.js';
 import {
   advanceClock,
@@ -26,7 +26,17 @@ describeProcessorContract('fake processor', {
     return createSignedWebhook({ type: 'checkout', checkoutId, paymentId: payment.id });
   },
   completeOnboarding: ({ onboardingUrl }) => submitHostedPage(onboardingUrl, {}),
-  expireIdempotencyKeys: () => advanceClock(2 * DAY_MS),
+});
+
+it('creates a second refund for a reference that is repeated after an hour', async () => {
+  const { booking } = await createConfirmedBooking();
+  const { payment } = await processor.getCheckout({ checkoutId: booking.paymentIntentId });
+  const request = { reference: booking.id, paymentId: payment.id, amountCents: 400 };
+  const { refundId } = await processor.refundPayment(request);
+
+  await advanceClock(HOUR_MS);
+
+  assert.notEqual((await processor.refundPayment(request)).refundId, refundId);
 });
 
 describe('hosted pages', () => {

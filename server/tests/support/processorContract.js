@@ -14,8 +14,6 @@ import { ValidationError } from '@curbloop/domain/errors.js';
  * @param {(checkout: object) => Promise<{ rawBody: Buffer, headers: object }>} harness.getWebhook
  *   The webhook that the processor sends for a paid checkout.
  * @param {(onboarding: object) => Promise<void>} harness.completeOnboarding
- * @param {() => Promise<void>} harness.expireIdempotencyKeys Makes the processor treat the
- *   adapter's idempotency keys as new, as it does once they lapse.
  */
 export function describeProcessorContract(name, harness) {
   const { processor, currency, returnUrl } = harness;
@@ -42,6 +40,11 @@ export function describeProcessorContract(name, harness) {
     const onboarding = await processor.startOnboarding({ reference: randomUUID(), returnUrl });
     await harness.completeOnboarding(onboarding);
     return onboarding.accountId;
+  }
+
+  async function createTransferRequest() {
+    const accountId = await createReadyAccountId();
+    return { reference: randomUUID(), accountId, amountCents, currency };
   }
 
   describe(`PaymentProcessor contract: ${name}`, () => {
@@ -139,12 +142,25 @@ export function describeProcessorContract(name, harness) {
       assert.match(refund.status, /^(pending|succeeded)$/);
     });
 
-    it('returns the same refund for a reference whose idempotency key has lapsed', async () => {
+    it('returns the same refund for a repeated reference', async () => {
       const request = await createRefundRequest();
       const { refundId } = await processor.refundPayment(request);
-      await harness.expireIdempotencyKeys();
 
       assert.equal((await processor.refundPayment(request)).refundId, refundId);
+    });
+
+    it('finds a refund by its reference', async () => {
+      const request = await createRefundRequest();
+      const { refundId } = await processor.refundPayment(request);
+
+      assert.equal((await processor.findRefund(request)).refundId, refundId);
+    });
+
+    it('finds no refund for an unused reference', async () => {
+      const request = await createRefundRequest();
+      await processor.refundPayment(request);
+
+      assert.equal(await processor.findRefund({ ...request, reference: randomUUID() }), null);
     });
 
     it('gives a new link to the same account when onboarding restarts', async () => {
@@ -176,13 +192,25 @@ export function describeProcessorContract(name, harness) {
       assert.deepEqual(await processor.syncPayoutAccount({ accountId }), { isReady: true });
     });
 
-    it('returns the same transfer for a reference whose idempotency key has lapsed', async () => {
-      const accountId = await createReadyAccountId();
-      const request = { reference: randomUUID(), accountId, amountCents, currency };
+    it('returns the same transfer for a repeated reference', async () => {
+      const request = await createTransferRequest();
       const transfer = await processor.createTransfer(request);
-      await harness.expireIdempotencyKeys();
 
       assert.deepEqual(await processor.createTransfer(request), transfer);
+    });
+
+    it('finds a transfer by its reference', async () => {
+      const request = await createTransferRequest();
+      const transfer = await processor.createTransfer(request);
+
+      assert.deepEqual(await processor.findTransfer(request), transfer);
+    });
+
+    it('finds no transfer for an unused reference', async () => {
+      const request = await createTransferRequest();
+      await processor.createTransfer(request);
+
+      assert.equal(await processor.findTransfer({ ...request, reference: randomUUID() }), null);
     });
   });
 }
