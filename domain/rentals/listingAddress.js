@@ -7,16 +7,9 @@ const NUMBER_WORD = [
   '(?:twen|thir|for|fif|six|seven|eigh|nine)ty',
   '(?:hundred|thousand)(?: and)?',
 ].join('|');
-const NUMBER_IN_WORDS = `(?:(?:${NUMBER_WORD})(?:[ -]|$))+`;
-const LEADING_NUMBER_IN_WORDS = new RegExp(`^${NUMBER_IN_WORDS}`, 'i');
-const NUMBER_LABEL = '(?:no|nr|number|apt|apartment|unit|suite|flat)';
-const NUMBER_LABELS = new RegExp(
-  `\\b${NUMBER_LABEL}\\b\\.? ?(?=[#\\d]|[a-z]\\b)(?:[a-z]\\b)?`,
-  'gi',
-);
-// After one of these, a number is a quantity or a name, even when it equals the house number.
-const QUANTITY_SUFFIX =
-  '(?:st|nd|rd|th|[ -]?(?:am|pm|h|hours?|mins?|minutes?|m|met(?:er|re)s?|ft|feet|cars?|vehicles?|spaces?|spots?|blocks?))\\b';
+const LEADING_NUMBER_IN_WORDS = new RegExp(`^(?:(?:${NUMBER_WORD})(?:[ -]|$))+`, 'i');
+const NUMBER_LABELS =
+  /\b(?:no|nr|number|apt|apartment|unit|suite|flat)\b\.? ?(?=[#\d]|[a-z]\b)(?:[a-z]\b)?/gi;
 
 /** NFKC turns full-width digits and fractions into plain ones. */
 function normalizeAddress(address) {
@@ -58,35 +51,37 @@ export function extractStreetName(address) {
   return candidates.find(Boolean) ?? '';
 }
 
-function createHouseNumberPatterns(address) {
-  const text = normalizeAddress(address);
-  // Each number of the address, unless it is part of a longer number, a time, a price or "24/7".
-  const patterns = (text.match(/\p{N}+/gu) ?? []).map(
-    (digits) =>
-      `(?<!\\d[:.,]?|[$€£¥])${digits}(?![:.,]?\\d|/7\\b|${QUANTITY_SUFFIX})(?<!24/7)(?:[a-z]\\b)?`,
-  );
-  const [words] = text.match(LEADING_NUMBER_IN_WORDS) ?? [];
-  if (words) patterns.push(`\\b${words.trim()}\\b(?!${QUANTITY_SUFFIX})`);
-  // Any number, in digits or words, that comes directly before the street.
-  const [, streetWord] = text.replace(LEADING_NUMBER_IN_WORDS, '0 ').match(/\d\w* (\p{L}+)/u) ?? [];
-  if (streetWord) patterns.push(`\\b(?:\\d+ |${NUMBER_IN_WORDS})(?=${streetWord}(?!\\w))`);
-
-  return patterns.map(
-    (pattern) => new RegExp(`(?:\\b${NUMBER_LABEL}\\.? ?|#)?(${pattern})[ ,/-]*`, 'gi'),
+/** Punctuation counts as a word, so that no phrase spans two sentences. */
+function splitWords(text) {
+  return (
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+|\S/gu) ?? []
   );
 }
 
-/** The first number in `text` that gives away `address`, or undefined. */
+/** The last number before the street, or else the first one after it. */
+function extractHouseNumber(addressWords, streetWords) {
+  const streetIndex = addressWords.indexOf(streetWords[0]);
+  const wordsBeforeStreet = addressWords.slice(0, streetIndex).reverse();
+  return [...wordsBeforeStreet, ...addressWords].find((word) => /^\d/.test(word));
+}
+
+/**
+ * The number of `address` that `text` gives as a house number: beside the street's name, or after
+ * "No.", "number" or "house". Undefined for a mere quantity, such as "2 hour limit" at 2 Elm Street.
+ */
 export function findHouseNumber(text, address) {
-  return createHouseNumberPatterns(address)
-    .map((pattern) => pattern.exec(text.normalize('NFKC'))?.[1].trim())
-    .find(Boolean);
-}
-
-/** Makes a title or rules safe for the public by removing each number that gives away `address`. */
-export function removeHouseNumber(text, address) {
-  if (!findHouseNumber(text, address)) return text;
-  return createHouseNumberPatterns(address)
-    .reduce((remainder, pattern) => remainder.replace(pattern, ''), text.normalize('NFKC'))
-    .trim();
+  const streetWords = splitWords(extractStreetName(address));
+  const number = extractHouseNumber(splitWords(address), streetWords);
+  const phrases = [
+    `${number} ${streetWords[0]}`,
+    `${streetWords.join(' ')} ${number}`,
+    `no . ${number}`,
+    `number ${number}`,
+    `house ${number}`,
+  ];
+  const paddedText = ` ${splitWords(text).join(' ')} `;
+  return phrases.some((phrase) => paddedText.includes(` ${phrase} `)) ? number : undefined;
 }

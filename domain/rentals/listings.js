@@ -99,9 +99,11 @@ export const hostListingSchema = publicListingSchema.extend({
 });
 
 /** The public fields, and those private ones that the viewer may see. */
-export const listingSchema = hostListingSchema
-  .partial()
-  .extend({ ...publicListingSchema.shape, isOwn: z.boolean() });
+export const listingSchema = hostListingSchema.partial().extend({
+  ...publicListingSchema.shape,
+  isOwn: z.boolean(),
+  localDate: z.iso.date().describe("Today's date at the listing"),
+});
 
 export const verificationItemSchema = hostListingSchema.extend({
   hostDisplayName: z.string(),

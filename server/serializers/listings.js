@@ -45,12 +45,14 @@ export function serializeHostListing(listing) {
 
 /** @param {object} access What `getListingForViewer` returns with the listing. */
 export function serializeListing(listing, { isOwn, isStaff, canSeeAddress, canSeeInstructions }) {
-  if (isOwn || isStaff) return { ...serializeHostListing(listing), isOwn };
+  const { localDate } = listing;
+  if (isOwn || isStaff) return { ...serializeHostListing(listing), isOwn, localDate };
   return {
     ...serializePublicListing(listing),
     ...(canSeeAddress && serializeExactLocation(listing)),
     ...(canSeeInstructions && { instructions: listing.instructions }),
     isOwn,
+    localDate,
   };
 }
 

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { decodeCellBbox, encodeCell } from '../../map/cells.js';
 import { calculateDistanceMeters } from '../../map/geometry.js';
-import { extractStreetName, removeHouseNumber } from '../../rentals/listingAddress.js';
+import { extractStreetName, findHouseNumber } from '../../rentals/listingAddress.js';
 import { chooseApproximatePosition } from '../../rentals/listingPosition.js';
 
 describe('extractStreetName', () => {
@@ -40,25 +40,25 @@ describe('extractStreetName', () => {
   }
 });
 
-describe('removeHouseNumber', () => {
-  const redactions = [
-    ['Driveway at 12 Elm St', '12 Elm St', 'Driveway at Elm St'],
-    ['Driveway at No. 12', '12 Elm St', 'Driveway at'],
-    ['#12b, by the park', '12B Elm St', 'by the park'],
-    ['Oudegracht 12', 'Oudegracht 12, Utrecht', 'Oudegracht'],
-    ['Garage at １２ Elm', '12 Elm St', 'Garage at Elm'],
-    ['Twelve Elm garage', 'Twelve Elm St', 'Elm garage'],
-    ['Garage at twelve Elm', '12 Elm St', 'Garage at Elm'],
-    ['12 M Street garage', '12 M Street', 'M Street garage'],
+describe('findHouseNumber', () => {
+  const disclosures = [
+    ['Driveway at 12 Elm St', '12 Elm St', '12'],
+    ['Driveway at No. 12', '12 Elm St', '12'],
+    ['House 12B, by the park', '12B Elm St', '12b'],
+    ['Oudegracht 12', 'Oudegracht 12, Utrecht', '12'],
+    ['Garage at １２ Elm', 'Flat 4, 12 Elm St', '12'],
+    ['350 5th Ave garage', '350 5th Avenue', '350'],
   ];
-  for (const [text, address, expected] of redactions) {
-    it(`turns "${text}" into "${expected}"`, () => {
-      assert.equal(removeHouseNumber(text, address), expected);
+  for (const [text, address, expected] of disclosures) {
+    it(`finds ${expected} in "${text}"`, () => {
+      assert.equal(findHouseNumber(text, address), expected);
     });
   }
 
   const harmlessTexts = [
-    ['Fits 2 cars', '2 Elm St'],
+    ['2 hour limit', '2 Elm St'],
+    ['Level 2, for 2 days at most', '2 Elm St'],
+    ['Just off Route 66', '12 Route 66'],
     ['Leave by 12:30', '12 Elm St'],
     ['120 steps from the arena', '12 Elm St'],
     ['Just off 5th Avenue', '350 5th Avenue'],
@@ -66,8 +66,8 @@ describe('removeHouseNumber', () => {
     ['Open 24/7', '7 Elm St'],
   ];
   for (const [text, address] of harmlessTexts) {
-    it(`keeps "${text}" for ${address}`, () => {
-      assert.equal(removeHouseNumber(text, address), text);
+    it(`finds none in "${text}" for ${address}`, () => {
+      assert.equal(findHouseNumber(text, address), undefined);
     });
   }
 });

@@ -1,5 +1,4 @@
 import { MAX_BLOCKED_DATES } from '@curbloop/domain/rentals/availability.js';
-import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppText } from '../../components/content/AppText.js';
@@ -12,17 +11,15 @@ import { useToast } from '../../context/ToastContext.js';
 import { useEditableListing, useSaveBlockedDates } from '../../hooks/hosting/useHostListings.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatCount } from '../../utils/format.js';
 import { addDays } from '../../utils/hosting/calendar.js';
-import { readDeviceClock } from '../../utils/localTime.js';
 
 function BlockedDatesForm({ listing }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const saving = useSaveBlockedDates(listing.id);
-  const { date: today } = readDeviceClock(useServerTime(MINUTE_MS));
+  const today = listing.localDate;
   const [dates, setDates] = useState(listing.blockedDates);
   const isChanged = dates.join() !== listing.blockedDates.join();
   const comingDates = dates.filter((date) => date >= today);

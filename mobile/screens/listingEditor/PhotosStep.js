@@ -23,6 +23,7 @@ export function PhotosStep({ control, photoQueue }) {
         name="title"
         label="Title"
         placeholder="Wide driveway near the park"
+        hint="Everyone can see this, so leave out your house number."
         returnKeyType="done"
       />
     </>

@@ -4,7 +4,7 @@ CREATE TABLE listings (
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   host_id uuid NOT NULL REFERENCES users,
 
-  -- Public. The text columns are stored without the house number.
+  -- Public.
   title text NOT NULL,
   street_name text NOT NULL DEFAULT '',
   rules text NOT NULL DEFAULT '',

@@ -6,6 +6,7 @@ import {
 import { mergeIntervals } from '@curbloop/domain/rentals/intervals.js';
 import { addMilliseconds, MINUTE_MS } from '@curbloop/domain/time.js';
 import { DateTime } from 'luxon';
+import { getLocalDate } from '../listings/availability.js';
 import { getPublishedListing, listFreeIntervals } from './slots.js';
 
 function clipIntervals(intervals, range) {
@@ -30,7 +31,6 @@ function* generateStarts(freeIntervals, durationMs, range) {
 /** What a driver can book on one date at the listing. Times are epoch milliseconds. */
 export async function getFreeTimes(context, listingId, query) {
   const listing = await getPublishedListing(context, listingId);
-  const zone = listing.timeZone;
   const now = context.clock.now();
   const durationMs = query.durationMinutes * MINUTE_MS;
   const firstStartMs = roundUpToStartStep(now).getTime();
@@ -40,28 +40,24 @@ export async function getFreeTimes(context, listingId, query) {
     end: addMilliseconds(horizonMs, durationMs),
   });
 
-  function formatDate(timeMs) {
-    return DateTime.fromMillis(timeMs, { zone }).toISODate();
-  }
-
   function findFirstStart(startMs) {
     return generateStarts(freeIntervals, durationMs, { startMs, endMs: horizonMs }).next().value;
   }
 
   const earliestStartMs = findFirstStart(firstStartMs);
-  const date = query.date ?? formatDate(earliestStartMs ?? firstStartMs);
-  const midnight = DateTime.fromISO(date, { zone });
+  const date = query.date ?? getLocalDate(listing, earliestStartMs ?? firstStartMs);
+  const midnight = DateTime.fromISO(date, { zone: listing.timeZone });
   const day = {
     startMs: midnight.toMillis(),
     endMs: Math.min(midnight.endOf('day').toMillis() + 1, horizonMs),
   };
   const nextStartMs = findFirstStart(day.endMs);
   return {
-    timeZone: zone,
+    timeZone: listing.timeZone,
     date,
-    firstDate: formatDate(firstStartMs),
-    lastDate: formatDate(horizonMs),
-    nextFreeDate: nextStartMs ? formatDate(nextStartMs) : null,
+    firstDate: getLocalDate(listing, firstStartMs),
+    lastDate: getLocalDate(listing, horizonMs),
+    nextFreeDate: nextStartMs ? getLocalDate(listing, nextStartMs) : null,
     canParkNow: earliestStartMs === firstStartMs,
     starts: [...generateStarts(freeIntervals, durationMs, day)],
     ranges: clipIntervals(freeIntervals, day),

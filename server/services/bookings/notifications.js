@@ -13,6 +13,9 @@ const MESSAGES = {
     driver: ['Booking extended', 'Your extra time is confirmed.'],
     host: ['Booking extended', 'A driver has paid to stay longer.'],
   },
+  instructions_changed: {
+    driver: ['Your parking instructions changed', 'Open your booking to see the new ones.'],
+  },
   cancelled_by_driver: {
     driver: ['Booking cancelled', REFUND_TEXT],
     host: ['Booking cancelled', 'A driver has cancelled. That time can be booked again.'],

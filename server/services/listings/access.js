@@ -2,6 +2,7 @@ import { NotFoundError } from '@curbloop/domain/errors.js';
 import { lockListing, selectListing } from '../../db/listings/listings.js';
 import { lockRequestingUser } from '../accounts/users.js';
 import { getDriverAccess } from '../bookings/listingAccess.js';
+import { getLocalDate } from './availability.js';
 
 /** @throws {NotFoundError} For a missing or erased listing. */
 export function requireListing(listing, listingId) {
@@ -19,7 +20,8 @@ export async function lockOwnListing(transaction, user, listingId) {
 
 /** An unpublished listing exists only for its host, staff and a driver who has paid for it. */
 export async function getListingForViewer(context, user, listingId) {
-  const listing = requireListing(await selectListing(context.db, listingId), listingId);
+  const row = requireListing(await selectListing(context.db, listingId), listingId);
+  const listing = { ...row, localDate: getLocalDate(row, context.clock.now()) };
   const access = {
     isOwn: listing.hostId === user.id,
     isStaff: user.role === 'admin' && !user.suspendedAt,

@@ -1,7 +1,7 @@
 import { listWallClockIntervals } from '@curbloop/domain/rentals/availability.js';
 import { mergeIntervals } from '@curbloop/domain/rentals/intervals.js';
 import { DAY_MS, MINUTE_MS } from '@curbloop/domain/time.js';
-import { IANAZone } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 function getOffsetMs(zone, timeMs) {
   return zone.offset(timeMs) * MINUTE_MS;
@@ -48,4 +48,9 @@ export function listOpenIntervals(listing, range) {
 export function isOpenDuring(listing, range) {
   const [interval] = listOpenIntervals(listing, range);
   return interval?.startMs === range.startMs && interval.endMs === range.endMs;
+}
+
+/** The calendar date (`YYYY-MM-DD`) at the listing at `time`. */
+export function getLocalDate({ timeZone }, time) {
+  return DateTime.fromJSDate(new Date(time), { zone: timeZone }).toISODate();
 }

@@ -1,12 +1,10 @@
 import { RuleError, ValidationError } from '@curbloop/domain/errors.js';
-import { removeHouseNumber } from '@curbloop/domain/rentals/listingAddress.js';
 import {
   getNextListingStatus,
   isLocationChanged,
   isVerificationRequired,
   MAX_LISTINGS_PER_HOST,
 } from '@curbloop/domain/rentals/listings.js';
-import { DateTime } from 'luxon';
 import { hasUnfinishedBookings } from '../../db/bookings/slots.js';
 import {
   insertListing,
@@ -17,15 +15,14 @@ import {
   updateListingState,
 } from '../../db/listings/listings.js';
 import { lockRequestingUser } from '../accounts/users.js';
+import { notifyInstructionsChanged } from '../bookings/listingAccess.js';
 import { attachPhotos } from '../photos/photos.js';
 import { runInTransaction } from '../transaction.js';
 import { lockOwnListing } from './access.js';
+import { getLocalDate } from './availability.js';
 import { eraseListing } from './erasure.js';
 import { resolveLocation } from './location.js';
 import { syncListingPin } from './publication.js';
-
-// Replaces a title that held nothing but the house number.
-const DEFAULT_TITLE = 'Parking spot';
 
 function getMinPricePerHourCents({ paymentProcessor, config }) {
   if (!paymentProcessor) return 1;
@@ -60,13 +57,6 @@ async function assertNoUnfinishedBookings(transaction, listingId) {
   }
 }
 
-function redactPublicText({ title, rules = '', address }) {
-  return {
-    title: removeHouseNumber(title, address) || DEFAULT_TITLE,
-    rules: removeHouseNumber(rules, address),
-  };
-}
-
 export function createListing(context, user, input) {
   assertChargeablePrice(context, input.pricePerHourCents);
   return runInTransaction(context, async (transaction) => {
@@ -80,7 +70,7 @@ export function createListing(context, user, input) {
     }
     const listing = await insertListing(transaction.db, {
       ...input,
-      ...redactPublicText(input),
+      rules: input.rules ?? '',
       ...(await resolveLocation(transaction, input, hostListings)),
       hostId: user.id,
       currency: context.config.currency,
@@ -114,10 +104,10 @@ export function editListing(context, user, listingId, changes) {
       photoIds: content.photoIds,
     });
 
-    let listing = await updateListingContent(db, listingId, {
-      ...content,
-      ...redactPublicText(content),
-    });
+    let listing = await updateListingContent(db, listingId, content);
+    if (content.instructions !== current.instructions) {
+      await notifyInstructionsChanged(transaction, listingId);
+    }
     if (isVerificationRequired(current, content)) {
       listing = await markListingSubmitted(db, listingId, context.clock.now());
     }
@@ -140,8 +130,8 @@ export function setListingPaused(context, user, listingId, isPaused) {
 /** Replaces the blocked dates, and drops those that have passed at the listing. */
 export function setBlockedDates(context, user, listingId, dates) {
   return runInTransaction(context, async (transaction) => {
-    const { timeZone } = await lockOwnListing(transaction, user, listingId);
-    const today = DateTime.fromJSDate(context.clock.now(), { zone: timeZone }).toISODate();
+    const current = await lockOwnListing(transaction, user, listingId);
+    const today = getLocalDate(current, context.clock.now());
     const blockedDates = [...new Set(dates)].filter((date) => date >= today).sort();
     const listing = await updateBlockedDates(transaction.db, listingId, blockedDates);
     await syncListingPin(transaction, listing);
