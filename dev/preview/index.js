@@ -37,6 +37,8 @@ if (maybeCompleteAuthSession().type !== 'success') {
           : createPreviewNotifications(),
       createPushGateway: createSocketPushGateway,
       createPhotoFile: async (uri) => (await fetch(uri)).blob(),
+      // A browser holds picked photos in memory only.
+      clearPhotoCache: async () => {},
       maps: createPreviewMaps(options.apiUrl),
       PagerView: PreviewPager,
       DateTimePicker: PreviewDateTimePicker,

@@ -4,6 +4,7 @@ import PagerView from 'react-native-pager-view';
 import { deviceLocation } from './deviceLocation.js';
 import { localNotifications } from './localNotifications.js';
 import { NativeDateTimePicker } from './NativeDateTimePicker.js';
+import { clearPhotoCache } from './photoCache.js';
 import { secureTokenStore } from './secureTokenStore.js';
 import { createSocketPushGateway } from './socketPushGateway.js';
 
@@ -14,6 +15,7 @@ export const deviceAdapters = {
   localNotifications,
   createPushGateway: createSocketPushGateway,
   createPhotoFile: async (uri) => new File(uri),
+  clearPhotoCache,
   maps: { MapView, Marker, Polygon, Polyline, Circle },
   PagerView,
   DateTimePicker: NativeDateTimePicker,

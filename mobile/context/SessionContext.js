@@ -8,7 +8,7 @@ import { useEventSocket, useHttpClient } from './ApiContext.js';
 const SessionContext = createContext(null);
 
 export function SessionProvider({ children }) {
-  const { localNotifications } = useAdapters();
+  const { localNotifications, clearPhotoCache } = useAdapters();
   const httpClient = useHttpClient();
   const socket = useEventSocket();
   const queryClient = useQueryClient();
@@ -48,7 +48,8 @@ export function SessionProvider({ children }) {
     queryClient.removeQueries({ predicate: (query) => query.queryKey[0] !== 'config' });
     AsyncStorage.getAllKeys().then((keys) => keys.forEach((key) => AsyncStorage.removeItem(key)));
     localNotifications.clearAll();
-  }, [status, queryClient, localNotifications]);
+    clearPhotoCache();
+  }, [status, queryClient, localNotifications, clearPhotoCache]);
 
   return <SessionContext value={{ status, startSession, signOut }}>{children}</SessionContext>;
 }

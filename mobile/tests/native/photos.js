@@ -6,7 +6,7 @@ export const camera = {};
 export function resetCamera() {
   camera.isAllowed = true;
   camera.photoSize = { width: 4000, height: 3000 };
-  /** Each file that the app converted, as `{ format, width, height }`. */
+  /** Each file that the app converted, as `{ file, format, width, height }`. */
   camera.savedPhotos = [];
 }
 resetCamera();
@@ -28,9 +28,10 @@ function createImage(size) {
     async saveAsync({ format }) {
       const { ONE_PIXEL_PNG } = require('@curbloop/dev/fixtures/listings.js');
       const { File, Paths } = require('expo-file-system');
-      const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+      const file = new File(Paths.cache, 'ImageManipulator', `${randomUUID()}.jpg`);
+      file.parentDirectory.create({ idempotent: true });
       file.write(ONE_PIXEL_PNG);
-      camera.savedPhotos.push({ format, ...size });
+      camera.savedPhotos.push({ file, format, ...size });
       return { uri: file.uri, ...size };
     },
   };
