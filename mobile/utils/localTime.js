@@ -37,13 +37,14 @@ export function formatLocalDate(date) {
   });
 }
 
-/** "1:00 PM" for `13:00`. */
+/** "1:00 PM" for `13:00`, with a non-breaking space. */
 export function formatWallClockTime(time) {
-  return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(getLocales()[0].languageTag, {
+  const text = new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(getLocales()[0].languageTag, {
     hour: 'numeric',
     minute: '2-digit',
     timeZone: 'UTC',
   });
+  return text.replace(/ /g, '\u00a0');
 }
 
 export function formatLocalTime(localTimestamp) {

@@ -2,6 +2,7 @@ import { bookListing, holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { drawDrivewayPictures } from '@curbloop/dev/server/demo/drivewayPictures.js';
 import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { stallRequests } from '../../support/loading.js';
 import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 import { choosePhotos } from '../../support/photos.js';
 
@@ -16,7 +17,10 @@ async function seedBookings(driver, mapCenter) {
 }
 
 async function captureExtension(page, savePhoneScreen) {
-  await pressControl(page, 'Extend');
+  await stallRequests(page, '**/extension-options', async () => {
+    await pressControl(page, 'Extend');
+    await savePhoneScreen(page, '04-extend-loading');
+  });
   await savePhoneScreen(page, '04-extend');
   await pressControl(page, /^Extend for/);
   await savePhoneScreen(page, '05-extension-pay');
@@ -42,7 +46,10 @@ export async function captureScene({ mapCenter, createUser, openPhone, savePhone
   await (await createUser()).post('/dev/clock', { now: '2027-03-10T12:01:00-05:00' });
   const driver = await createUser({ initialPoints: 200 });
   const page = await openPhone({ user: driver });
-  await pressControl(page, 'Bookings', 'tab');
+  await stallRequests(page, '**/bookings?*', async () => {
+    await pressControl(page, 'Bookings', 'tab');
+    await savePhoneScreen(page, '00-loading');
+  });
   await savePhoneScreen(page, '01-empty');
   await seedBookings(driver, mapCenter);
   await savePhoneScreen(page, '02-list');

@@ -1,10 +1,11 @@
 import { sendRequest } from '@curbloop/dev/apiClient.js';
 import { bookListing, setUpPayouts } from '@curbloop/dev/fixtures/bookings.js';
-import { verifyListing } from '@curbloop/dev/fixtures/listings.js';
+import { uploadTestPhoto, verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { drawDrivewayPictures } from '@curbloop/dev/server/demo/drivewayPictures.js';
 import { submitDemoDriveway } from '@curbloop/dev/server/demo/listings.js';
 import { addMilliseconds, DAY_MS } from '@curbloop/domain/time.js';
+import { stallRequests } from '../../support/loading.js';
 import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 import { choosePhotos } from '../../support/photos.js';
 
@@ -80,7 +81,13 @@ async function createExperiencedHost({ server, createUser }) {
     await bookListing(driver, listing, { durationMinutes: hours * 60 });
     await sendRequest(server.url, 'POST', '/dev/clock', { body: { advanceMs: 7 * DAY_MS } });
   }
-  const { start } = await bookListing(driver, listing, { durationMinutes: 480 });
+  const { id, start } = await bookListing(driver, listing, { durationMinutes: 480 });
+  const [picture] = await drawDrivewayPictures(3);
+  await driver.post(`/bookings/${id}/disputes`, {
+    reason: 'blocked',
+    note: 'The gate is locked and the code does not open it.',
+    photoId: await uploadTestPhoto(driver, picture),
+  });
   await bookListing(await createUser(), listing, { start: addMilliseconds(start, DAY_MS) });
   return host;
 }
@@ -100,7 +107,10 @@ async function captureDashboard(scene) {
   await savePhoneScreen(page, 'bookings-error');
   await pressControl(page, 'Retry');
   await savePhoneScreen(page, 'bookings-past');
-  await pressControl(page, 'Earnings', 'tab');
+  await stallRequests(page, '**/host/earnings', async () => {
+    await pressControl(page, 'Earnings', 'tab');
+    await savePhoneScreen(page, 'earnings-loading');
+  });
   await savePhoneScreen(page, 'earnings');
 
   await pressControl(page, 'Listings', 'tab');

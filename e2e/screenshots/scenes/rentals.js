@@ -4,6 +4,7 @@ import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { submitDemoDriveway } from '@curbloop/dev/server/demo/listings.js';
 import { createWeeklyAvailability, WEEKDAYS } from '@curbloop/domain/rentals/availability.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { stallRequests } from '../../support/loading.js';
 import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 
 const LONG_TITLE = 'Demo: covered carport behind the old brick schoolhouse';
@@ -18,7 +19,10 @@ async function openHostedPage(page, buttonLabel) {
 async function captureSearch(page, savePhoneScreen) {
   await pressControl(page, 'Demo: wide paved driveway');
   await savePhoneScreen(page, '01-pin');
-  await pressControl(page, 'Compare driveways nearby');
+  await stallRequests(page, '**/listings?*', async () => {
+    await pressControl(page, 'Compare driveways nearby');
+    await savePhoneScreen(page, '02-search-loading');
+  });
   await waitForText(page, /driveways available/);
   await savePhoneScreen(page, '02-search');
   await pressControl(page, /^Change time/);
@@ -28,7 +32,10 @@ async function captureSearch(page, savePhoneScreen) {
 }
 
 async function captureListing(page, savePhoneScreen) {
-  await pressControl(page, new RegExp(`^${LONG_TITLE}, `));
+  await stallRequests(page, '**/free-times?*', async () => {
+    await pressControl(page, new RegExp(`^${LONG_TITLE}, `));
+    await savePhoneScreen(page, '04-listing-loading');
+  });
   await waitForText(page, 'Free cancellation');
   await savePhoneScreen(page, '04-listing');
   await page.getByLabel('Arrival time').fill('12:30');
@@ -84,7 +91,7 @@ export async function captureScene({ server, createUser, openPhone, savePage, sa
   await pressControl(emptyPage, /^Change time/);
   await pressControl(emptyPage, '4 h', 'radio');
   await pressControl(emptyPage, 'Show driveways');
-  await waitForText(emptyPage, "Couldn't load this");
+  await waitForText(emptyPage, 'Retry');
   await savePhoneScreen(emptyPage, '13-search-error');
 
   server.context.paymentProcessor = null;

@@ -8,6 +8,7 @@ import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, Notice } from '../../components/feedback/Notice.js';
 import { Card } from '../../components/layout/Card.js';
 import { Hairline } from '../../components/layout/Rows.js';
+import { PhotoStrip } from '../../components/photos/PhotoStrip.js';
 import { VehicleSummary } from '../../components/vehicles/VehicleSummary.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { useToast } from '../../context/ToastContext.js';
@@ -22,8 +23,18 @@ const DISPUTE_OUTCOMES = {
   rejected: 'Our team decided in your favour.',
 };
 
-function describeDispute({ reason, status }) {
-  return `The driver reported: ${DISPUTE_REASON_LABELS[reason]}. ${DISPUTE_OUTCOMES[status]}`;
+function DisputeDetails({ dispute: { reason, status, note, photoId } }) {
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="warning-outline"
+        message={`The driver reported: ${DISPUTE_REASON_LABELS[reason]}. ${DISPUTE_OUTCOMES[status]}`}
+      />
+      {note !== '' && <AppText>“{note}”</AppText>}
+      {photoId && <PhotoStrip photoIds={[photoId]} />}
+    </>
+  );
 }
 
 function CancelButton({ booking }) {
@@ -81,9 +92,7 @@ export function HostBookingCard({ booking, nowMs }) {
         </AppText>
       </View>
       {isCurrent && <VehicleSummary vehicle={booking.vehicle} caption={driverName} />}
-      {dispute && (
-        <Notice tone="warning" icon="warning-outline" message={describeDispute(dispute)} />
-      )}
+      {dispute && <DisputeDetails dispute={dispute} />}
       {isCurrent && <CancelButton booking={booking} />}
     </Card>
   );

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RentalRow } from '../../components/bookings/RentalRow.js';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
-import { OfflineNotice } from '../../components/feedback/Notice.js';
+import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Hairline } from '../../components/layout/Rows.js';
@@ -32,20 +32,31 @@ function ResultsHeading({ query }) {
   );
 }
 
+function renderEmptyState() {
+  return (
+    <StateMessage
+      icon="home-outline"
+      title="No driveways available"
+      message="Zoom out or try another time."
+    />
+  );
+}
+
+function SearchStatus({ query }) {
+  if (!query.isError) return <QueryView query={query}>{renderEmptyState}</QueryView>;
+  // QueryView's error state is too tall for the space under the map on a small phone.
+  return (
+    <View style={styles.failure}>
+      <ErrorNotice error={query.error} />
+      <Button label="Retry" onPress={query.refetch} />
+    </View>
+  );
+}
+
 /** @param {object} props.query The result of `useRentalSearch`. */
 export function RentalResults({ query, onSelect }) {
   const insets = useSafeAreaInsets();
   const listings = query.data ?? [];
-
-  function renderEmptyState() {
-    return (
-      <StateMessage
-        icon="home-outline"
-        title="No driveways available"
-        message="Zoom out, move the map or try another time."
-      />
-    );
-  }
 
   return (
     <FlashList
@@ -54,7 +65,7 @@ export function RentalResults({ query, onSelect }) {
       renderItem={({ item }) => <RentalRow listing={item} onPress={() => onSelect(item)} />}
       ItemSeparatorComponent={Hairline}
       ListHeaderComponent={listings.length > 0 && <ResultsHeading query={query} />}
-      ListEmptyComponent={<QueryView query={query}>{renderEmptyState}</QueryView>}
+      ListEmptyComponent={<SearchStatus query={query} />}
       ListFooterComponent={
         query.hasNextPage && (
           <Button
@@ -71,4 +82,7 @@ export function RentalResults({ query, onSelect }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: spacing.medium } });
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.medium },
+  failure: { gap: spacing.medium, paddingVertical: spacing.gutter },
+});
