@@ -19,7 +19,7 @@ export async function createVerifiedListing(fields) {
   return { host, admin, listing: await verifyListing(admin, listing) };
 }
 
-/** Sets what the user does on the next hosted payment page. */
+/** Sets what the user does on the processor's next checkout or onboarding page. */
 export function setPaymentAttempt(attempt) {
   device.handleBrowserPage = async (checkoutUrl) => {
     await submitHostedPage(checkoutUrl, attempt);
