@@ -1,6 +1,7 @@
 import { calculateDistanceMeters, calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
 import {
   createPeriod,
+  MAX_ADVANCE_MS,
   MIN_DURATION_MINUTES,
   roundUpToStartStep,
 } from '@curbloop/domain/rentals/bookingRules.js';
@@ -43,6 +44,7 @@ export async function searchListings(context, user, query) {
   const center = calculateCenter(bbox);
   const area = { bbox, center, now: context.clock.now() };
   const period = await resolveSearchPeriod(context.db, query, area);
+  if (period && period.start - area.now > MAX_ADVANCE_MS) return { items: [], nextCursor: null };
   const listings = await selectUnbookedListings(context.db, {
     ...area,
     period,
