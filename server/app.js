@@ -1,4 +1,3 @@
-import express from 'express';
 import helmet from 'helmet';
 import { createBroadcastPool } from './db/broadcastPool.js';
 import { createDatabase, createPool } from './db/database.js';
@@ -17,10 +16,10 @@ import { schedulePurge } from './services/purge.js';
 import { trackConnections } from './shutdown.js';
 import { createSocketServer, registerSocketHandlers } from './sockets/socketServer.js';
 
-function createExpressApp(context, metricsServer) {
-  const app = express();
+function mountRoutes(app, context, metricsServer) {
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
+  app.disable('x-powered-by');
   if (metricsServer) app.use(metricsServer.measureRequest);
   app.use(createRequestLogger(context.logger));
   app.use('/admin', createAdminSiteRouter());
@@ -28,7 +27,6 @@ function createExpressApp(context, metricsServer) {
   app.use(createRouter(context, routes));
   app.use(rejectUnknownRoute);
   app.use(handleError);
-  return app;
 }
 
 /** A client whose transport closes connects again, is authenticated again, and refetches. */
@@ -74,7 +72,7 @@ export async function createApp({ config, adapters }) {
 
   return {
     context,
-    handleRequest: createExpressApp(context, metricsServer),
+    mountRoutes: (expressApp) => mountRoutes(expressApp, context, metricsServer),
     attachSockets(httpServer) {
       io.attach(httpServer);
       drainConnections = trackConnections(httpServer);

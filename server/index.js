@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import express from 'express';
 import { createOidcIdentity } from './adapters/oidcIdentity.js';
 import { systemClock } from './adapters/systemClock.js';
 import { createApp } from './app.js';
 import { ConfigError, loadConfig } from './config.js';
+import { createHttpServer } from './httpServer.js';
 import { migrateDatabase } from './db/migrate.js';
 import { closeOnSignal } from './shutdown.js';
 
@@ -23,7 +24,9 @@ async function main() {
 
   await migrateDatabase(config.databaseUrl);
   const app = await createApp({ config, adapters });
-  const httpServer = createServer(app.handleRequest);
+  const expressApp = express();
+  app.mountRoutes(expressApp);
+  const httpServer = createHttpServer(expressApp);
   app.attachSockets(httpServer);
   await once(httpServer.listen(config.port), 'listening');
   closeOnSignal(app);

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createOidcIdentity } from '@curbloop/server/adapters/oidcIdentity.js';
 import { createApp } from '@curbloop/server/app.js';
 import { loadConfig, loadSettings } from '@curbloop/server/config.js';
 import { createDatabase, createPool } from '@curbloop/server/db/database.js';
 import { migrateDatabase } from '@curbloop/server/db/migrate.js';
+import { createHttpServer } from '@curbloop/server/httpServer.js';
 import { createLogger } from '@curbloop/server/logger.js';
 import cors from 'cors';
 import express from 'express';
@@ -49,13 +49,13 @@ export async function startDevServer(settings, { adapters, seedData } = {}) {
   await migrateDatabase(DATABASE_URL);
 
   let isReady = false;
-  const devApp = express().disable('x-powered-by');
+  const devApp = express();
   // The preview is served from another origin.
   devApp.use(cors({ exposedHeaders: ['Server-Time'], maxAge: 600 }));
   devApp.get('/health', (request, response, next) => (isReady ? next() : response.sendStatus(503)));
 
   // The issuer URL includes the port, which PORT=0 leaves unknown until the server listens.
-  const httpServer = createServer(devApp);
+  const httpServer = createHttpServer(devApp);
   await once(httpServer.listen(PORT), 'listening');
   const url = `http://127.0.0.1:${httpServer.address().port}`;
   const config = loadConfig({
@@ -80,7 +80,7 @@ export async function startDevServer(settings, { adapters, seedData } = {}) {
   });
   devApp.use(identityProvider.router, payments.router);
   devApp.use('/dev', createDevRouter(app.context, pool));
-  devApp.use(app.handleRequest);
+  app.mountRoutes(devApp);
   app.attachSockets(httpServer);
 
   const server = {

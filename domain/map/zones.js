@@ -13,32 +13,52 @@ export function classifyZoneScore(score) {
 }
 
 /**
- * Scores one cell from its reports.
+ * Sums the reports that are live at `timeMs`, for `scoreZone`.
  *
- * @param {string} id The cell's geohash.
  * @param {{ type: string, expiresAtMs: number }[]} reports May include expired reports.
- * @param {number} nowMs
- * @returns The zone, or null when no report is live and the occupancy is unknown.
+ * @returns Null when no report is live.
  */
-export function calculateZone(id, reports, nowMs) {
+export function sumReports(reports, timeMs) {
   let weightSum = 0;
+  let valueSum = 0;
   let weightedValueSum = 0;
   let reportCount = 0;
   let lastExpiryMs = 0;
   for (const { type, expiresAtMs } of reports) {
     // The remaining lifetime is proportional to 1 - age / lifetime, and sums without rounding.
-    const weight = expiresAtMs - nowMs;
+    const weight = expiresAtMs - timeMs;
     if (weight <= 0) continue;
+    const value = OCCUPANCY_VALUES[type];
     weightSum += weight;
-    weightedValueSum += weight * OCCUPANCY_VALUES[type];
+    valueSum += value;
+    weightedValueSum += weight * value;
     reportCount += 1;
     lastExpiryMs = Math.max(lastExpiryMs, expiresAtMs);
   }
   if (reportCount === 0) return null;
 
-  const score = weightedValueSum / weightSum;
   const updatedAt = new Date(lastExpiryMs - REPORT_LIFETIME_MS).toISOString();
+  return { timeMs, weightSum, valueSum, weightedValueSum, reportCount, updatedAt };
+}
+
+/** Scores a cell from the result of `sumReports`, at any time before one of those reports expires. */
+export function scoreZone(id, sums, nowMs) {
+  const { weightSum, valueSum, weightedValueSum, reportCount, updatedAt } = sums;
+  // Every weight has fallen by the same amount.
+  const elapsedMs = nowMs - sums.timeMs;
+  const score = (weightedValueSum - elapsedMs * valueSum) / (weightSum - elapsedMs * reportCount);
   return { id, occupancy: classifyZoneScore(score), score, reportCount, updatedAt };
+}
+
+/**
+ * Scores one cell from its reports.
+ *
+ * @param {string} id The cell's geohash.
+ * @returns The zone, or null when no report is live and the occupancy is unknown.
+ */
+export function calculateZone(id, reports, nowMs) {
+  const sums = sumReports(reports, nowMs);
+  return sums && scoreZone(id, sums, nowMs);
 }
 
 export const zoneSchema = z.object({

@@ -34,7 +34,7 @@ function readDouble(bytes, index) {
   return bytes.readDoubleBE(index * Float64Array.BYTES_PER_ELEMENT);
 }
 
-function expandPinGroup({ layer, excludedUserIds, lats, lngs, expiriesMs, types, jsonLines }) {
+function expandBatch({ layer, excludedUserIds, lats, lngs, expiriesMs, types, jsonLines }) {
   return jsonLines.split('\n').map((json, index) => ({
     layer,
     lat: readDouble(lats, index),
@@ -51,14 +51,14 @@ function expandPinGroup({ layer, excludedUserIds, lats, lngs, expiriesMs, types,
  * The live pins of `cells`. `json` is empty for a report that only counts toward its zone.
  *
  * A dense viewport has thousands of pins, and parsing a text row for each would be most of the read,
- * so they travel in groups, with binary numbers. `layer` travels as JSON because parsing interns it.
+ * so they travel in batches, with binary numbers. `layer` travels as JSON because parsing interns it.
  *
- * @returns {Promise<{ cell: string, pins: object[] }[]>}
+ * @returns {Promise<Map<string, object[]>>}
  */
-export async function selectPinGroups(db, cells, now) {
+export async function selectCellPins(db, cells, now) {
   const rows = await db.queryRows(
     {
-      name: 'selectPinGroups',
+      name: 'selectCellPins',
       text: `SELECT * FROM unnest($1::text[]) AS requested (cell), LATERAL (
                SELECT to_json(layer) AS layer, excluded_user_ids,
                  string_agg(float8send(lat), '') AS lats,
@@ -69,11 +69,14 @@ export async function selectPinGroups(db, cells, now) {
                FROM map_pins
                WHERE cell = requested.cell AND expires_at > $2
                GROUP BY map_pins.layer, excluded_user_ids
-             ) AS pin_groups`,
+             ) AS batches`,
     },
     [cells, now],
   );
-  return rows.map((row) => ({ cell: row.cell, pins: expandPinGroup(row) }));
+  const pinsByCell = new Map(cells.map((cell) => [cell, []]));
+  for (const row of rows)
+    pinsByCell.set(row.cell, pinsByCell.get(row.cell).concat(expandBatch(row)));
+  return pinsByCell;
 }
 
 /**

@@ -1,31 +1,22 @@
 import { LRUCache } from 'lru-cache';
-import { selectPinGroups } from '../../db/map/mapPins.js';
+import { selectCellPins } from '../../db/map/mapPins.js';
+import { createCell } from './cell.js';
 
 const MAX_CACHED_PINS = 150_000;
 
-/**
- * The pins of recently read cells. An entry can hold pins that have expired since it was loaded,
- * so readers check `expiresAtMs`.
- */
+/** Recently read cells, as `createCell` returns them. */
 export function createCellCache(db, clock) {
   const cache = new LRUCache({
     maxSize: MAX_CACHED_PINS,
-    sizeCalculation: (cell) => cell.pins.length + 1,
+    sizeCalculation: (cell) => cell.pinCount + 1,
   });
   // The running query of each cell, which concurrent reads share. An eviction removes the cell from
   // here, so that the stale result is neither cached nor given to a later read.
   const runningQueries = new Map();
 
   async function queryCells(cellIds) {
-    const cells = new Map(cellIds.map((id) => [id, { id, pins: [], reports: [] }]));
-    for (const group of await selectPinGroups(db, cellIds, clock.now())) {
-      const cell = cells.get(group.cell);
-      for (const pin of group.pins) {
-        if (pin.json) cell.pins.push(pin);
-        if (pin.layer === 'reports') cell.reports.push(pin);
-      }
-    }
-    return cells;
+    const pinsByCell = await selectCellPins(db, cellIds, clock.now());
+    return new Map(cellIds.map((id) => [id, createCell(id, pinsByCell.get(id))]));
   }
 
   async function receiveCell(id) {
@@ -40,7 +31,6 @@ export function createCellCache(db, clock) {
   }
 
   return {
-    /** @returns {Promise<{ id: string, pins: object[], reports: object[] }[]>} */
     async getCells(cellIds) {
       const cachedCells = cellIds.map((id) => cache.get(id));
       if (cachedCells.every(Boolean)) return cachedCells;

@@ -1,9 +1,14 @@
 import { calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
+import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
+import { groupBy, sumBy } from '../mapData/collections.js';
+import { groupByGridSquare } from './pinGroups.js';
 
 const MAX_GRID_SQUARES_PER_SIDE = 8;
 // A viewport that is not aligned with the grid touches one more square each way.
 export const MAX_CLUSTERS = (MAX_GRID_SQUARES_PER_SIDE + 1) ** 2;
 export const MAX_PIN_BYTES = 34_000;
+// A square is at most a quarter of the screen's length, too small to show more pins apart.
+const MAX_PINS_PER_SQUARE = 8;
 // A viewport with this grid is a few hundred metres wide: zooming in no longer separates its pins.
 const STREET_LEVEL_GRID_DEGREES = 2 ** -10;
 
@@ -14,71 +19,74 @@ export function calculateGridDegrees(bbox) {
   return Math.max(gridDegrees, STREET_LEVEL_GRID_DEGREES);
 }
 
-function groupByGridSquare(points, gridDegrees) {
-  const columnCount = Math.ceil(360 / gridDegrees) + 1;
-  const groups = new Map();
-  for (const point of points) {
-    const key =
-      Math.floor(point.lat / gridDegrees) * columnCount + Math.floor(point.lng / gridDegrees);
-    const group = groups.get(key);
-    if (group) group.points.push(point);
-    else groups.set(key, { key, points: [point] });
-  }
-  return [...groups.values()];
-}
-
 function roundCoordinate(degrees) {
   return Math.round(degrees * 1e5) / 1e5;
 }
 
-function createCluster({ key, points }) {
+/** A grid square can have several groups, since it can span cells. */
+function listSquares(allGroups) {
+  return [...groupBy(allGroups, (group) => group.key).values()].map((groups) => ({
+    groups,
+    count: sumBy(groups, (group) => group.count),
+  }));
+}
+
+function createCluster({ groups, count }) {
   const layerCounts = {};
-  let totalCount = 0;
-  let latSum = 0;
-  let lngSum = 0;
-  for (const { layer, lat, lng, count = 1 } of points) {
-    layerCounts[layer] = (layerCounts[layer] ?? 0) + count;
-    totalCount += count;
-    latSum += lat * count;
-    lngSum += lng * count;
-  }
+  PIN_LAYERS.forEach((layer, index) => {
+    const layerCount = sumBy(groups, (group) => group.layerCounts[index]);
+    if (layerCount > 0) layerCounts[layer] = layerCount;
+  });
   return {
-    id: String(key),
-    lat: roundCoordinate(latSum / totalCount),
-    lng: roundCoordinate(lngSum / totalCount),
-    count: totalCount,
+    id: String(groups[0].key),
+    lat: roundCoordinate(sumBy(groups, (group) => group.latSum) / count),
+    lng: roundCoordinate(sumBy(groups, (group) => group.lngSum) / count),
+    count,
     layerCounts,
   };
 }
 
-/** @param {{ layer: string, lat: number, lng: number, count: number }[]} aggregates */
-export function clusterAggregates(aggregates, gridDegrees) {
-  return groupByGridSquare(aggregates, gridDegrees).map(createCluster);
+export function clusterPins(pins, gridDegrees) {
+  return listSquares(groupByGridSquare(pins, gridDegrees)).map(createCluster);
 }
 
-function sumBytes(pins) {
-  return pins.reduce((byteCount, pin) => byteCount + pin.byteCount, 0);
+function sumBytes(pinsOrGroups) {
+  return sumBy(pinsOrGroups, (item) => item.byteCount);
 }
 
-/** Keeps as many pins as the response has room for, and clusters the densest grid squares. */
-export function fitPinsToResponse(allPins, gridDegrees) {
-  if (sumBytes(allPins) <= MAX_PIN_BYTES) return { pins: allPins, clusters: [] };
+function listGroupPins(groups) {
+  // `flatMap` is several times slower.
+  return [].concat(...groups.map((group) => group.pins));
+}
 
-  const groups = groupByGridSquare(allPins, gridDegrees);
-  groups.sort((first, second) => first.points.length - second.points.length);
-  const canSplitGroup = gridDegrees === STREET_LEVEL_GRID_DEGREES;
+/** Lists the sparsest squares first. At street level, lists part of a square that does not fit. */
+function fillResponse(squares, gridDegrees) {
+  const isStreetLevel = gridDegrees === STREET_LEVEL_GRID_DEGREES;
   const pins = [];
   const clusters = [];
   let freeBytes = MAX_PIN_BYTES;
-  for (const group of groups) {
-    const { points } = group;
-    if (canSplitGroup || sumBytes(points) <= freeBytes) {
-      while (points.length > 0 && points.at(-1).byteCount <= freeBytes) {
-        freeBytes -= points.at(-1).byteCount;
-        pins.push(points.pop());
-      }
+  for (const square of squares.sort((first, second) => first.count - second.count)) {
+    const isListed = square.count <= MAX_PINS_PER_SQUARE && sumBytes(square.groups) <= freeBytes;
+    if (!isListed && !isStreetLevel) {
+      clusters.push(createCluster(square));
+      continue;
     }
-    if (points.length > 0) clusters.push(createCluster(group));
+    const remainingPins = listGroupPins(square.groups);
+    while (remainingPins.length > 0 && remainingPins.at(-1).byteCount <= freeBytes) {
+      freeBytes -= remainingPins.at(-1).byteCount;
+      pins.push(remainingPins.pop());
+    }
+    if (remainingPins.length > 0) clusters.push(...clusterPins(remainingPins, gridDegrees));
   }
   return { pins, clusters };
+}
+
+/** Lists all of `pins` and of the pins in `groups` if they fit. Otherwise clusters dense squares. */
+export function fitPinsToResponse({ pins, groups }, gridDegrees) {
+  if (sumBytes(pins) + sumBytes(groups) <= MAX_PIN_BYTES)
+    return { pins: pins.concat(listGroupPins(groups)), clusters: [] };
+  return fillResponse(
+    listSquares([...groups, ...groupByGridSquare(pins, gridDegrees)]),
+    gridDegrees,
+  );
 }

@@ -7,7 +7,7 @@ import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
 import { calculateZone } from '@curbloop/domain/map/zones.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { serializeViewport } from '../../serializers/map.js';
-import { clusterAggregates, MAX_CLUSTERS, MAX_PIN_BYTES } from '../../services/map/clusters.js';
+import { clusterPins, MAX_CLUSTERS, MAX_PIN_BYTES } from '../../services/map/clusters.js';
 import { MAX_DETAILED_CELLS } from '../../services/map/viewport.js';
 import {
   createUniquePosition,
@@ -173,7 +173,7 @@ describe('serializeViewport', () => {
       lng: -179.12345,
       count: 9999,
     }));
-    const [cluster] = clusterAggregates(aggregates, 2 ** -10);
+    const [cluster] = clusterPins(aggregates, 2 ** -10);
     // Pins shorter than any real one need the most separators.
     const pin = { layer: 'reports', json: '1'.repeat(100) };
 

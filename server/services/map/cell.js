@@ -1,0 +1,40 @@
+import { scoreZone, sumReports } from '@curbloop/domain/map/zones.js';
+import { groupByGridSquare } from './pinGroups.js';
+
+function createSnapshot(allPins, nowMs) {
+  const livePins = allPins.filter((pin) => pin.expiresAtMs > nowMs);
+  const reports = livePins.filter((pin) => pin.layer === 'reports');
+  return {
+    timeMs: nowMs,
+    expiresAtMs: livePins.reduce((timeMs, pin) => Math.min(timeMs, pin.expiresAtMs), Infinity),
+    reportSums: sumReports(reports, nowMs),
+    pins: livePins.filter((pin) => pin.json),
+    groupsByGrid: new Map(),
+  };
+}
+
+/** A loaded cell. Reads share its totals, which are recomputed when one of its pins expires. */
+export function createCell(id, allPins) {
+  let snapshot;
+
+  function getSnapshot(nowMs) {
+    const isCurrent = snapshot && nowMs >= snapshot.timeMs && nowMs < snapshot.expiresAtMs;
+    if (!isCurrent) snapshot = createSnapshot(allPins, nowMs);
+    return snapshot;
+  }
+
+  return {
+    pinCount: allPins.length,
+    getZone(nowMs) {
+      const { reportSums } = getSnapshot(nowMs);
+      return reportSums && scoreZone(id, reportSums, nowMs);
+    },
+    listPins: (nowMs) => getSnapshot(nowMs).pins,
+    listGroups(gridDegrees, nowMs) {
+      const { pins, groupsByGrid } = getSnapshot(nowMs);
+      if (!groupsByGrid.has(gridDegrees))
+        groupsByGrid.set(gridDegrees, groupByGridSquare(pins, gridDegrees));
+      return groupsByGrid.get(gridDegrees);
+    },
+  };
+}
