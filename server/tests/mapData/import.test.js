@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { readdir } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { before, describe, it } from 'node:test';
 import { promisify } from 'node:util';
@@ -60,7 +60,14 @@ function runImportCommand(...commandArguments) {
   return promisify(execFile)(
     process.execPath,
     [path.join(import.meta.dirname, '../../commands/importMap.js'), ...commandArguments],
-    { env: { ...process.env, DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory } },
+    {
+      env: {
+        ...process.env,
+        DATABASE_URL: databaseUrl,
+        DATA_DIRECTORY: dataDirectory,
+        INIT_CWD: dataDirectory,
+      },
+    },
   );
 }
 
@@ -89,6 +96,17 @@ describe('a second import', () => {
     });
 
     assert.deepEqual(labels, ['Beech Street']);
+  });
+});
+
+describe('a map file with spaces and no extension in its name', () => {
+  it('is imported', async () => {
+    const filePath = path.join(dataDirectory, 'download (1)');
+    await writeFile(filePath, createMap(ASH_STREET).encodeBlocks());
+
+    await importMap(context, filePath);
+
+    assert.equal(await hasStreetRoute(ASH_STREET), true);
   });
 });
 
@@ -235,6 +253,12 @@ describe('npm run import-map', () => {
     );
 
     assert.match(stdout, /Reading .*Building routing tiles.*Imported 1 streets/s);
+  });
+
+  it("resolves a relative path from the caller's directory", async () => {
+    await assert.rejects(runImportCommand('my maps/city.osm.pbf'), {
+      stderr: `map file ${dataDirectory}/my maps/city.osm.pbf does not exist\n`,
+    });
   });
 
   it('exits with 1 and one line for a bad file', async () => {

@@ -24,7 +24,10 @@ async function checkOsmFile(filePath) {
   });
   if (firstBytes.length === 0) throw new MapFileError(filePath, 'is empty');
   if (!firstBytes.includes(SIGNATURE)) {
-    throw new MapFileError(filePath, 'is not an OpenStreetMap extract in .osm.pbf format');
+    throw new MapFileError(
+      filePath,
+      'is not an OpenStreetMap extract in .osm.pbf format; convert an .osm file with `osmium cat map.osm -o map.osm.pbf`',
+    );
   }
 }
 

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -38,10 +38,14 @@ export function getTileDirectory(dataDirectory, importId) {
 export async function buildTiles(filePath, tileDirectory, { isLeftHandTraffic }) {
   const config = JSON.stringify(createValhallaConfig(tileDirectory, { isLeftHandTraffic }));
   await mkdir(tileDirectory, { recursive: true });
+  // The program detects the format from the file's extension, which a download may have lost.
+  const linkPath = path.join(tileDirectory, 'extract.osm.pbf');
   try {
-    await promisify(execFile)(BUILD_PROGRAM, ['--inline-config', config, path.resolve(filePath)], {
+    await symlink(path.resolve(filePath), linkPath);
+    await promisify(execFile)(BUILD_PROGRAM, ['--inline-config', config, linkPath], {
       env: { ...process.env, ...READER_LIMITS },
     });
+    await rm(linkPath);
   } catch (error) {
     await rm(tileDirectory, { recursive: true });
     throw new Error(
