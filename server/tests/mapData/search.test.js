@@ -44,6 +44,9 @@ const QUERIES_BY_LABEL = {
   ],
   "3 O'Donnell Street, Springfield": ['3 odonnell st', '3 O’Donnell Street'],
   '3 Saint Paul Street, Springfield': ['3 St Paul St'],
+  'Lake View Road, Springfield': ['Lake View Road'],
+  'Cedar Point Road, Springfield': ['Cedar Pt Rd'],
+  'Jan Dalston, Main Street, Springfield': ['Jan D'],
   'Union Plaza, Shelbyville': ['Union Plaza'],
   '12A Biltstraat, Utrecht': [
     'Biltstraat 12a',
@@ -126,6 +129,24 @@ describe('GET /geocode', () => {
     const [result] = await listResults('N Charles St 21201');
 
     assert.equal(result.isHouseNumberMissing, false);
+  });
+
+  it("does not report another street's postcode as an unknown house number", async () => {
+    const [result] = await listResults('Saint Paul St 21201');
+
+    assert.equal(result.isHouseNumberMissing, false);
+  });
+
+  it('completes a half-typed name to a chain before a single shop', async () => {
+    const [result] = await listResults('Har');
+
+    assert.equal(result.label, 'Harbour Market, Main Street, Springfield');
+  });
+
+  it('lists other names before it repeats one', async () => {
+    const [, secondResult] = await listResults('Cafe');
+
+    assert.match(secondResult.label, /^Café Rembrandt/);
   });
 
   it('does not correct the number in a street name', async () => {

@@ -26,6 +26,10 @@ const STREETS_BY_TOWN = {
     { name: 'Saint Paul Street', houseNumbers: ['3'] },
     { name: 'Main Street', houseNumbers: ['1'] },
     { name: 'Union Place' },
+    { name: 'Lakeview Road' },
+    { name: 'Lake View Road' },
+    { name: 'Cedar Road' },
+    { name: 'Cedar Point Road' },
   ],
   Shelbyville: [{ name: 'Main Street', houseNumbers: ['1', '77'] }, { name: 'Union Plaza' }],
   Utrecht: [{ name: 'Biltstraat', houseNumbers: ['7', '12', '12A', '12-BS'], postcode: '3572AB' }],
@@ -51,6 +55,15 @@ const STREETS_BY_TOWN = {
   ...VILLAGES,
 };
 
+const SHOP_NAMES = [
+  'H&A',
+  ...Array(3).fill('Harbour Market'),
+  'Harp',
+  'Café Rembrandt',
+  'Jan Oak',
+  'Jan Dalston',
+];
+
 export const TOWN_CENTERS = Object.fromEntries(
   Object.keys(STREETS_BY_TOWN).map((town, index) => [
     town,
@@ -72,6 +85,8 @@ export async function createSearchFixture({ context }) {
   for (const street of ['Saint Paul Street', '5th Avenue']) {
     writer.addNode(FIRST_TOWN_CENTER, { amenity: 'cafe', name: 'Café Olé', 'addr:street': street });
   }
-  writer.addNode(FIRST_TOWN_CENTER, { shop: 'clothes', name: 'H&A', 'addr:street': 'Main Street' });
+  for (const name of SHOP_NAMES) {
+    writer.addNode(FIRST_TOWN_CENTER, { shop: 'convenience', name, 'addr:street': 'Main Street' });
+  }
   await importMap(context, await writeMapFile(writer.encodeBlocks()));
 }

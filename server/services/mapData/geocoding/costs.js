@@ -3,6 +3,7 @@ export const COSTS = {
   // How a typed word differs from a word of the name.
   omittedAccent: 0.01,
   abbreviation: 0.02,
+  differentSpacing: 0.08,
   differentSpelling: 0.2,
   prefix: 0.45,
   omittedOrSwappedLetter: 0.6,
@@ -21,6 +22,7 @@ export const COSTS = {
   area: 0.32,
   numberVariant: 0.2,
   missingNumber: 0.35,
+  otherPostcode: 0.25,
   postcodeAsName: 0.5,
   unexplainedShortWord: 0.7,
   unexplainedTrailingWord: 1,
@@ -30,4 +32,5 @@ export const COSTS = {
   prominentPlace: 0.03,
   ordinaryPlace: 0.1,
   distanceDoubling: 0.03,
+  repeatedName: 0.2,
 };

@@ -58,8 +58,8 @@ function getOmittedWordCost(word) {
   return word.isGeneric ? COSTS.omittedGenericWord : COSTS.omittedWord;
 }
 
-/** The cost of the parts of a name that `pairs` leave out. */
-function calculateOmissionCost(words, pairs) {
+/** The `cost` of the parts of a name that `pairs` leave out, and its `untypedShare` if half typed. */
+function measureOmission(words, pairs) {
   const nameRanges = pairs.map((pair) => pair.expected);
   const lastPair = pairs.at(-1);
   const skippedWords = words
@@ -68,11 +68,12 @@ function calculateOmissionCost(words, pairs) {
   const skippedCost = sumBy(skippedWords, getOmittedWordCost);
   const endingCost = sumBy(words.slice(lastPair.expected.end), getOmittedWordCost);
   const endsMidWord = lastPair.cost === COSTS.prefix;
-  if (!endsMidWord && endingCost < COSTS.prefix) return skippedCost + endingCost;
+  if (!endsMidWord && endingCost < COSTS.prefix)
+    return { cost: skippedCost + endingCost, untypedShare: 0 };
 
-  // The name is half typed. That costs `prefix` once, and a little more the more of it remains.
+  // The name is half typed, which costs `prefix` once.
   const typedShare = countLetters(pairs.map((pair) => pair.typed)) / countLetters(words);
-  return skippedCost + (endsMidWord ? 0 : COSTS.prefix) + COSTS.untypedShare * (1 - typedShare);
+  return { cost: skippedCost + (endsMidWord ? 0 : COSTS.prefix), untypedShare: 1 - typedShare };
 }
 
 /** Whether `ranges` hold every word that is not generic or, in a name with none, most of the words. */
@@ -87,8 +88,9 @@ function coversDistinctivePart(words, ranges) {
  *
  * @param {object} query The result of `createPhraseList`.
  * @param {object[]} [usedRanges] Ranges of the query's words that already have another meaning.
- * @returns {{ cost: number, ranges: object[], isComplete: boolean } | null} `ranges` are the query's
- *   words that the name explains. `isComplete` means that the query has all of the name that matters, in order.
+ * @returns {{ cost: number, untypedShare: number, ranges: object[], isComplete: boolean } | null}
+ *   `ranges` are the query's words that the name explains. `isComplete` means that the query has all
+ *   of the name that matters, in order.
  */
 export function matchName(query, name, usedRanges = []) {
   const { words, phrases } = parsedNames.memo(name);
@@ -107,11 +109,17 @@ export function matchName(query, name, usedRanges = []) {
   const shortenedPairs = pairs.filter(
     (pair) => pair.cost === COSTS.prefix && pair.typed.end < lastTypedEnd,
   );
+  const respacedPairs = pairs.filter(
+    ({ typed, expected }) => typed.end - typed.start !== expected.end - expected.start,
+  );
+  const omission = measureOmission(words, pairs);
   return {
+    untypedShare: omission.untypedShare,
     cost:
       sumBy(pairs, (pair) => pair.cost) +
       shortenedPairs.length * COSTS.shortenedInnerWord +
-      calculateOmissionCost(words, pairs) +
+      respacedPairs.length * COSTS.differentSpacing +
+      omission.cost +
       (isReordered ? COSTS.reorderedWords : 0),
     ranges: pairs.map((pair) => pair.typed),
     isComplete: !isReordered && coversDistinctivePart(words, nameRanges),

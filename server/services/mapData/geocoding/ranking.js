@@ -3,7 +3,7 @@ import { sumBy } from '../collections.js';
 import { COSTS } from './costs.js';
 import { isCovered, matchName, overlapsAny } from './nameMatching.js';
 import { NUMBER_MARKERS } from './vocabulary.js';
-import { countLetters, hasDigit, isNumber, transliterate } from './words.js';
+import { countLetters, hasDigit, isNumber } from './words.js';
 
 const MAX_SHORT_WORD_LENGTH = 2;
 const NEARBY_METERS = 500;
@@ -11,7 +11,6 @@ const MIN_EXPLAINED_SHARE = 0.6;
 
 // Starts with a digit, and is not an ordinal such as "7th".
 const HOUSE_NUMBER = /^\d+(?!\d|st$|nd$|rd$|th$)/;
-const numberMarkers = new Set(NUMBER_MARKERS.map(transliterate));
 
 // An interpretation is one reading of the query as a feature: its `cost` so far, and the `ranges` of
 // the query's words that it explains. `nameSpan` runs from the first to the last word of the name.
@@ -64,16 +63,25 @@ function explainMissingNumber(interpretation, query, feature) {
   };
 }
 
-function findPostcode(query, feature, usedRanges) {
+function findPostcode(query, postcodes, usedRanges) {
   return query.phrases.findLast(
-    (phrase) => feature.postcodes.includes(phrase.text) && !overlapsAny(phrase, usedRanges),
+    (phrase) => postcodes.includes(phrase.text) && !overlapsAny(phrase, usedRanges),
   );
 }
 
 function explainPostcode(interpretation, query, feature) {
-  const phrase = findPostcode(query, feature, interpretation.ranges);
+  const phrase = findPostcode(query, feature.postcodes, interpretation.ranges);
   return phrase
     ? extendInterpretation(interpretation, COSTS.townOrPostcode, [phrase])
+    : interpretation;
+}
+
+/** Most streets have no mapped postcode. Another street's, after the name, is not a house number. */
+function explainOtherPostcode(interpretation, query) {
+  const { ranges, nameSpan } = interpretation;
+  const phrase = findPostcode(query, query.postcodes, [...ranges, { start: 0, end: nameSpan.end }]);
+  return phrase
+    ? extendInterpretation(interpretation, COSTS.otherPostcode, [phrase])
     : interpretation;
 }
 
@@ -91,7 +99,7 @@ function explainSurroundings(interpretation, query, feature) {
 
 /** Words after the name cost less, as they are often a state or a country that the map lacks. */
 function getUnexplainedCost(word, isAfterName) {
-  if (numberMarkers.has(word.text)) return 0;
+  if (NUMBER_MARKERS.includes(word.original)) return 0;
   if (word.text.length <= MAX_SHORT_WORD_LENGTH) return COSTS.unexplainedShortWord;
   return isAfterName ? COSTS.unexplainedTrailingWord : COSTS.unexplainedWord;
 }
@@ -124,6 +132,7 @@ function interpretQuery(nameMatch, query, feature) {
     explainHouseNumber,
     explainPostcode,
     explainSurroundings,
+    explainOtherPostcode,
     explainMissingNumber,
   ]) {
     interpretation = explain(interpretation, query, feature);
@@ -143,10 +152,14 @@ function interpretQuery(nameMatch, query, feature) {
 function listNameMatches(query, feature) {
   const matches = feature.names.map((name, index) => {
     const match = matchName(query, name);
-    return match && extendInterpretation(match, index === 0 ? 0 : COSTS.alternativeName, []);
+    if (!match) return null;
+    // A prominent name is a likely completion however much of it is still untyped.
+    const completionCost = feature.isProminent ? 0 : COSTS.untypedShare * match.untypedShare;
+    const nameCost = index === 0 ? 0 : COSTS.alternativeName;
+    return extendInterpretation(match, completionCost + nameCost, []);
   });
   // A postcode and a house number are a whole address in some countries.
-  const postcode = feature.type === 'street' && findPostcode(query, feature, []);
+  const postcode = feature.type === 'street' && findPostcode(query, feature.postcodes, []);
   if (postcode) matches.push({ cost: COSTS.postcodeAsName, ranges: [postcode], isComplete: false });
   return matches.filter(Boolean);
 }
@@ -162,6 +175,7 @@ function createResult({ cost, address, isHouseNumberMissing }, feature, biasPosi
   return {
     type: address ? 'address' : feature.type,
     label,
+    name: feature.names[0],
     street: feature.street,
     houseNumber,
     isHouseNumberMissing,

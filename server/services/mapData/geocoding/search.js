@@ -1,6 +1,7 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { selectSearchCandidates } from '../../../db/mapData/geocoding.js';
 import { listDistinct } from '../collections.js';
+import { COSTS } from './costs.js';
 import { listNumberCandidates } from './houseNumbers.js';
 import { createPhraseList } from './nameMatching.js';
 import { rankFeatures } from './ranking.js';
@@ -27,14 +28,22 @@ function isDuplicate(result, other) {
   );
 }
 
+/** A repeated name costs more, so that the branches of one chain do not fill the list. */
 function selectBestResults(rankedResults) {
   const results = [];
   for (const result of rankedResults) {
-    if (results.length === MAX_RESULTS || result.cost > rankedResults[0].cost + MAX_COST_SPREAD)
-      break;
-    if (!results.some((other) => isDuplicate(result, other))) results.push(result);
+    if (result.cost > rankedResults[0].cost + MAX_COST_SPREAD) break;
+    if (results.some((other) => isDuplicate(result, other))) continue;
+    const isRepeated = results.some((other) => other.name === result.name);
+    results.push({ ...result, cost: result.cost + (isRepeated ? COSTS.repeatedName : 0) });
   }
-  return results;
+  return results.sort((first, second) => first.cost - second.cost).slice(0, MAX_RESULTS);
+}
+
+/** The texts of `phrases` that are a postcode of any of `features`. */
+function listTypedPostcodes(phrases, features) {
+  const postcodes = new Set(features.flatMap((feature) => feature.postcodes));
+  return phrases.map((phrase) => phrase.text).filter((text) => postcodes.has(text));
 }
 
 /** The addresses, streets and places that `query` may mean, best first. */
@@ -48,7 +57,9 @@ export async function searchMap(context, { query, biasPosition = context.config.
     numberKeys: listDistinct(numbers.map((number) => number.key)),
     biasPosition,
   });
+  const { phrases } = createPhraseList(words);
+  const postcodes = listTypedPostcodes(phrases, features);
   return selectBestResults(
-    rankFeatures(features, { ...createPhraseList(words), numbers }, biasPosition),
+    rankFeatures(features, { words, phrases, numbers, postcodes }, biasPosition),
   );
 }

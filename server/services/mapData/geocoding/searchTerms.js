@@ -50,10 +50,10 @@ function listExactTerms(phrase) {
 }
 
 /** @returns {Map<string, number>} The terms that find a feature, each with its priority. */
-export function listIndexTerms({ type, names, town, postcodes }) {
+export function listIndexTerms({ type, names, town, postcodes, is_prominent: isProminent }) {
   const terms = new Map();
   function addTerms(newTerms, priority) {
-    const typePriority = priority + (type === 'street' ? 0 : 1);
+    const typePriority = priority + (type === 'street' || isProminent ? 0 : 1);
     for (const term of newTerms)
       terms.set(term, Math.min(typePriority, terms.get(term) ?? Infinity));
   }

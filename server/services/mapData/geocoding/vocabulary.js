@@ -91,6 +91,16 @@ export const GENERIC_WORDS = [
   'λεωφ λεωφόρος',
 ];
 
+/** Abbreviations, in the same form, of words that a name is not found without. */
+export const DISTINCTIVE_WORDS = [
+  'pt point',
+  'pk park',
+  'stn station',
+  'xing crossing',
+  'grv grove',
+  'jr junior',
+];
+
 /** Articles and prepositions, which people leave out too. */
 export const PARTICLES =
   'the of and a l la le les du des del el los las y da do dos das di della het t op aan am an im zum zur'.split(

@@ -1,6 +1,12 @@
 import anyAscii from 'any-ascii';
 import { sumBy } from '../collections.js';
-import { COMPOUND_ENDINGS, GENERIC_WORDS, ORDINAL_WORDS, PARTICLES } from './vocabulary.js';
+import {
+  COMPOUND_ENDINGS,
+  DISTINCTIVE_WORDS,
+  GENERIC_WORDS,
+  ORDINAL_WORDS,
+  PARTICLES,
+} from './vocabulary.js';
 
 /**
  * @typedef {object} Word
@@ -28,9 +34,13 @@ export function transliterate(text) {
     .replace(/[^a-z0-9]/g, '');
 }
 
+function splitEntry(entry) {
+  return entry.split(' ').map(transliterate);
+}
+
 const abbreviations = new Map(
-  GENERIC_WORDS.flatMap((entry) => {
-    const texts = entry.split(' ').map(transliterate);
+  [...GENERIC_WORDS, ...DISTINCTIVE_WORDS].flatMap((entry) => {
+    const texts = splitEntry(entry);
     return texts.map((text) => [text, texts[0]]);
   }),
 );
@@ -39,7 +49,7 @@ const ordinals = new Map(
     entry.split(' ').map((text) => [text, String(index + 1)]),
   ),
 );
-const genericTexts = new Set([...abbreviations.keys(), ...PARTICLES]);
+const genericTexts = new Set([...GENERIC_WORDS.flatMap(splitEntry), ...PARTICLES]);
 
 function abbreviate(text) {
   const wholeWord = abbreviations.get(text) ?? ordinals.get(text) ?? ORDINAL_NUMBER.exec(text)?.[1];

@@ -1,7 +1,9 @@
+import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { groupBy, listDistinct } from '../collections.js';
 import { calculateCenter, clusterByProximity, createNearestFinder } from './spatial.js';
 
 const MAX_TAG_DISTANCE_METERS = 500;
+const MIN_PROMINENT_RADIUS_METERS = 400;
 
 // A member of a street is one of its addresses, or a point of one of its roads.
 function isAddress(member) {
@@ -24,7 +26,10 @@ function createStreet(members, town) {
   // The mean of a curved street lies beside it.
   const { lat, lng } = createNearestFinder(outline)(calculateCenter(outline));
   const names = listDistinct([outline[0].street, ...roadPoints.flatMap((point) => point.names)]);
-  return { names, town, lat, lng, addresses };
+  const isProminent = outline.some(
+    (member) => calculateDistanceMeters({ lat, lng }, member) >= MIN_PROMINENT_RADIUS_METERS,
+  );
+  return { names, town, lat, lng, addresses, isProminent };
 }
 
 /** The points of the named roads, each with its road's `street` and `names`. */

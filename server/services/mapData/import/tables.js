@@ -3,10 +3,12 @@ import { insertMapRows } from '../../../db/mapData/imports.js';
 import { indexByHouseNumber } from '../geocoding/houseNumbers.js';
 import { listIndexTerms } from '../geocoding/searchTerms.js';
 import { expandUmlauts, transliterate } from '../geocoding/words.js';
-import { listDistinct } from '../collections.js';
+import { groupBy, listDistinct } from '../collections.js';
 import { createAddressFormatter, formatLabel } from './labels.js';
 import { assembleStreets } from './streets.js';
 import { indexSurroundings } from './surroundings.js';
+
+const MIN_CHAIN_BRANCH_COUNT = 3;
 
 /** People type a whole postcode, or only its first part: "3511" of "3511 AB", "SW1A" of "SW1A 2AA". */
 function listPostcodeForms(postcode) {
@@ -38,11 +40,11 @@ function createStreetRow(street, surroundings) {
     label: formatLabel(street.names[0], street.town),
     street: street.names[0],
     house_number: null,
-    is_prominent: false,
+    is_prominent: street.isProminent,
   };
 }
 
-function createPlaceRow(place, surroundings, formatAddress) {
+function createPlaceRow(place, branchCount, surroundings, formatAddress) {
   const town = place.isSettlement ? place.names[0] : (place.city ?? surroundings.findTown(place));
   // The street tells the branches of a chain apart. A park or a station is known without one.
   const street = place.street ?? (place.isProminent ? null : surroundings.findStreet(place));
@@ -52,7 +54,7 @@ function createPlaceRow(place, surroundings, formatAddress) {
     label: formatLabel(place.names[0], formatAddress(street, place.houseNumber), town),
     street,
     house_number: place.houseNumber,
-    is_prominent: place.isProminent,
+    is_prominent: place.isProminent || branchCount >= MIN_CHAIN_BRANCH_COUNT,
   };
 }
 
@@ -97,10 +99,13 @@ export async function insertExtract(db, extract) {
   const surroundings = indexSurroundings(extract);
   const formatAddress = createAddressFormatter(extract.roads);
   const streets = assembleStreets(extract, surroundings.findTown);
+  const placesByName = groupBy(extract.places, (place) => place.names[0]);
   // Streets come first, so a street's index is its feature id.
   const featureRows = [
     ...streets.map((street) => createStreetRow(street, surroundings)),
-    ...extract.places.map((place) => createPlaceRow(place, surroundings, formatAddress)),
+    ...extract.places.map((place) =>
+      createPlaceRow(place, placesByName.get(place.names[0]).length, surroundings, formatAddress),
+    ),
   ].map((row, id) => ({ id, ...row }));
 
   await insertMapRows(db, 'map_features', featureRows);
