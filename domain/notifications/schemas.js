@@ -38,6 +38,7 @@ export const savePositionSchema = coordinatesSchema.extend({
 export const notificationSettingsSchema = z.object({
   enabledTypes: z.record(notificationTypeSchema, z.boolean()),
   savedPosition: coordinatesSchema.extend({ isPinned: z.boolean() }).nullable(),
+  pushToken: z.string().nullable().describe('The token stored for this sign-in'),
 });
 
 export const updateNotificationSettingsSchema = z.object({

@@ -50,7 +50,7 @@ export const notificationRoutes = [
     access: 'user',
     response: notificationSettingsSchema,
     async handle(context, { user }) {
-      return serializeNotificationSettings(await getSettings(context, user));
+      return serializeNotificationSettings(await getSettings(context, user), user);
     },
   },
   {
@@ -63,7 +63,7 @@ export const notificationRoutes = [
     response: notificationSettingsSchema,
     async handle(context, { user, body }) {
       const settings = await updateEnabledTypes(context, user, body.enabledTypes);
-      return serializeNotificationSettings(settings);
+      return serializeNotificationSettings(settings, user);
     },
   },
   {

@@ -6,11 +6,12 @@ export function serializeNotification(notification) {
   return { id, type, refId, title, body, position, isRead, createdAt, expiresAt };
 }
 
-export function serializeNotificationSettings({ mutedTypes, lat, lng, isPinned }) {
+export function serializeNotificationSettings({ mutedTypes, lat, lng, isPinned }, { pushToken }) {
   return {
     enabledTypes: Object.fromEntries(
       NOTIFICATION_TYPES.map((type) => [type, !mutedTypes.includes(type)]),
     ),
     savedPosition: lat === null ? null : { lat, lng, isPinned },
+    pushToken,
   };
 }

@@ -35,3 +35,11 @@ export function useSavePosition() {
     meta: { topics: [SETTINGS_TOPIC] },
   });
 }
+
+export function useSavePushToken() {
+  const httpClient = useHttpClient();
+  return useMutation({
+    mutationFn: (pushToken) => httpClient.put('/me/push-token', { pushToken }),
+    meta: { topics: [SETTINGS_TOPIC] },
+  });
+}

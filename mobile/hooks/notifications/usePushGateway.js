@@ -1,10 +1,11 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useEventSocket, useHttpClient } from '../../context/ApiContext.js';
 import { useCurrentUser } from '../account/useCurrentUser.js';
 import { useIsOnline } from '../useIsOnline.js';
+import { useNotificationSettings, useSavePushToken } from './useNotificationSettings.js';
 
 /** Keeps the user registered for push while the caller is mounted, and gives the server the token. */
 export function usePushGateway(onMessage) {
@@ -16,9 +17,8 @@ export function usePushGateway(onMessage) {
   const isOnline = useIsOnline();
   const handleMessage = useLatestCallback(onMessage);
   const [pushToken, setPushToken] = useState(null);
-  const { mutate: savePushToken } = useMutation({
-    mutationFn: (body) => httpClient.put('/me/push-token', body),
-  });
+  const { mutate: savePushToken } = useSavePushToken();
+  const { data: settings } = useNotificationSettings();
 
   useEffect(() => {
     const gateway = createPushGateway({ socket, httpClient, queryClient });
@@ -31,6 +31,7 @@ export function usePushGateway(onMessage) {
   }, [createPushGateway, socket, httpClient, queryClient, userId, handleMessage]);
 
   useEffect(() => {
-    if (pushToken && isOnline) savePushToken({ pushToken });
-  }, [pushToken, isOnline, savePushToken]);
+    if (!pushToken || !settings || !isOnline) return;
+    if (settings.pushToken !== pushToken) savePushToken(pushToken);
+  }, [pushToken, settings, isOnline, savePushToken]);
 }

@@ -7,7 +7,7 @@ export function insertSession(db, { userId, createdAt }) {
 
 export function selectSessionUser(db, sessionId) {
   return db.queryRow(
-    'SELECT * FROM users WHERE id = (SELECT user_id FROM sessions WHERE id = $1)',
+    'SELECT users.*, push_token FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1',
     [sessionId],
   );
 }

@@ -37,11 +37,13 @@ CREATE UNIQUE INDEX ON notifications (ref_id) WHERE user_id IS NULL;
 -- at most one row for each shard however many users are in range, and an inbox reads one shard.
 CREATE TABLE notification_recipients (
   notification_id uuid NOT NULL REFERENCES notifications ON DELETE CASCADE,
+  -- Copied from notifications, so that an inbox reads its shard from the newest row and stops early.
+  notification_sequence bigint NOT NULL,
   shard integer NOT NULL,
   recipient_numbers integer[] NOT NULL,
   PRIMARY KEY (notification_id, shard)
 );
-CREATE INDEX ON notification_recipients (shard);
+CREATE INDEX ON notification_recipients (shard, notification_sequence);
 
 CREATE TABLE notification_reads (
   notification_id uuid NOT NULL REFERENCES notifications ON DELETE CASCADE,

@@ -1,4 +1,12 @@
+import { MAX_NEARBY_NOTIFICATIONS } from '@curbloop/domain/notifications/limits.js';
 import { RECIPIENT_SHARD_COUNT } from './recipients.js';
+
+// The planner expects `$2 = ANY(...)` to match few rows, and then sorts the whole shard. With
+// array_position it reads the index from the newest row and stops at the limit.
+const NEWEST_NEARBY_IDS = `SELECT notification_id FROM notification_recipients
+  WHERE shard = $2 % ${RECIPIENT_SHARD_COUNT} AND array_position(recipient_numbers, $2) IS NOT NULL
+  ORDER BY notification_sequence DESC
+  LIMIT ${MAX_NEARBY_NOTIFICATIONS}`;
 
 // The inbox of the user with id $1 and recipient number $2, at time $3. The join with map_pins
 // drops a report or an offer as soon as it is hidden, taken, cancelled or blocked.
@@ -8,10 +16,9 @@ const WITH_INBOX = `WITH addressed AS (
     WHERE user_id = $1
     UNION ALL
     SELECT notifications.*, map_pins.lat, map_pins.lng
-    FROM notification_recipients
-    JOIN notifications ON notifications.id = notification_id
+    FROM notifications
     JOIN map_pins ON map_pins.id = notifications.ref_id
-    WHERE shard = $2 % ${RECIPIENT_SHARD_COUNT} AND $2 = ANY(recipient_numbers)
+    WHERE notifications.id = ANY(ARRAY(${NEWEST_NEARBY_IDS}))
       AND map_pins.content IS NOT NULL AND ($1 = ANY(map_pins.excluded_user_ids)) IS NOT TRUE
   ), inbox AS (
     SELECT *, id IN (SELECT notification_id FROM notification_reads WHERE user_id = $1) AS is_read

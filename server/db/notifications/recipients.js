@@ -36,8 +36,9 @@ export function insertNearbyNotification(
        ON CONFLICT DO NOTHING
        RETURNING *
      ), recipients AS (
-       INSERT INTO notification_recipients (notification_id, shard, recipient_numbers)
-       SELECT notification.id, shard, recipient_numbers FROM notification, shards
+       INSERT INTO notification_recipients
+         (notification_id, notification_sequence, shard, recipient_numbers)
+       SELECT id, sequence, shard, recipient_numbers FROM notification, shards
      )
      SELECT * FROM notification`,
     [

@@ -3,7 +3,10 @@ import { once } from 'node:events';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
-import { PERSONAL_NOTIFICATION_LIFETIME_MS } from '@curbloop/domain/notifications/limits.js';
+import {
+  MAX_NEARBY_NOTIFICATIONS,
+  PERSONAL_NOTIFICATION_LIFETIME_MS,
+} from '@curbloop/domain/notifications/limits.js';
 import { createUniquePosition, postReport } from '../support/fixtures.js';
 import {
   createUserAt,
@@ -68,6 +71,16 @@ describe('GET /notifications', () => {
     await notifyAboutReports(user, 3);
 
     assert.equal((await getInbox(user, '?limit=1')).unreadCount, 3);
+  });
+
+  it('holds at most MAX_NEARBY_NOTIFICATIONS reports', async () => {
+    const [user, author] = [await createUserAt(), await createTestUser()];
+
+    for (let index = 0; index <= MAX_NEARBY_NOTIFICATIONS; index += 1) {
+      await postReport(author, user.position);
+    }
+
+    assert.equal((await getInbox(user)).unreadCount, MAX_NEARBY_NOTIFICATIONS);
   });
 
   it('keeps a notification after the user moves out of range', async () => {

@@ -31,7 +31,7 @@ describe('notification settings', () => {
   it('start with every type on and no saved position', async () => {
     const settings = await getSettings(await createTestUser());
 
-    assert.deepEqual(settings, { enabledTypes: ALL_ENABLED, savedPosition: null });
+    assert.deepEqual(settings, { enabledTypes: ALL_ENABLED, savedPosition: null, pushToken: null });
   });
 
   it('keep both of two concurrent changes', async () => {
@@ -124,6 +124,12 @@ describe('PUT /me/push-token', () => {
     const user = await registerTwoPhones();
 
     assert.deepEqual(await listPushTokens(user), ['first', 'second']);
+  });
+
+  it('gives a phone its own token in the settings', async () => {
+    const firstPhone = await registerTwoPhones();
+
+    assert.equal((await getSettings(firstPhone)).pushToken, 'first');
   });
 
   it('erases the token of a phone that signs out', async () => {
