@@ -85,15 +85,12 @@ export function generateDemoTown(center) {
     writer.addWay([corners[0], ...points].map(getRoadNodeId), tags);
     if (tags.highway !== 'footway') addHouses(tags.name, stretches);
   }
-  for (const {
-    block: [column, row],
-    tags,
-  } of PLACES)
+  for (const { block, tags } of PLACES) {
+    const [column, row] = block;
     addNode([column + 0.5, row + 0.3], tags);
-  for (const {
-    block: [column, row],
-    tags,
-  } of CAR_PARKS) {
+  }
+  for (const { block, tags } of CAR_PARKS) {
+    const [column, row] = block;
     const nodeIds = CAR_PARK_OUTLINE.map(([x, y]) => addNode([column + x, row + y]));
     writer.addWay([...nodeIds, nodeIds[0]], { amenity: 'parking', ...tags });
   }

@@ -38,6 +38,7 @@ modules.ExpoNotificationsEmitter = {
 modules.ExpoNotificationScheduler = {
   scheduleNotificationAsync: async (identifier, content, trigger) =>
     notificationCenter.requests.push({ identifier, content, trigger }),
+  cancelScheduledNotificationAsync: async () => {},
 };
 modules.ExpoNotificationPresenter = { dismissNotificationAsync: async () => {} };
 modules.ExpoNotificationChannelManager = { setNotificationChannelAsync: async () => {} };

@@ -41,7 +41,7 @@ export function selectInboxPage(db, user, { now, cursor, limit }) {
 
 /** Marks the inbox as read, or only its notifications about `refId`. Resolves to their count. */
 export function insertInboxReads(db, user, { now, refId }) {
-  // The lock skips a notification that its expiry job is deleting, which would break the foreign key.
+  // The lock skips a notification that the purge is deleting, which would break the foreign key.
   return db.execute(
     `${WITH_INBOX}
      INSERT INTO notification_reads (notification_id, user_id)
@@ -71,10 +71,6 @@ export function insertPersonalNotification(
      RETURNING *`,
     [userId, type, refId, title, body, createdAt, expiresAt],
   );
-}
-
-export async function deleteNotification(db, notificationId) {
-  await db.execute('DELETE FROM notifications WHERE id = $1', [notificationId]);
 }
 
 export async function deleteInbox(db, userId) {

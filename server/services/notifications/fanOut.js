@@ -2,7 +2,6 @@ import { NOTIFICATION_RADIUS_METERS } from '@curbloop/domain/notifications/limit
 import pLimit from 'p-limit';
 import { insertNearbyNotification, selectVisiblePin } from '../../db/notifications/recipients.js';
 import { runInTransaction } from '../transaction.js';
-import { scheduleErasure } from './erasure.js';
 import { pushToRecipients } from './push.js';
 
 const REPORT_TEXTS = {
@@ -21,7 +20,7 @@ async function storeNotification(transaction, { type, authorId, pinId }) {
   const pin = await selectVisiblePin(transaction.db, pinId, createdAt);
   if (!pin) return null;
 
-  const notification = await insertNearbyNotification(transaction.db, {
+  return insertNearbyNotification(transaction.db, {
     ...(type === 'offer' ? OFFER_TEXT : REPORT_TEXTS[pin.reportType]),
     type,
     createdAt,
@@ -29,8 +28,6 @@ async function storeNotification(transaction, { type, authorId, pinId }) {
     radiusMeters: NOTIFICATION_RADIUS_METERS[type],
     excludedUserIds: [authorId, ...(pin.excludedUserIds ?? [])],
   });
-  if (notification) await scheduleErasure(transaction, notification);
-  return notification;
 }
 
 export function fanOutNotification(context, event) {

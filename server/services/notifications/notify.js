@@ -3,7 +3,6 @@ import { addMilliseconds } from '@curbloop/domain/time.js';
 import { insertPersonalNotification, insertRead } from '../../db/notifications/inbox.js';
 import { selectSettings } from '../../db/notifications/settings.js';
 import { enqueueJob } from '../jobQueue.js';
-import { scheduleErasure } from './erasure.js';
 import { pushToUser } from './push.js';
 
 /**
@@ -39,6 +38,5 @@ export async function notifyUser(transaction, fields) {
 
   const { mutedTypes } = await selectSettings(db, fields.userId);
   if (mutedTypes.includes(fields.type)) await insertRead(db, notification.id, fields.userId);
-  await scheduleErasure(transaction, notification);
   pushToUser(transaction, notification);
 }

@@ -7,6 +7,7 @@ import {
   MAX_NEARBY_NOTIFICATIONS,
   PERSONAL_NOTIFICATION_LIFETIME_MS,
 } from '@curbloop/domain/notifications/limits.js';
+import { PURGE_INTERVAL_MS } from '../../services/purge.js';
 import { createUniquePosition, postReport } from '../support/fixtures.js';
 import {
   createUserAt,
@@ -191,7 +192,7 @@ describe('expiry', () => {
   it('erases the recipient lists', async () => {
     await notifyAboutReports(await createUserAt(), 1);
 
-    await advanceClock(REPORT_LIFETIME_MS);
+    await advanceClock(REPORT_LIFETIME_MS + PURGE_INTERVAL_MS);
 
     assert.deepEqual(await context.db.queryRows('SELECT * FROM notification_recipients'), []);
   });
