@@ -28,14 +28,14 @@ function isDuplicate(result, other) {
   );
 }
 
-/** A repeated name costs more, so that the branches of one chain do not fill the list. */
+/** Each repeat of a name costs more, so that the branches of one chain do not fill the list. */
 function selectBestResults(rankedResults) {
   const results = [];
   for (const result of rankedResults) {
     if (result.cost > rankedResults[0].cost + MAX_COST_SPREAD) break;
     if (results.some((other) => isDuplicate(result, other))) continue;
-    const isRepeated = results.some((other) => other.name === result.name);
-    results.push({ ...result, cost: result.cost + (isRepeated ? COSTS.repeatedName : 0) });
+    const repeatCount = results.filter((other) => other.name === result.name).length;
+    results.push({ ...result, cost: result.cost + repeatCount * COSTS.repeatedName });
   }
   return results.sort((first, second) => first.cost - second.cost).slice(0, MAX_RESULTS);
 }
