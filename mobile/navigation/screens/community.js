@@ -1,3 +1,4 @@
+import { IconButton } from '../../components/controls/IconButton.js';
 import { OwnParkingInfoScreen } from '../../screens/parkingInfo/OwnParkingInfoScreen.js';
 import { ParkingInfoEditorScreen } from '../../screens/parkingInfo/ParkingInfoEditorScreen.js';
 import { BadgesScreen } from '../../screens/profile/BadgesScreen.js';
@@ -13,7 +14,17 @@ export const communityScreens = [
   {
     name: 'OwnParkingInfo',
     component: OwnParkingInfoScreen,
-    options: { title: 'My Parking Info' },
+    options: ({ navigation }) => ({
+      title: 'My Parking Info',
+      headerRight: ({ tintColor }) => (
+        <IconButton
+          icon="add-outline"
+          label="New Parking Info"
+          color={tintColor}
+          onPress={() => navigation.navigate('ParkingInfoEditor')}
+        />
+      ),
+    }),
   },
   {
     name: 'ParkingInfoEditor',

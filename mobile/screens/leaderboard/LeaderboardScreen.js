@@ -7,6 +7,7 @@ import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { CardCell } from '../../components/layout/CardCell.js';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { LeaderboardRow } from '../../components/leaderboard/LeaderboardRow.js';
 import { OWN_RANK_BAR_HEIGHT, OwnRankBar } from '../../components/leaderboard/OwnRankBar.js';
@@ -19,8 +20,10 @@ function Ranking({ leaderboard: { items, ownEntry, xpToNextRank } }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { paddingTop, paddingBottom } = useTabInsets();
+  // On a short screen the podium and the pinned rank would leave no room for a row.
+  const hasPodium = !useIsShortScreen();
   const entries = items.filter((entry) => entry.xp > 0);
-  const rowEntries = entries.slice(PODIUM_SIZE);
+  const rowEntries = hasPodium ? entries.slice(PODIUM_SIZE) : entries;
 
   if (entries.length === 0) {
     return (
@@ -43,7 +46,7 @@ function Ranking({ leaderboard: { items, ownEntry, xpToNextRank } }) {
         <AppText variant="secondary">The most helpful drivers, by XP</AppText>
       </View>
       {!isOnline && <OfflineNotice action="see the latest ranks" />}
-      <Podium entries={entries} />
+      {hasPodium && <Podium entries={entries} />}
     </View>
   );
   return (

@@ -70,7 +70,7 @@ export function ParkingInfoForm({
       {isOnline ? (
         <ErrorNotice error={saveItem.error ?? knownRefusal} />
       ) : (
-        <OfflineNotice action="post" />
+        <OfflineNotice action="save" />
       )}
       <Button
         label={submitLabel}
@@ -82,12 +82,6 @@ export function ParkingInfoForm({
   );
   return (
     <ScrollScreen footer={footer}>
-      <Field
-        label="Where is it?"
-        hint={address ? `Near ${address.label}` : 'At the centre of this map'}
-      >
-        <PinPicker value={{ lat, lng }} caption="Drag the map to place it" onChange={movePin} />
-      </Field>
       <Field label="What is it?">
         <ChipGroup
           label="Category"
@@ -109,6 +103,13 @@ export function ParkingInfoForm({
         label="Photos (optional)"
         hint={`Up to ${MAX_PARKING_INFO_PHOTOS}. Keep people and number plates out of the picture.`}
       />
+      {/* Last, because a drag that starts on the map moves the pin instead of scrolling. */}
+      <Field
+        label="Where is it?"
+        hint={address ? `Near ${address.label}` : 'At the centre of this map'}
+      >
+        <PinPicker value={{ lat, lng }} caption="Drag the map to place it" onChange={movePin} />
+      </Field>
       {children}
     </ScrollScreen>
   );

@@ -1,5 +1,6 @@
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
+import { findOpenCase } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
@@ -21,13 +22,15 @@ async function openEditor(author) {
 async function openMapWithItem({ isOwn = false } = {}) {
   const position = createUniquePosition();
   const author = await createTestUser();
-  await postParkingInfo(author, {
+  const item = await postParkingInfo(author, {
     ...position,
     text: ITEM_TEXT,
     photoIds: [await uploadTestPhoto(author)],
   });
-  await renderApp({ user: isOwn ? author : await createTestUser(), position });
+  const user = isOwn ? author : await createTestUser();
+  await renderApp({ user, position });
   await screen.findByLabelText('Parking Info: Sign');
+  return { user, item };
 }
 
 async function openOwnItemInEditor() {
@@ -79,7 +82,9 @@ describe('Parking Info editor', () => {
   });
 
   it('explains that the text is too short', async () => {
-    await openEditor();
+    await renderApp({ user: await createTestUser() });
+    await openOwnItems();
+    await pressControl('New Parking Info');
 
     await typeText(TEXT_FIELD, 'Permits');
     await pressControl('Post to the map');
@@ -157,5 +162,61 @@ describe('Parking Info sheet', () => {
     await screen.findByRole('button', { name: 'Flag this info', disabled: false });
 
     expect(screen.queryByText('Edit or delete')).toBeNull();
+  });
+});
+
+describe('Flag screen', () => {
+  async function openFlagScreen() {
+    const fixture = await openMapWithItem();
+    await pressMarker('Parking Info: Sign');
+    await pressControl('Flag this info');
+    return fixture;
+  }
+
+  it('sends the chosen reason and the details to staff', async () => {
+    const { item } = await openFlagScreen();
+    const admin = await createTestUser({ role: 'admin' });
+
+    await pressControl('Something else', 'radio');
+    await typeText('Details (optional)', ' It is a bus stop ');
+    await pressControl('Send flag');
+
+    await screen.findByText('Thanks for telling us');
+    const { body } = await admin.get(`/moderation/cases/${(await findOpenCase(admin, item)).id}`);
+    expect(body.flags).toMatchObject([{ reason: 'Something else: It is a bus stop' }]);
+  });
+
+  it("explains why the user's own report cannot be flagged", async () => {
+    const user = await createTestUser();
+    const position = createUniquePosition();
+    await user.post('/reports', { ...position, type: 'empty' });
+    await renderApp({ user, position });
+    await pressMarker('Empty spot report');
+    await pressControl('Flag this report');
+
+    await pressControl('Spam', 'radio');
+    await pressControl('Send flag');
+
+    expect(await screen.findByText(/This is your own/)).toBeOnTheScreen();
+  });
+
+  it('blocks the author', async () => {
+    const { user, item } = await openFlagScreen();
+
+    await pressControl(/^Block the/);
+    await pressControl('Block');
+
+    await screen.findByText(/^You blocked/);
+    expect((await user.get('/blocks')).body.items).toMatchObject([{ targetId: item.id }]);
+  });
+
+  it('disables sending while offline', async () => {
+    await openFlagScreen();
+    await pressControl('Spam', 'radio');
+
+    setAirplaneMode(true);
+
+    await screen.findByText(/Reconnect to send a flag/);
+    expect(screen.getByRole('button', { name: 'Send flag' })).toBeDisabled();
   });
 });

@@ -1,11 +1,16 @@
+import { bookListing, submitHostedPage } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
+import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
+import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { PAYMENT_RETURN_URL } from '@curbloop/domain/rentals/payments.js';
+import { MINUTE_MS } from '@curbloop/domain/time.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
 import { pressControl, renderApp, typeText } from '../support/renderApp.js';
-import { createTestUser, startTestServer } from '../support/testServer.js';
+import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
 
@@ -204,5 +209,76 @@ describe('sign-out', () => {
     await pressControl('Yes, sign out');
 
     await waitFor(async () => expect(await listStoredRecords()).toEqual([]));
+  });
+});
+
+describe('Delete account screen', () => {
+  async function openDeleteAccountScreen(user) {
+    await openProfile(user);
+    await pressControl('Settings');
+    await pressControl('Delete account');
+  }
+
+  async function confirmDeletion() {
+    await pressControl('Delete my account');
+    await pressControl('Delete for good');
+  }
+
+  async function createHostWithEarnings() {
+    const host = await createTestUser();
+    const admin = await createTestUser({ role: 'admin' });
+    await bookListing(
+      admin,
+      await verifyListing(admin, await submitListing(host, createUniquePosition())),
+    );
+    await advanceClock(5 * MINUTE_MS);
+    return host;
+  }
+
+  it('names the points that would be lost', async () => {
+    await openDeleteAccountScreen(await createTestUser({ initialPoints: 40 }));
+
+    expect(await screen.findByText('40 points')).toBeOnTheScreen();
+  });
+
+  it('tells a suspended user that the suspension stays', async () => {
+    const user = await createTestUser();
+    await postSuspension(await createTestUser({ role: 'admin' }), 'users', user);
+
+    await openDeleteAccountScreen(user);
+
+    expect(await screen.findByText('Your suspension stays')).toBeOnTheScreen();
+  });
+
+  it('deletes the account and returns to sign-in', async () => {
+    const user = await createTestUser();
+    const admin = await createTestUser({ role: 'admin' });
+    await openDeleteAccountScreen(user);
+
+    await confirmDeletion();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect((await admin.get(`/moderation/users/${user.id}`)).body.isDeleted).toBe(true);
+  });
+
+  it('shows the error when the request fails', async () => {
+    await openDeleteAccountScreen(await createTestUser());
+    device.getNetworkFault = ({ method }) => (method === 'DELETE' ? 'unreachable' : null);
+
+    await confirmDeletion();
+
+    expect(await screen.findByText(/We can't reach Curbloop/)).toBeOnTheScreen();
+  });
+
+  it('lets a host who is owed money set up payouts first', async () => {
+    await openDeleteAccountScreen(await createHostWithEarnings());
+    device.handleBrowserPage = async (pageUrl) => {
+      await submitHostedPage(pageUrl, { webhookCount: 0 });
+      return PAYMENT_RETURN_URL;
+    };
+
+    await pressControl('Set up payouts');
+
+    expect(await screen.findByText('$6.00 in earnings')).toBeOnTheScreen();
   });
 });
