@@ -24,14 +24,26 @@ export async function buildAdminSite() {
   });
 }
 
-/** Opens `pageUrl` in a new browser context, signed out. */
-export async function openAdminSite(browser, pageUrl) {
-  const context = await browser.newContext({
+export function createDesktopContext(browser) {
+  return browser.newContext({
     viewport: DESKTOP_SIZE,
     locale: 'en-US',
     timezoneId: 'America/New_York',
   });
-  const page = await context.newPage();
+}
+
+/**
+ * Opens `pageUrl` in a new tab, which has a sign-in of its own.
+ *
+ * @param {object} [user] A result of `createApiUser`, who is then signed in.
+ */
+export async function openAdminSite(browserContext, pageUrl, user) {
+  const page = await browserContext.newPage();
+  if (user) {
+    await page.addInitScript((session) => {
+      sessionStorage.tokens ??= JSON.stringify(session);
+    }, user.getSession());
+  }
   await page.goto(pageUrl);
   return page;
 }

@@ -1,5 +1,6 @@
 import {
   buildAdminSite,
+  createDesktopContext,
   openAdminSite,
   openSection,
   SECTION_NAMES,
@@ -19,7 +20,7 @@ const TEXTS = {
 export async function captureScene({ server, browser, createUser, savePage }) {
   await buildAdminSite();
   const admin = await createUser({ login: 'demo-moderator' });
-  const page = await openAdminSite(browser, `${server.url}/admin/`);
+  const page = await openAdminSite(await createDesktopContext(browser), `${server.url}/admin/`);
 
   async function saveState(name) {
     await page.waitForTimeout(MAP_DRAWING_DELAY_MS);
@@ -53,6 +54,14 @@ export async function captureScene({ server, browser, createUser, savePage }) {
   await openSection(page, 'Verification');
   await saveState('offline');
   await page.context().setOffline(false);
+
+  await page.route('**/moderation/audit-log*', () => {});
+  await page.goto(`${server.url}/admin/audit-log`);
+  await saveState('loading');
+  await page.goto(`${server.url}/admin/users?query=unknown`);
+  await saveState('no match');
+  await page.goto(`${server.url}/admin/missing`);
+  await saveState('not found');
 
   await page.setViewportSize({ width: 390, height: 844 });
   await openSection(page, 'Flagged content');

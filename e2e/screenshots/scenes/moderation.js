@@ -1,8 +1,10 @@
 import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
 import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
+import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { saveQueryStates } from '../../support/queryStates.js';
 import { postDevRoute } from '../../support/staffQueues.js';
 
 async function createHostWithGuests({ server, mapCenter, createUser }) {
@@ -20,8 +22,9 @@ async function createHostWithGuests({ server, mapCenter, createUser }) {
 }
 
 export async function captureScene(scene) {
-  const { openPhone, savePhoneScreen } = scene;
-  const page = await openPhone({ user: await createHostWithGuests(scene) });
+  const { createUser, openPhone, savePhoneScreen } = scene;
+  const host = await createHostWithGuests(scene);
+  const page = await openPhone({ user: host });
 
   // A demo pin can overlap the report's.
   await page.getByLabel('Full report').dispatchEvent('click');
@@ -31,6 +34,10 @@ export async function captureScene(scene) {
   await setAirplaneMode(page, true);
   await savePhoneScreen(page, 'flag-offline');
   await setAirplaneMode(page, false);
+  await page.route('**/flags', (route) => route.abort());
+  await pressControl(page, 'Send flag');
+  await savePhoneScreen(page, 'flag-error');
+  await page.unrouteAll();
   await pressControl(page, 'Send flag');
   await waitForText(page, 'Thanks for telling us');
   await savePhoneScreen(page, 'flag-sent');
@@ -39,18 +46,30 @@ export async function captureScene(scene) {
   await pressControl(page, 'Block');
   await page.reload();
 
-  await page.route('**/me/deletion-impact', (route) => route.abort());
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'Settings');
-  await pressControl(page, 'Delete account');
-  await waitForText(page, "Couldn't load this");
-  await savePhoneScreen(page, 'delete-account-error');
-  await page.unrouteAll();
-  await pressControl(page, 'Retry');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'delete-account',
+    urlPattern: '**/me/deletion-impact',
+    openScreen: () => pressControl(page, 'Delete account'),
+  });
   await waitForText(page, 'We owe you');
   await savePhoneScreen(page, 'delete-account');
   await page.getByText('Your reports, Parking Info').scrollIntoViewIfNeeded();
   await savePhoneScreen(page, 'delete-account-end');
   await pressControl(page, 'Delete my account');
   await savePhoneScreen(page, 'delete-account-confirmation');
+
+  await postSuspension(await createUser({ role: 'admin' }), 'users', host);
+  await page.reload();
+  await pressControl(page, 'Profile', 'tab');
+  await waitForText(page, 'Your account is suspended');
+  await savePhoneScreen(page, 'profile-suspended');
+  await pressControl(page, 'Settings');
+  await pressControl(page, 'Delete account');
+  await page.getByText('For up to a year').scrollIntoViewIfNeeded();
+  await savePhoneScreen(page, 'delete-account-suspended');
+  await pressControl(page, 'Delete my account');
+  await pressControl(page, 'Delete for good');
+  await savePhoneScreen(page, 'account-deleted');
 }

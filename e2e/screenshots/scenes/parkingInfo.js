@@ -1,6 +1,9 @@
+import { postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { drawSignPicture } from '@curbloop/dev/server/demo/signPictures.js';
+import { FLAGS_TO_HIDE } from '@curbloop/domain/moderation/flags.js';
 import { pressControl, scrollToEnd, setAirplaneMode, waitForText } from '../../support/phone.js';
 import { choosePhotos } from '../../support/photos.js';
+import { saveQueryStates } from '../../support/queryStates.js';
 
 const SIGNS = [
   { kind: 'limit', lines: ['1 HOUR', '9 AM - 5 PM', 'MON - SAT'] },
@@ -8,9 +11,15 @@ const SIGNS = [
 ];
 
 export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
-  const page = await openPhone({ user: await createUser() });
+  const user = await createUser();
+  const page = await openPhone({ user });
   await pressControl(page, 'Profile', 'tab');
-  await pressControl(page, 'My Parking Info');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'list',
+    urlPattern: '**/me/parking-info*',
+    openScreen: () => pressControl(page, 'My Parking Info'),
+  });
+  await waitForText(page, 'Share what locals know');
   await savePhoneScreen(page, 'list-empty');
   await pressControl(page, 'Share Parking Info');
   await savePhoneScreen(page, 'editor');
@@ -23,18 +32,34 @@ export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
   await choosePhotos(page, await Promise.all(SIGNS.map(drawSignPicture)));
   await page.getByLabel('Photo 2', { exact: true }).waitFor();
   await savePhoneScreen(page, 'editor-filled');
+  await page.route('**/parking-info', (route) => route.abort());
+  await pressControl(page, 'Post to the map');
+  await savePhoneScreen(page, 'editor-error');
+  await page.unrouteAll();
   await pressControl(page, 'Post to the map');
   await waitForText(page, 'Edit or delete');
   await savePhoneScreen(page, 'details');
-  await pressControl(page, 'Close');
+  await pressControl(page, 'View photo 1 of 2');
+  await savePhoneScreen(page, 'photo');
+  await pressControl(page, 'Close photo');
+  await page.reload();
 
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'My Parking Info');
-  await page.getByText('Parking Info posted').waitFor({ state: 'detached' });
   await savePhoneScreen(page, 'list');
   await pressControl(page, /^Sign: /);
   await waitForText(page, 'Save changes');
   await scrollToEnd(page);
   await setAirplaneMode(page, true);
   await savePhoneScreen(page, 'editor-offline');
+
+  const [item] = (await user.get('/me/parking-info')).body.items;
+  for (let count = 0; count < FLAGS_TO_HIDE; count += 1) {
+    await postFlag(await createUser(), 'parking_info', item);
+  }
+  await setAirplaneMode(page, false);
+  await waitForText(page, 'This was flagged');
+  await savePhoneScreen(page, 'editor-hidden');
+  await page.getByLabel(/back$/).last().click();
+  await savePhoneScreen(page, 'list-hidden');
 }

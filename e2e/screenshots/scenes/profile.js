@@ -1,5 +1,6 @@
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
-import { pressControl, scrollToEnd, setAirplaneMode } from '../../support/phone.js';
+import { pressControl, scrollToEnd, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { saveQueryStates } from '../../support/queryStates.js';
 
 async function seedRankedUsers({ context }) {
   await context.db.execute(
@@ -11,7 +12,32 @@ async function seedRankedUsers({ context }) {
   );
 }
 
-export async function captureScene({ server, mapCenter, createUser, openPhone, savePhoneScreen }) {
+async function captureNewUser({ server, createUser, openPhone, savePhoneScreen }) {
+  await server.context.db.execute('UPDATE users SET xp = 0');
+  const page = await openPhone({ user: await createUser() });
+  await page.addInitScript(() => localStorage.removeItem('queryCache'));
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'profile',
+    urlPattern: '**/me/badges',
+    async openScreen() {
+      await page.reload();
+      await pressControl(page, 'Profile', 'tab');
+    },
+  });
+  await savePhoneScreen(page, 'profile-empty');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'leaderboard',
+    urlPattern: '**/leaderboard',
+    openScreen: () => pressControl(page, 'Leaderboard', 'tab'),
+  });
+  await waitForText(page, 'First place is open');
+  await savePhoneScreen(page, 'leaderboard-empty');
+  await page.close();
+}
+
+export async function captureScene(scene) {
+  const { server, mapCenter, createUser, openPhone, savePhoneScreen } = scene;
+  await captureNewUser(scene);
   await seedRankedUsers(server);
   const user = await createUser({ displayName: 'Demo Driver With A Longer Name' });
   const report = { ...mapCenter, type: 'empty' };
