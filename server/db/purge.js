@@ -39,6 +39,10 @@ export function deleteOldIdempotencyRecords(db, cutoff, limit) {
   return db.execute(createBatchDeletion('idempotency_records', 'created_at'), [cutoff, limit]);
 }
 
+export function deleteOldSuspendedLogins(db, cutoff, limit) {
+  return db.execute(createBatchDeletion('suspended_logins', 'expires_at'), [cutoff, limit]);
+}
+
 /** A session, which holds the phone's push token, is deleted once all its refresh tokens are old. */
 export async function deleteOldRefreshTokens(db, cutoff, limit) {
   const { count } = await db.queryRow(

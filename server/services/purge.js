@@ -5,6 +5,7 @@ import {
   deleteOldNotifications,
   deleteOldRefreshTokens,
   deleteOldReports,
+  deleteOldSuspendedLogins,
   deleteReplacedJobs,
 } from '../db/purge.js';
 import { enqueueJob } from './jobQueue.js';
@@ -22,6 +23,7 @@ const PURGE_RULES = [
   { deleteBatch: deleteOldNotifications, retentionMs: 0 },
   { deleteBatch: deleteOldIdempotencyRecords, retentionMs: IDEMPOTENCY_RETENTION_MS },
   { deleteBatch: deleteOldRefreshTokens, retentionMs: TOKEN_RETENTION_MS },
+  { deleteBatch: deleteOldSuspendedLogins, retentionMs: 0 },
   { deleteBatch: deleteReplacedJobs, retentionMs: 0 },
 ];
 

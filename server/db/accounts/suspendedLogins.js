@@ -14,13 +14,12 @@ export async function insertSuspendedLogin(db, { loginHash, expiresAt }) {
  *
  * @returns The updated user, or undefined if the login is not suspended.
  */
-export function inheritSuspension(db, { id, loginHash }, now) {
+export function inheritSuspension(db, { id, loginHash }, suspendedAt) {
   return db.queryRow(
-    `WITH suspension AS (DELETE FROM suspended_logins WHERE login_hash = $2 RETURNING expires_at)
+    `WITH suspension AS (DELETE FROM suspended_logins WHERE login_hash = $2 RETURNING *)
      UPDATE users SET suspended_at = $3, tutorial_done = true
-     FROM suspension
-     WHERE id = $1 AND expires_at > $3
-     RETURNING users.*`,
-    [id, loginHash, now],
+     WHERE id = $1 AND EXISTS (SELECT FROM suspension)
+     RETURNING *`,
+    [id, loginHash, suspendedAt],
   );
 }

@@ -101,52 +101,6 @@ describe("lifting a user's suspension", () => {
   });
 });
 
-describe('signing in after deleting a suspended account', () => {
-  async function createDeletedSuspendedUser() {
-    const user = await createTestUser();
-    await postSuspension(admin, 'users', user);
-    await user.delete('/me');
-    return user;
-  }
-
-  it('gives a suspended account', async () => {
-    const { login } = await createDeletedSuspendedUser();
-    const { body: config } = await sendAnonymousRequest('GET', '/config');
-    const authorization = await authorizeLogin(config.signIn, login);
-
-    const { body } = await sendAnonymousRequest('POST', '/auth/session', authorization);
-
-    assert.equal(body.user.isSuspended, true);
-  });
-
-  it('recognises the login under a new subject', async () => {
-    const { login: loginName } = await createDeletedSuspendedUser();
-
-    const { user } = await createSession(context, { authSubject: 'new-subject', loginName });
-
-    assert.notEqual(user.suspendedAt, null);
-  });
-
-  it('stays active once staff lift the suspension', async () => {
-    const { login } = await createDeletedSuspendedUser();
-    await admin.post(`/moderation/users/${(await createTestUser({ login })).id}/reinstate`);
-
-    const user = await createTestUser({ login });
-
-    assert.equal((await user.get('/me')).body.isSuspended, false);
-  });
-
-  it('gives an active account after a year', async (testContext) => {
-    const { login } = await createDeletedSuspendedUser();
-    await advanceClock(SUSPENDED_LOGIN_RETENTION_MS);
-    testContext.after(() => context.clock.advanceBy(-SUSPENDED_LOGIN_RETENTION_MS));
-
-    const user = await createTestUser({ login });
-
-    assert.equal((await user.get('/me')).body.isSuspended, false);
-  });
-});
-
 describe('suspending a listing', () => {
   it("returns a guest's points", async () => {
     const { listing, driver } = await createConfirmedBooking();
@@ -221,5 +175,50 @@ describe('GET /moderation/users', () => {
     const userIds = await listIds(`/moderation/users?query=Paged&cursor=${body.nextCursor}`);
 
     assert.deepEqual(userIds, [olderUser.id]);
+  });
+});
+
+describe('signing in after deleting a suspended account', () => {
+  async function createDeletedSuspendedUser() {
+    const user = await createTestUser();
+    await postSuspension(admin, 'users', user);
+    await user.delete('/me');
+    return user;
+  }
+
+  it('gives a suspended account', async () => {
+    const { login } = await createDeletedSuspendedUser();
+    const { body: config } = await sendAnonymousRequest('GET', '/config');
+    const authorization = await authorizeLogin(config.signIn, login);
+
+    const { body } = await sendAnonymousRequest('POST', '/auth/session', authorization);
+
+    assert.equal(body.user.isSuspended, true);
+  });
+
+  it('recognises the login under a new subject', async () => {
+    const { login: loginName } = await createDeletedSuspendedUser();
+
+    const { user } = await createSession(context, { authSubject: 'new-subject', loginName });
+
+    assert.notEqual(user.suspendedAt, null);
+  });
+
+  it('stays active once staff lift the suspension', async () => {
+    const { login } = await createDeletedSuspendedUser();
+    await admin.post(`/moderation/users/${(await createTestUser({ login })).id}/reinstate`);
+
+    const user = await createTestUser({ login });
+
+    assert.equal((await user.get('/me')).body.isSuspended, false);
+  });
+
+  it('gives an active account after a year', async () => {
+    const { login } = await createDeletedSuspendedUser();
+    await advanceClock(SUSPENDED_LOGIN_RETENTION_MS);
+
+    const user = await createTestUser({ login });
+
+    assert.equal((await user.get('/me')).body.isSuspended, false);
   });
 });
