@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useReducer } from 'react';
 import { useHttpClient } from '../context/ApiContext.js';
 
@@ -10,6 +11,9 @@ export function useServerTime(intervalMs) {
     const intervalId = setInterval(requestRender, intervalMs);
     return () => clearInterval(intervalId);
   }, [intervalMs]);
+
+  // Timers do not run while the app is in the background.
+  useEffect(() => focusManager.subscribe(requestRender), []);
 
   return httpClient.getServerTimeMs();
 }

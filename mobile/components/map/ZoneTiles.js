@@ -1,8 +1,10 @@
 import { countCells, decodeCellBbox, listCells } from '@curbloop/domain/map/cells.js';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { colors, withAlpha } from '../../theme.js';
 import { OCCUPANCY_LABELS } from '../../utils/map/labels.js';
+import { calculateZoom } from '../../utils/map/markerGroups.js';
 import { findZoneLabelPosition } from '../../utils/map/zoneLabels.js';
 import { LabelMarker } from './LabelMarker.js';
 
@@ -30,7 +32,8 @@ const ZoneTile = memo(function ZoneTile({ id, occupancy }) {
 });
 
 /** A tile for each zone in `bbox`. Grey tiles and labels are left out when they would be too small. */
-export function ZoneTiles({ bbox, zones, pins, onPress }) {
+export function ZoneTiles({ bbox, centralBbox, zones, pins, onPress }) {
+  const zoom = calculateZoom(bbox, useWindowDimensions().width);
   const occupancies = new Map(zones.map((zone) => [zone.id, zone.occupancy]));
   const cellCount = countCells(bbox);
   const cellIds = cellCount <= MAX_GRID_TILES ? listCells(bbox) : [...occupancies.keys()];
@@ -47,7 +50,7 @@ export function ZoneTiles({ bbox, zones, pins, onPress }) {
           key={id}
           id={id}
           variant="zone"
-          {...findZoneLabelPosition(id, pins, bbox)}
+          {...findZoneLabelPosition(id, { pins, centralBbox, zoom })}
           text={OCCUPANCY_LABELS[occupancies.get(id)]}
           label={`Zone: ${OCCUPANCY_LABELS[occupancies.get(id)]}`}
           onPress={onPress}

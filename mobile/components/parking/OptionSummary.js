@@ -6,7 +6,7 @@ import { AppText } from '../content/AppText.js';
 import { Icon } from '../content/Icon.js';
 
 /** What the option is, what it costs and how fresh it is. `rank` matches its marker. */
-export function OptionSummary({ option, rank, nowMs }) {
+export function OptionSummary({ option, rank, isNext, nowMs }) {
   const { icon, tone, title, cost, evidence } = describeOption(option, nowMs);
   return (
     <View accessible style={styles.row}>
@@ -21,7 +21,7 @@ export function OptionSummary({ option, rank, nowMs }) {
         )}
       </View>
       <View style={styles.text}>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong">{isNext ? `Next: ${title}` : title}</AppText>
         <AppText variant="secondary">
           <AppText variant="label" color={isFreeOption(option) ? colors.green : colors.title}>
             {cost}

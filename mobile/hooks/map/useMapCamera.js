@@ -6,6 +6,7 @@ import {
   addPaddingToRegion,
   createRegion,
   fromLatLng,
+  getCentralBbox,
   getRegionBbox,
   toLatLng,
 } from '../../utils/map/regions.js';
@@ -55,9 +56,11 @@ export function useMapCamera(initialCenter, fix, mapPadding) {
     () => getRegionBbox(addPaddingToRegion(region, { top, bottom }, height)),
     [region, top, bottom, height],
   );
+  const centralBbox = useMemo(() => getCentralBbox(region), [region]);
 
   return {
     bbox,
+    centralBbox,
     center,
     mapProps: {
       ref: mapRef,

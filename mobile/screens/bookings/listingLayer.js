@@ -11,6 +11,6 @@ export const listingLayer = {
   label: 'Rentals',
   icon: 'home-outline',
   getTitle: (pin) => pin.title,
-  getMarker: (pin) => ({ text: formatPinPrice(pin) }),
+  getMarker: (pin) => ({ kind: 'driveway', text: formatPinPrice(pin) }),
   Details: RentalPinDetails,
 };

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button.js';
-import { IconButton } from '../../components/controls/IconButton.js';
-import { ActionBar } from '../../components/map/ActionBar.js';
+import { MapAction } from '../../components/map/MapAction.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { colors, spacing } from '../../theme.js';
+import { colors, radii, shadows, spacing } from '../../theme.js';
 
-/** The buttons within thumb reach. */
-export function MapActions({ destination, hasParkedCar, onLocate, onReport }) {
+/** The main actions, on one card within thumb reach. */
+export function MapActions({ destination, onReport }) {
   const navigation = useNavigation();
   const { switchOffersEnabled } = useConfig();
-  const { permission, fix } = usePosition();
+  const { permission } = usePosition();
   const canPost = useIsOnline() && permission === 'precise';
 
   const actions = [
@@ -31,37 +30,47 @@ export function MapActions({ destination, hasParkedCar, onLocate, onReport }) {
   ].filter(Boolean);
 
   return (
-    <>
+    <View style={styles.card}>
       <View style={styles.mainRow}>
-        <IconButton
-          icon="car-outline"
-          label="My car"
-          variant="floating"
-          color={hasParkedCar ? colors.onPrimary : colors.primary}
-          onPress={() => navigation.navigate('MyCar')}
-          style={hasParkedCar && styles.parkedCarButton}
-        />
         <Button
           label={destination ? 'Find parking here' : 'Find parking'}
           icon={destination ? undefined : 'navigate-outline'}
           onPress={() => navigation.navigate('FindParking', { destination })}
           style={styles.findButton}
         />
-        <IconButton
-          icon="locate-outline"
-          label="Show my location"
-          variant="floating"
-          disabled={!fix}
-          onPress={onLocate}
+        <Button
+          label="My car"
+          icon="car-outline"
+          variant="text"
+          onPress={() => navigation.navigate('MyCar')}
+          style={styles.carButton}
         />
       </View>
-      <ActionBar actions={actions} />
-    </>
+      <View style={styles.actionRow}>
+        {actions.map((action) => (
+          <MapAction key={action.label} {...action} style={styles.action} />
+        ))}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mainRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  findButton: { flex: 1 },
-  parkedCarButton: { backgroundColor: colors.wordmark },
+  card: {
+    padding: spacing.small,
+    paddingBottom: 2,
+    gap: 2,
+    borderRadius: radii.control + spacing.small,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
+  mainRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  findButton: { flexGrow: 4 },
+  carButton: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.medium,
+    backgroundColor: colors.primaryFaint,
+  },
+  actionRow: { flexDirection: 'row' },
+  action: { flex: 1 },
 });

@@ -13,6 +13,7 @@ const NO_CLUSTERS = [];
 /** The zones and pins. It is memoized, because the Map renders again for each location fix. */
 export const MapContent = memo(function MapContent({
   bbox,
+  centralBbox,
   viewport,
   publicLots,
   hiddenLayers,
@@ -29,7 +30,13 @@ export const MapContent = memo(function MapContent({
   return (
     <>
       {viewport?.includesZones && !hiddenLayers.includes('zones') && (
-        <ZoneTiles bbox={bbox} zones={zones} pins={pins} onPress={handlePressZone} />
+        <ZoneTiles
+          bbox={bbox}
+          centralBbox={centralBbox}
+          zones={zones}
+          pins={pins}
+          onPress={handlePressZone}
+        />
       )}
       <MapMarkers
         bbox={bbox}

@@ -5,7 +5,7 @@ import { ApproximateArea } from '../../components/map/ApproximateArea.js';
 import { LabelMarker } from '../../components/map/LabelMarker.js';
 import { PinMarker } from '../../components/map/PinMarker.js';
 import { formatCount, formatNumber } from '../../utils/format.js';
-import { calculateZoom, groupMarkers } from '../../utils/map/markerGroups.js';
+import { addPriceLabels, calculateZoom, groupMarkers } from '../../utils/map/markerGroups.js';
 import { MAP_LAYERS } from './mapLayers.js';
 
 function countVisiblePins({ layerCounts }, hiddenLayers) {
@@ -22,7 +22,11 @@ function listVisiblePoints(pins, clusters, hiddenLayers) {
   return [...visiblePins, ...visibleClusters];
 }
 
-function renderGroup({ id, lat, lng, count, pins }, onPress) {
+function getPriceText({ count, pins: [pin] }) {
+  return count === 1 && pin ? MAP_LAYERS[pin.layer].getMarker(pin).text : undefined;
+}
+
+function renderGroup({ id, lat, lng, count, pins, priceText }, onPress) {
   const markerProps = { id, lat, lng, onPress };
   if (count > 1 || pins.length === 0) {
     return (
@@ -36,15 +40,14 @@ function renderGroup({ id, lat, lng, count, pins }, onPress) {
   }
   const [pin] = pins;
   const { getMarker, getTitle, approximateRadiusMeters } = MAP_LAYERS[pin.layer];
-  const { kind, text } = getMarker(pin);
-  if (text)
-    return <LabelMarker {...markerProps} variant="price" text={text} label={getTitle(pin)} />;
+  if (priceText)
+    return <LabelMarker {...markerProps} variant="price" text={priceText} label={getTitle(pin)} />;
   return (
     <>
       {approximateRadiusMeters && (
         <ApproximateArea center={pin} radiusMeters={approximateRadiusMeters} />
       )}
-      <PinMarker {...markerProps} kind={kind} label={getTitle(pin)} />
+      <PinMarker {...markerProps} kind={getMarker(pin).kind} label={getTitle(pin)} />
     </>
   );
 }
@@ -54,7 +57,12 @@ export function MapMarkers({ bbox, pins, clusters, hiddenLayers, onPressGroup })
   const { width } = useWindowDimensions();
   const zoom = calculateZoom(bbox, width);
   const groups = useMemo(
-    () => groupMarkers(listVisiblePoints(pins, clusters, hiddenLayers), zoom),
+    () =>
+      addPriceLabels(
+        groupMarkers(listVisiblePoints(pins, clusters, hiddenLayers), zoom),
+        zoom,
+        getPriceText,
+      ),
     [pins, clusters, hiddenLayers, zoom],
   );
 

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { IconButton } from '../../components/controls/IconButton.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { BaseMap } from '../../components/map/BaseMap.js';
 import { PinMarker } from '../../components/map/PinMarker.js';
@@ -56,12 +57,12 @@ export function MapScreen({ navigation, route }) {
   const [hiddenLayers, setHiddenLayers] = useState([]);
   const [selection, setSelection] = useState(null);
   const [isReporting, setIsReporting] = useState(false);
-  const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
+  const [panelsHeight, setPanelsHeight] = useState(0);
 
   const camera = useMapCamera(fix ?? mapCenter, isFocused ? fix : null, {
     top: tabInsets.paddingTop + sizes.input,
     right: spacing.small,
-    bottom: tabInsets.paddingBottom + bottomControlsHeight,
+    bottom: tabInsets.paddingBottom + panelsHeight,
     left: spacing.small,
   });
   const { viewport, error, isLoading, retryLoading } = useViewport(camera.bbox);
@@ -96,6 +97,7 @@ export function MapScreen({ navigation, route }) {
       >
         <MapContent
           bbox={camera.bbox}
+          centralBbox={camera.centralBbox}
           viewport={viewport}
           publicLots={publicLots}
           hiddenLayers={hiddenLayers}
@@ -130,22 +132,28 @@ export function MapScreen({ navigation, route }) {
           hiddenLayers={hiddenLayers}
           onChangeLayers={setHiddenLayers}
         />
-        <View
-          onLayout={({ nativeEvent }) => setBottomControlsHeight(nativeEvent.layout.height)}
-          style={[styles.bottomControls, { bottom: tabInsets.paddingBottom }]}
-        >
-          <ActiveOfferBanner />
-          {isOnline && !error ? (
-            <LocationBanner />
-          ) : (
-            <OfflineBanner isOnline={isOnline} viewport={viewport} onRetry={retryLoading} />
+        <View style={[styles.bottomControls, { bottom: tabInsets.paddingBottom }]}>
+          {fix && (
+            <IconButton
+              icon="locate-outline"
+              label="Show my location"
+              variant="floating"
+              onPress={camera.followUser}
+              style={styles.locateButton}
+            />
           )}
-          <MapActions
-            destination={destination}
-            hasParkedCar={Boolean(parkedCar)}
-            onLocate={camera.followUser}
-            onReport={() => setIsReporting(true)}
-          />
+          <View
+            onLayout={({ nativeEvent }) => setPanelsHeight(nativeEvent.layout.height)}
+            style={styles.panels}
+          >
+            <ActiveOfferBanner />
+            {isOnline && !error ? (
+              <LocationBanner />
+            ) : (
+              <OfflineBanner isOnline={isOnline} viewport={viewport} onRetry={retryLoading} />
+            )}
+            <MapActions destination={destination} onReport={() => setIsReporting(true)} />
+          </View>
         </View>
       </View>
 
@@ -171,4 +179,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     pointerEvents: 'box-none',
   },
+  locateButton: { alignSelf: 'flex-end' },
+  panels: { gap: spacing.small, pointerEvents: 'box-none' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton.js';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
 import { LayerChips } from '../../components/map/LayerChips.js';
+import { MapAction } from '../../components/map/MapAction.js';
 import { SearchPill } from '../../components/search/SearchPill.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { colors, radii, shadows, spacing } from '../../theme.js';
@@ -48,14 +49,16 @@ export function MapTopControls({ center, destination, isLoading, hiddenLayers, o
         />
       )}
       <View style={styles.tools}>
-        <IconButton
+        <MapAction
           icon="calendar-outline"
-          label="Reserve a driveway"
+          label="Reserve"
+          accessibilityLabel="Reserve a driveway"
           onPress={() => navigation.navigate('RentalSearch', { position: center })}
         />
-        <IconButton
-          icon="add-outline"
-          label="Add Parking Info"
+        <MapAction
+          icon="camera-outline"
+          label="Add info"
+          accessibilityLabel="Add Parking Info"
           onPress={() => navigation.navigate('ParkingInfoEditor', { position: center })}
         />
       </View>
@@ -76,7 +79,9 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     marginTop: spacing.small,
     marginRight: spacing.medium,
-    borderRadius: radii.control,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radii.card,
     backgroundColor: colors.card,
     ...shadows.button,
   },

@@ -5,11 +5,15 @@ import { useReverseGeocode } from '../../hooks/search/useReverseGeocode.js';
 import { colors, spacing } from '../../theme.js';
 import { splitAddressLabel } from '../../utils/search/labels.js';
 
+const APPROXIMATE_LAYERS = ['offers', 'listings'];
+
 function describeLocation(pin, address) {
   if (pin.streetName) return pin.streetName;
   if (!address) return null;
-  // An offer's position is approximate, so a house number would point to the wrong door.
-  const name = pin.layer === 'offers' ? address.street : splitAddressLabel(address.label).title;
+  // For an approximate position, a house number would point to the wrong door.
+  const name = APPROXIMATE_LAYERS.includes(pin.layer)
+    ? address.street
+    : splitAddressLabel(address.label).title;
   return `Near ${name}`;
 }
 

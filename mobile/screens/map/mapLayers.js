@@ -7,7 +7,7 @@ import { reportLayer } from '../reports/reportLayer.js';
 /**
  * Each layer has a chip `label` and `icon`. A layer of pins also has:
  * - `getTitle(pin)`: the sheet's title and the marker's accessibility label.
- * - `getMarker(pin)`: `{ kind }` for a `PinMarker`, or `{ text }` for a price.
+ * - `getMarker(pin)`: the `kind` of its `PinMarker`, and the `text` of a price to show if it fits.
  * - `Details`: the sheet's content, with the props `pin` and `onClose`.
  * - `approximateRadiusMeters`, if its pins are drawn with a circle.
  */

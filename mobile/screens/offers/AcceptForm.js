@@ -55,7 +55,7 @@ export function AcceptForm({ offerId, warning }) {
   const acceptOffer = useAcceptOffer(offerId, openOffer);
 
   function openOffer() {
-    navigation.navigate('Offer', { offerId });
+    navigation.navigate('Offer', { offerId }, { merge: true });
   }
 
   // The map's sheet closes behind the editor, so the editor returns to the offer's own screen.

@@ -3,10 +3,12 @@ import { SECOND_MS, toEpochMs } from '@curbloop/domain/time.js';
 import { useEffect, useState } from 'react';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { useOfferQuery } from '../../hooks/offers/useOffers.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatDuration } from '../../utils/format.js';
 import { GuidanceView } from '../guidance/GuidanceView.js';
+import { NextOption } from '../parking/NextOption.js';
 import { HandoffPanel } from './HandoffPanel.js';
 import { LeaverView } from './LeaverView.js';
 import { OfferDetailPage } from './OfferDetailPage.js';
@@ -41,9 +43,19 @@ function PartyView({ offer, nowMs }) {
   );
 }
 
+/** A driver who chose the offer in Find parking has a `trip`, which continues with its next option. */
+function LostOffer({ offerId, status, trip }) {
+  return (
+    <ScrollScreen footer={trip && <NextOption lostOption={{ id: offerId }} trip={trip} />}>
+      <UnavailableOffer status={status} hasAction={!trip} />
+    </ScrollScreen>
+  );
+}
+
 /** One offer, as its viewer's role and its status require. */
 export function OfferScreen({ navigation, route }) {
-  const offerQuery = useOfferQuery(route.params.offerId);
+  const { offerId, trip } = route.params;
+  const offerQuery = useOfferQuery(offerId);
   const nowMs = useServerTime(5 * SECOND_MS);
   const title = getScreenTitle(offerQuery.data, nowMs);
 
@@ -54,9 +66,9 @@ export function OfferScreen({ navigation, route }) {
   function renderOffer(offer) {
     if (offer.role) return <PartyView key={offer.id} offer={offer} nowMs={nowMs} />;
     if (offer.status === 'open') return <OfferDetailPage key={offer.id} offer={offer} />;
-    return <UnavailableOffer status={offer.status} />;
+    return <LostOffer offerId={offerId} status={offer.status} trip={trip} />;
   }
 
-  if (offerQuery.error?.code === 'not_found') return <UnavailableOffer />;
+  if (offerQuery.error?.code === 'not_found') return <LostOffer offerId={offerId} trip={trip} />;
   return <QueryView query={offerQuery}>{renderOffer}</QueryView>;
 }

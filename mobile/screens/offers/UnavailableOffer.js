@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 
-export function UnavailableOffer({ status }) {
+export function UnavailableOffer({ status, hasAction = true }) {
   const navigation = useNavigation();
   const isTaken = status === 'accepted' || status === 'completed';
 
@@ -14,7 +14,7 @@ export function UnavailableOffer({ status }) {
           ? 'Another driver accepted first. You kept your points.'
           : 'There may be other spots close by.'
       }
-      actionLabel="Find another spot"
+      actionLabel={hasAction ? 'Find another spot' : undefined}
       onAction={() => navigation.navigate('FindParking', {}, { pop: true, merge: true })}
     />
   );

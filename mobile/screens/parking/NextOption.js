@@ -7,12 +7,14 @@ import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { ButtonPair } from '../../components/parking/ButtonPair.js';
 import { OptionSummary } from '../../components/parking/OptionSummary.js';
-import { useOpenOption } from '../../hooks/parking/useOpenOption.js';
+import { usePosition } from '../../context/PositionContext.js';
 import { useParkingOptions } from '../../hooks/parking/useParkingOptions.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
 import { colors } from '../../theme.js';
 import { formatDuration } from '../../utils/format.js';
 import { isExpired } from '../../utils/map/liveLayers.js';
 import { describeOption } from '../../utils/parking/optionLabels.js';
+import { getOptionRoute } from '../../utils/parking/optionRoute.js';
 
 function MissingOption({ query }) {
   if (query.isPaused) return <OfflineNotice action="find another spot" />;
@@ -22,10 +24,16 @@ function MissingOption({ query }) {
   return <AppText variant="secondary">No other parking is known nearby.</AppText>;
 }
 
-/** The best remaining option from where the driver is now. One that needs no form comes first. */
-export function NextOption({ search, skippedIds, fix, nowMs }) {
+/**
+ * The best option after `lostOption`, from where the driver is now. One that needs no form comes
+ * first. Without a `trip`, as after a tap on a pin, the search is around the lost option.
+ */
+export function NextOption({ lostOption: { id, lat, lng }, trip }) {
   const navigation = useNavigation();
-  const openOption = useOpenOption();
+  const { fix } = usePosition();
+  const nowMs = useServerTime(10 * SECOND_MS);
+  const search = trip?.search ?? { destination: { lat, lng } };
+  const skippedIds = [...(trip?.skippedIds ?? []), id];
   const query = useParkingOptions(search, fix);
   const remainingOptions = (query.data?.options ?? []).filter(
     (option) => !skippedIds.includes(option.id) && !isExpired(option, nowMs),
@@ -47,14 +55,15 @@ export function NextOption({ search, skippedIds, fix, nowMs }) {
   }
 
   const { actionLabel, title } = describeOption(nextOption, nowMs);
+  const { name, params } = getOptionRoute(nextOption, { search, skippedIds });
   const nextButton = {
     label: `${actionLabel} · ${formatDuration(nextOption.driveSeconds * SECOND_MS)}`,
     accessibilityLabel: `Next option: ${title}`,
-    onPress: () => openOption(nextOption, { search, skippedIds }),
+    onPress: () => navigation.replace(name, params),
   };
   return (
     <>
-      <OptionSummary option={nextOption} nowMs={nowMs} />
+      <OptionSummary option={nextOption} isNext nowMs={nowMs} />
       <ButtonPair first={listButton} second={nextButton} />
     </>
   );

@@ -11,12 +11,12 @@ import { MapDataCredit } from '../../components/map/MapDataCredit.js';
 import { OptionCard } from '../../components/parking/OptionCard.js';
 import { OptionsMap } from '../../components/parking/OptionsMap.js';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
-import { useOpenOption } from '../../hooks/parking/useOpenOption.js';
 import { useParkingOptions } from '../../hooks/parking/useParkingOptions.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { isExpired } from '../../utils/map/liveLayers.js';
 import { describeOption } from '../../utils/parking/optionLabels.js';
+import { getOptionRoute } from '../../utils/parking/optionRoute.js';
 
 function BestOptionButton({ option, nowMs, onChoose }) {
   return (
@@ -35,7 +35,6 @@ function BestOptionButton({ option, nowMs, onChoose }) {
 
 export function OptionList({ search, fix, onSearch }) {
   const navigation = useNavigation();
-  const openOption = useOpenOption();
   const isOnline = useIsOnline();
   const isShortScreen = useIsShortScreen();
   const nowMs = useServerTime(10 * SECOND_MS);
@@ -57,7 +56,8 @@ export function OptionList({ search, fix, onSearch }) {
   }
 
   function chooseOption(option) {
-    openOption(option, { search: { ...search, destination } });
+    const { name, params } = getOptionRoute(option, { search: { ...search, destination } });
+    navigation.navigate(name, params);
   }
 
   const bestOption = options.find(isFreeOption) ?? options.find(isDirectOption);

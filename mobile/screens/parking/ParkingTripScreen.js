@@ -1,12 +1,10 @@
 import { createBboxAround } from '@curbloop/domain/map/geometry.js';
 import { isStoppedAtSpot } from '@curbloop/domain/parking/outcomes.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
-import { Notice } from '../../components/feedback/Notice.js';
 import { ButtonPair } from '../../components/parking/ButtonPair.js';
 import { OptionSummary } from '../../components/parking/OptionSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
@@ -15,12 +13,13 @@ import { useMapEvents } from '../../hooks/map/useMapEvents.js';
 import { useParkedCar } from '../../hooks/parking/useParkedCar.js';
 import { usePostOutcome } from '../../hooks/parking/usePostOutcome.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
+import { colors } from '../../theme.js';
 import { describeOption } from '../../utils/parking/optionLabels.js';
 import { GuidanceView } from '../guidance/GuidanceView.js';
 import { NextOption } from './NextOption.js';
 
 const WATCH_RADIUS_METERS = 10;
-const GONE_MESSAGE = 'This spot is no longer available.';
+const GONE_MESSAGE = 'That spot is gone.';
 
 function ArrivalPrompt({ isReport, onParked, onTaken }) {
   return (
@@ -40,8 +39,9 @@ function ArrivalPrompt({ isReport, onParked, onTaken }) {
   );
 }
 
-function ParkingTrip({ option, search, skippedIds = [] }) {
-  const navigation = useNavigation();
+/** Guidance to a report or a car park. The param `trip` is absent after a tap on a pin. */
+export function ParkingTripScreen({ navigation, route }) {
+  const { option, trip } = route.params;
   const { fix } = usePosition();
   const nowMs = useServerTime(10 * SECOND_MS);
   const { saveParkedCar } = useParkedCar();
@@ -75,13 +75,12 @@ function ParkingTrip({ option, search, skippedIds = [] }) {
     if (isTaken || isGone) {
       return (
         <>
-          {!isTaken && <Notice tone="warning" icon="alert-circle-outline" message={GONE_MESSAGE} />}
-          <NextOption
-            search={search}
-            skippedIds={[...skippedIds, option.id]}
-            fix={fix}
-            nowMs={nowMs}
-          />
+          {!isTaken && (
+            <AppText role="alert" variant="strong" color={colors.destructive}>
+              {GONE_MESSAGE}
+            </AppText>
+          )}
+          <NextOption lostOption={option} trip={trip} />
         </>
       );
     }
@@ -110,11 +109,6 @@ function ParkingTrip({ option, search, skippedIds = [] }) {
       {renderPanel()}
     </GuidanceView>
   );
-}
-
-/** Guidance to a report or a car park. Choosing the next option changes the params of this screen. */
-export function ParkingTripScreen({ route }) {
-  return <ParkingTrip key={route.params.option.id} {...route.params} />;
 }
 
 const styles = StyleSheet.create({

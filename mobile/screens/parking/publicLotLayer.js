@@ -13,10 +13,7 @@ function PublicLotDetails({ pin: lot }) {
   const { fix } = usePosition();
 
   function startGuidance() {
-    navigation.navigate('ParkingTrip', {
-      option: { ...lot, type: 'public_lot' },
-      search: { destination: { lat: lot.lat, lng: lot.lng } },
-    });
+    navigation.navigate('ParkingTrip', { option: { ...lot, type: 'public_lot' } });
   }
 
   return (

@@ -17,11 +17,11 @@ export function ReportDetails({ pin: report }) {
   const isGone = useIsReportGone(report, nowMs);
 
   function startGuidance() {
-    const destination = { lat: report.lat, lng: report.lng };
     if (report.type === 'empty') {
-      const option = { ...report, type: 'report', costCents: 0, evidenceAt: report.createdAt };
-      navigation.navigate('ParkingTrip', { option, search: { destination } });
+      const option = { ...report, type: 'report', evidenceAt: report.createdAt };
+      navigation.navigate('ParkingTrip', { option });
     } else {
+      const destination = { lat: report.lat, lng: report.lng };
       navigation.navigate('Guidance', { destination, title: 'Reported spot' });
     }
   }
