@@ -6,6 +6,7 @@ import { getParkingOptions } from '@curbloop/dev/fixtures/parkingOptions.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import { formatCoordinates, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { isPublicLot } from '../../services/mapData/import/tags.js';
 import { estimateTravelTime } from '../../services/mapData/routing/estimates.js';
 import { listParkingOptions, SHORTLIST_SIZE } from '../../services/parking/options.js';
 import {
@@ -62,6 +63,14 @@ describe('public car parks', () => {
     const options = await getParkingOptions(driver, { origin: mapCenter });
 
     assert.doesNotMatch(options.map(({ name }) => name).join(), /Staff|Customer/);
+  });
+
+  it('counts one whose access is unknown as public', () => {
+    assert.equal(isPublicLot({ amenity: 'parking', access: 'unknown' }), true);
+  });
+
+  it('leaves out bicycle parking', () => {
+    assert.equal(isPublicLot({ amenity: 'parking', parking: 'bicycle' }), false);
   });
 
   it('finds a walkable one when no path reaches any on the shortlist', async () => {
@@ -223,11 +232,13 @@ describe('GET /parking-options', () => {
     await runConcurrently(15, () => postReport(author, position));
     await createOpenOffer(position);
     await createVerifiedListing(position);
+    await insertLot('Distant', offsetPosition(position, 900, 0));
 
     assert.deepEqual((await listTypes(position)).sort(), [
       'listing',
       'offer',
-      ...Array(8).fill('report'),
+      'public_lot',
+      ...Array(7).fill('report'),
     ]);
   });
 

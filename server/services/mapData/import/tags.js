@@ -52,8 +52,8 @@ const PROMINENT_TAGS = Object.entries({
 });
 
 // A car park with no `access` tag is public by OpenStreetMap's convention.
-const PUBLIC_ACCESS_VALUES = [undefined, 'yes', 'public', 'permissive', 'designated'];
-const PRIVATE_PARKING_TYPES = ['garage_boxes', 'garages', 'carports', 'sheds'];
+const PUBLIC_ACCESS_VALUES = [undefined, 'unknown', 'yes', 'public', 'permissive', 'designated'];
+const EXCLUDED_PARKING_TYPES = ['garage_boxes', 'garages', 'carports', 'sheds', 'bicycle'];
 
 export function getRoadClass(tags) {
   return ROAD_CLASS_BY_HIGHWAY.get(tags.highway);
@@ -103,7 +103,7 @@ export function isPublicLot(tags) {
   return (
     tags.amenity === 'parking' &&
     [tags.access, carAccess].every((value) => PUBLIC_ACCESS_VALUES.includes(value)) &&
-    !PRIVATE_PARKING_TYPES.includes(tags.parking)
+    !EXCLUDED_PARKING_TYPES.includes(tags.parking)
   );
 }
 
