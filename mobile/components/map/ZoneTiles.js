@@ -32,7 +32,7 @@ const ZoneTile = memo(function ZoneTile({ id, occupancy }) {
 });
 
 /** A tile for each zone in `bbox`. Grey tiles and labels are left out when they would be too small. */
-export function ZoneTiles({ bbox, centralBbox, zones, pins, onPress }) {
+export function ZoneTiles({ bbox, center, zones, pins, onPress }) {
   const zoom = calculateZoom(bbox, useWindowDimensions().width);
   const occupancies = new Map(zones.map((zone) => [zone.id, zone.occupancy]));
   const cellCount = countCells(bbox);
@@ -50,7 +50,7 @@ export function ZoneTiles({ bbox, centralBbox, zones, pins, onPress }) {
           key={id}
           id={id}
           variant="zone"
-          {...findZoneLabelPosition(id, { pins, centralBbox, zoom })}
+          {...findZoneLabelPosition(id, { pins, center, zoom })}
           text={OCCUPANCY_LABELS[occupancies.get(id)]}
           label={`Zone: ${OCCUPANCY_LABELS[occupancies.get(id)]}`}
           onPress={onPress}

@@ -6,7 +6,6 @@ import {
   addPaddingToRegion,
   createRegion,
   fromLatLng,
-  getCentralBbox,
   getRegionBbox,
   toLatLng,
 } from '../../utils/map/regions.js';
@@ -30,7 +29,7 @@ export function useMapCamera(initialCenter, fix, mapPadding) {
   const [targetRegion, setTargetRegion] = useState(null);
   const [isReady, setIsReady] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
-  const center = fromLatLng(region);
+  const center = useMemo(() => fromLatLng(region), [region]);
   const { top = 0, bottom = 0 } = mapPadding ?? {};
 
   const centerOnPosition = useLatestCallback((position) => {
@@ -56,11 +55,9 @@ export function useMapCamera(initialCenter, fix, mapPadding) {
     () => getRegionBbox(addPaddingToRegion(region, { top, bottom }, height)),
     [region, top, bottom, height],
   );
-  const centralBbox = useMemo(() => getCentralBbox(region), [region]);
 
   return {
     bbox,
-    centralBbox,
     center,
     mapProps: {
       ref: mapRef,

@@ -30,7 +30,7 @@ export function LocationBanner() {
     <Banner
       icon="location-outline"
       title={permission === 'approximate' ? 'Precise location is off' : 'Location is off'}
-      message="Reporting a spot needs your exact position."
+      message="You need it to report spots."
       actionLabel={canAskAgain ? 'Allow' : 'Settings'}
       onAction={canAskAgain ? requestPermission : () => Linking.openSettings()}
     />

@@ -13,7 +13,7 @@ const NO_CLUSTERS = [];
 /** The zones and pins. It is memoized, because the Map renders again for each location fix. */
 export const MapContent = memo(function MapContent({
   bbox,
-  centralBbox,
+  center,
   viewport,
   publicLots,
   hiddenLayers,
@@ -32,7 +32,7 @@ export const MapContent = memo(function MapContent({
       {viewport?.includesZones && !hiddenLayers.includes('zones') && (
         <ZoneTiles
           bbox={bbox}
-          centralBbox={centralBbox}
+          center={center}
           zones={zones}
           pins={pins}
           onPress={handlePressZone}

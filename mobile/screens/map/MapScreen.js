@@ -97,7 +97,7 @@ export function MapScreen({ navigation, route }) {
       >
         <MapContent
           bbox={camera.bbox}
-          centralBbox={camera.centralBbox}
+          center={camera.center}
           viewport={viewport}
           publicLots={publicLots}
           hiddenLayers={hiddenLayers}

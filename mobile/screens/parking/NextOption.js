@@ -1,7 +1,7 @@
 import { isDirectOption, isUsableOption } from '@curbloop/domain/parking/options.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
@@ -10,7 +10,7 @@ import { OptionSummary } from '../../components/parking/OptionSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useParkingOptions } from '../../hooks/parking/useParkingOptions.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
-import { colors } from '../../theme.js';
+import { colors, spacing } from '../../theme.js';
 import { formatDuration } from '../../utils/format.js';
 import { isExpired } from '../../utils/map/liveLayers.js';
 import { describeOption } from '../../utils/parking/optionLabels.js';
@@ -62,9 +62,11 @@ export function NextOption({ lostOption: { id, lat, lng }, trip }) {
     onPress: () => navigation.replace(name, params),
   };
   return (
-    <>
+    <View style={styles.panel}>
       <OptionSummary option={nextOption} isNext nowMs={nowMs} />
       <ButtonPair first={listButton} second={nextButton} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ panel: { gap: spacing.medium } });

@@ -4,7 +4,6 @@ import { calculateLongitudeSpan, createBboxAround } from '@curbloop/domain/map/g
 const ZONE_WIDTH_DEGREES = 360 / 2 ** 15;
 const SNAP_STEPS_PER_VIEWPORT = 4;
 const MAX_PADDING_FACTOR = 4;
-const CENTRAL_FRACTION = 0.6;
 
 export function toLatLng({ lat, lng }) {
   return { latitude: lat, longitude: lng };
@@ -37,15 +36,6 @@ export function getRegionBbox({ latitude, longitude, latitudeDelta, longitudeDel
     east: coversAllLongitudes ? 180 : wrapLongitude(longitude + spanDegrees / 2),
     north: Math.min(90, latitude + latitudeDelta / 2),
   };
-}
-
-/** The middle of `region`, where neither a control nor the screen's edge cuts off a label. */
-export function getCentralBbox(region) {
-  return getRegionBbox({
-    ...region,
-    latitudeDelta: region.latitudeDelta * CENTRAL_FRACTION,
-    longitudeDelta: calculateLongitudeSpan(getRegionBbox(region)) * CENTRAL_FRACTION,
-  });
 }
 
 /** Grows `bbox` to a grid, so that a small pan repeats the same request and query key. */

@@ -1,11 +1,12 @@
 import { decodeCellBbox } from '@curbloop/domain/map/cells.js';
-import { isInsideBbox } from '@curbloop/domain/map/geometry.js';
 import { MARKER_SIZE, measureScreenOffset } from './markerGroups.js';
 
 // Fractions of the zone's width or height, in order of preference.
 const LABEL_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8, 0.1, 0.9];
 const LABEL_WIDTH = 88;
 const LABEL_HEIGHT = 24;
+// No control covers the map within this many points of the view's centre.
+const UNCOVERED_RADIUS = 120;
 
 function listGridPositions({ west, south, east, north }) {
   return LABEL_FRACTIONS.flatMap((latFraction) =>
@@ -25,12 +26,19 @@ function isCoveredByPin(position, pin, zoom) {
   );
 }
 
-/** A position near the zone's centre that, if possible, is inside `centralBbox` and clear of `pins`. */
-export function findZoneLabelPosition(zoneId, { pins, centralBbox, zoom }) {
+function isUncovered(position, center, zoom) {
+  const { x, y } = measureScreenOffset(center, position, zoom);
+  return Math.hypot(x, y) <= UNCOVERED_RADIUS;
+}
+
+/** A position in the zone that, if possible, is near the view's `center` and clear of `pins`. */
+export function findZoneLabelPosition(zoneId, { pins, center, zoom }) {
   const positions = listGridPositions(decodeCellBbox(zoneId));
-  const centralPositions = positions.filter((position) => isInsideBbox(position, centralBbox));
-  const clearPosition = centralPositions.find(
-    (position) => !pins.some((pin) => isCoveredByPin(position, pin, zoom)),
+  const uncoveredPositions = positions.filter((position) => isUncovered(position, center, zoom));
+  // The user's location or their destination is usually at the centre.
+  const markers = [center, ...pins];
+  const clearPosition = [...uncoveredPositions, ...positions].find(
+    (position) => !markers.some((marker) => isCoveredByPin(position, marker, zoom)),
   );
-  return clearPosition ?? centralPositions[0] ?? positions[0];
+  return clearPosition ?? positions[0];
 }
