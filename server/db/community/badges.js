@@ -45,17 +45,20 @@ export async function selectUnlockTimes(db, userId) {
 /** Stores a badge with the time of the event that brought its counter to its target. */
 export async function insertBadge(db, userId, timeZone, { key, counter, target }) {
   await db.execute(
-    `${WITH_ACTIVITY}
-     INSERT INTO badges (user_id, badge_key, unlocked_at)
-     SELECT $1, $4, occurred_at
-     FROM (
-       SELECT occurred_at, sum(amount) OVER (ORDER BY occurred_at) AS total
-       FROM activity WHERE counter = $5
-     ) AS running_totals
-     WHERE total >= $6
-     ORDER BY occurred_at
-     LIMIT 1
-     ON CONFLICT DO NOTHING`,
+    {
+      name: 'insertBadge',
+      text: `${WITH_ACTIVITY}
+        INSERT INTO badges (user_id, badge_key, unlocked_at)
+        SELECT $1, $4, occurred_at
+        FROM (
+          SELECT occurred_at, sum(amount) OVER (ORDER BY occurred_at) AS total
+          FROM activity WHERE counter = $5
+        ) AS running_totals
+        WHERE total >= $6
+        ORDER BY occurred_at
+        LIMIT 1
+        ON CONFLICT DO NOTHING`,
+    },
     [userId, timeZone, EARNING_REASONS, key, counter, target],
   );
 }

@@ -1,10 +1,11 @@
 import { listWallClockIntervals } from '@curbloop/domain/rentals/availability.js';
 import { mergeIntervals } from '@curbloop/domain/rentals/intervals.js';
 import { DAY_MS, MINUTE_MS } from '@curbloop/domain/time.js';
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
+import { getOffsetMinutes } from '../../timeZones.js';
 
 function getOffsetMs(zone, timeMs) {
-  return zone.offset(timeMs) * MINUTE_MS;
+  return getOffsetMinutes(zone, timeMs) * MINUTE_MS;
 }
 
 /** Bisects `range` into periods in which the UTC offset of `zone` is constant. */
@@ -35,11 +36,10 @@ function shiftInterval({ startMs, endMs }, offsetMs) {
  */
 export function listOpenIntervals(listing, range) {
   if (range.endMs <= range.startMs) return [];
-  const intervals = splitAtClockChanges(IANAZone.create(listing.timeZone), range).flatMap(
-    (period) =>
-      listWallClockIntervals(listing, shiftInterval(period, period.offsetMs)).map((interval) =>
-        shiftInterval(interval, -period.offsetMs),
-      ),
+  const intervals = splitAtClockChanges(listing.timeZone, range).flatMap((period) =>
+    listWallClockIntervals(listing, shiftInterval(period, period.offsetMs)).map((interval) =>
+      shiftInterval(interval, -period.offsetMs),
+    ),
   );
   return mergeIntervals(intervals);
 }
