@@ -25,11 +25,22 @@ body {
   width: max-content;
 }
 
-.preview-street-name {
+.street {
+  stroke: #fff;
+}
+
+.street-motorway,
+.street-trunk,
+.street-primary {
+  stroke: #fde9b5;
+}
+
+.street-label {
   position: absolute;
   color: #666;
   font: 10px system-ui;
   white-space: nowrap;
+  translate: -50% -50%;
 }
 
 .preview-notification {
