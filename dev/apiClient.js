@@ -21,6 +21,12 @@ export async function sendRequest(baseUrl, method, path, { body, headers } = {})
   };
 }
 
+/** True once the server at `url` has started and answers with a 2xx status. */
+export async function isUrlReady(url) {
+  const response = await fetch(url).catch(() => null);
+  return response?.ok ?? false;
+}
+
 /** The body of a successful response. Throws for any other, so that a failed setup step is loud. */
 export async function requireSuccess(responsePromise) {
   const { status, body } = await responsePromise;

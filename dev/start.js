@@ -1,8 +1,11 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import qrcode from 'qrcode-terminal';
+import { isUrlReady } from './apiClient.js';
 import { createDatabaseIfMissing } from './server/databases.js';
 import { DEFAULT_ENVIRONMENT, getDatabaseUrl } from './server/environment.js';
 import { DEMO_LOGINS } from './server/testLogins.js';
@@ -16,23 +19,38 @@ function createExpoCommand(name, directory, port) {
     name,
     command: `expo start --port ${port}`,
     cwd: path.join(rootDirectory, directory),
-    env: { EXPO_PUBLIC_API_PORT: PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      EXPO_PUBLIC_API_PORT: PORT,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Without this, `expo start` downloads the React Native DevTools app, even with EXPO_OFFLINE.
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
   };
 }
 
+async function assertPortIsFree(variableName, port) {
+  const server = createServer();
+  try {
+    await once(server.listen(Number(port)), 'listening');
+  } catch (error) {
+    throw new Error(
+      `Cannot listen on port ${port} (${error.code}); free it or set ${variableName}`,
+      { cause: error },
+    );
+  }
+  await once(server.close(), 'close');
+}
+
 async function waitUntilAvailable(url) {
-  while (
-    !(await fetch(url).then(
-      (response) => response.ok,
-      () => false,
-    ))
-  ) {
+  while (!(await isUrlReady(url))) {
     await setTimeout(HEALTH_POLL_INTERVAL_MS, undefined, { ref: false });
   }
 }
 
 async function printAddresses() {
   await waitUntilAvailable(`http://localhost:${PORT}/health`);
+  await waitUntilAvailable(`http://localhost:${METRO_PORT}/status`);
   await waitUntilAvailable(`http://localhost:${PREVIEW_PORT}/status`);
   const lanInterface = Object.values(networkInterfaces())
     .flat()
@@ -54,6 +72,9 @@ ${logins.join('\n')}
 }
 
 try {
+  for (const [variableName, port] of Object.entries({ PORT, METRO_PORT, PREVIEW_PORT })) {
+    await assertPortIsFree(variableName, port);
+  }
   await createDatabaseIfMissing(getDatabaseUrl());
 } catch (error) {
   console.error(error.message);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
+import { createApiUser, requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { launchBrowser } from './support/browser.js';
 import { startDevCommand } from './support/devCommand.js';
@@ -28,15 +28,18 @@ async function rateAndReadBalance(page) {
 it('takes two drivers through a handoff after npm run dev', async (testContext) => {
   const browser = await launchBrowser();
   testContext.after(() => browser.close());
-  const urls = await startDevCommand(testContext);
+  const urls = await startDevCommand();
   const { mapCenter } = await requireSuccess(sendRequest(urls.apiUrl, 'GET', '/config'));
   const spot = offsetPosition(mapCenter, SPOT_DISTANCE_METERS, 90);
-  const leaver = await signIn(browser, { ...urls, displayName: 'Demo Leaver', position: spot });
-  const seeker = await signIn(browser, {
-    ...urls,
-    displayName: 'Demo Seeker',
-    position: offsetPosition(spot, 300, 90),
-  });
+  const leaverUser = await createApiUser(urls.apiUrl, { login: 'demo-leaver' });
+  const [leaver, seeker] = await Promise.all([
+    openPhone(browser, { ...urls, user: leaverUser, position: spot }),
+    signIn(browser, {
+      ...urls,
+      displayName: 'Demo Seeker',
+      position: offsetPosition(spot, 300, 90),
+    }),
+  ]);
 
   await pressControl(leaver, "I'm leaving");
   await pressControl(leaver, 'Offer my spot');

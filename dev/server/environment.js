@@ -1,5 +1,6 @@
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
+import { ConfigError } from '@curbloop/server/config.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/curbloop_dev';
 
@@ -19,7 +20,12 @@ export const DEFAULT_ENVIRONMENT = {
 
 /** `DATABASE_URL` or its default. As in psql, the role defaults to the operating system user. */
 export function getDatabaseUrl() {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const url = URL.parse(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  if (!url?.protocol.startsWith('postgres')) {
+    throw new ConfigError(
+      'DATABASE_URL must have the form postgres://user:password@host:port/name',
+    );
+  }
   url.username ||= process.env.PGUSER ?? userInfo().username;
   return url.href;
 }

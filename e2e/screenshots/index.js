@@ -36,7 +36,13 @@ async function runScene(sceneName, browser, previewUrl) {
       createUser: (testLogin) =>
         createApiUser(server.url, { login: randomUUID(), tutorialDone: true, ...testLogin }),
       openPhone: (options) =>
-        openPhone(browser, { previewUrl, apiUrl: server.url, position: mapCenter, ...options }),
+        openPhone(browser, {
+          previewUrl,
+          apiUrl: server.url,
+          position: mapCenter,
+          deviceScaleFactor: 2,
+          ...options,
+        }),
       async savePhoneScreen(page, name) {
         for (const size of PHONE_SIZES) {
           await setPhoneSize(page, size);

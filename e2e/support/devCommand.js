@@ -1,27 +1,11 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { after } from 'node:test';
 import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
 import { createScratchDatabase } from '@curbloop/dev/server/databases.js';
 import getPort from 'get-port';
+import { createTemporaryDirectory, startService } from './processes.js';
 
-const READY_TEXT = 'Curbloop is running';
-
-function waitUntilReady(devProcess) {
-  return new Promise((resolve, reject) => {
-    let output = '';
-    function appendOutput(chunk) {
-      output += chunk;
-      if (output.includes(READY_TEXT)) resolve();
-    }
-    devProcess.stdout.on('data', appendOutput);
-    devProcess.stderr.on('data', appendOutput);
-    devProcess.on('close', (code) =>
-      reject(new Error(`npm run dev exited with ${code}:\n${output}`)),
-    );
-  });
+export async function findFreeDevPorts() {
+  return { PORT: await getPort(), METRO_PORT: await getPort(), PREVIEW_PORT: await getPort() };
 }
 
 /** Metro builds the bundle on its first request, which can outlast a page's navigation timeout. */
@@ -33,36 +17,27 @@ async function buildPreviewBundle(previewUrl) {
   await requireSuccess(sendRequest(previewUrl, 'GET', bundlePath));
 }
 
-/** Runs `npm run dev` on free ports and a scratch database until the test ends. */
-export async function startDevCommand(testContext) {
+/** Runs `npm run dev` on free ports and a scratch database until the current test ends. */
+export async function startDevCommand() {
+  const ports = await findFreeDevPorts();
+  const previewUrl = `http://localhost:${ports.PREVIEW_PORT}`;
   const database = await createScratchDatabase();
-  const settings = {
-    DATABASE_URL: database.url,
-    DATA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'curbloop-')),
-    PORT: await getPort(),
-    METRO_PORT: await getPort(),
-    PREVIEW_PORT: await getPort(),
-    // Without this, `expo start` downloads React Native DevTools, even with EXPO_OFFLINE.
-    EXPO_UNSTABLE_HEADLESS: '1',
-  };
-  const devProcess = spawn('npm', ['run', 'dev'], {
-    cwd: path.join(import.meta.dirname, '../..'),
-    env: { ...process.env, ...settings },
-    stdio: ['ignore', 'pipe', 'pipe'],
-    detached: true,
-  });
-  const closeEvent = once(devProcess, 'close');
-
-  testContext.after(async () => {
-    // A negative id signals the whole process group, as Ctrl-C does.
-    if (devProcess.exitCode === null) process.kill(-devProcess.pid, 'SIGINT');
-    await closeEvent;
-    await database.drop();
-    await rm(settings.DATA_DIRECTORY, { recursive: true });
-  });
-
-  await waitUntilReady(devProcess);
-  const previewUrl = `http://localhost:${settings.PREVIEW_PORT}`;
-  await buildPreviewBundle(previewUrl);
-  return { apiUrl: `http://localhost:${settings.PORT}`, previewUrl };
+  try {
+    const service = await startService('npm', ['run', 'dev'], {
+      readyUrl: `${previewUrl}/status`,
+      env: {
+        ...ports,
+        DATABASE_URL: database.url,
+        DATA_DIRECTORY: await createTemporaryDirectory(),
+      },
+    });
+    await Promise.all([
+      buildPreviewBundle(previewUrl),
+      service.waitForOutput('Curbloop is running'),
+    ]);
+  } finally {
+    // Hooks run in order of registration, so the servers stop before their database is dropped.
+    after(() => database.drop());
+  }
+  return { apiUrl: `http://localhost:${ports.PORT}`, previewUrl };
 }

@@ -16,9 +16,12 @@ export async function setPhoneSize(page, { width, height, insets }) {
  * @param {object} [options.user] A result of `createApiUser`, who is then signed in.
  * @param {string} [options.permission] The simulated location permission.
  */
-export async function openPhone(browser, { previewUrl, apiUrl, user, position, permission }) {
+export async function openPhone(
+  browser,
+  { previewUrl, apiUrl, user, position, permission, deviceScaleFactor },
+) {
   const context = await browser.newContext({
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     locale: 'en-US',
     timezoneId: 'America/New_York',
   });
@@ -30,7 +33,11 @@ export async function openPhone(browser, { previewUrl, apiUrl, user, position, p
         localStorage.setItem('tokens', JSON.stringify(tokens));
     },
     {
-      previewOptions: { apiUrl, hasControls: false, initialLocation: { position, permission } },
+      previewOptions: {
+        apiUrl,
+        hasControls: false,
+        initialLocation: { position, permission, deviceScaleFactor },
+      },
       tokens: user && { accessToken, refreshToken },
     },
   );

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { after } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { isUrlReady } from '@curbloop/dev/apiClient.js';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -39,7 +40,7 @@ export async function installProductionCopy(workspace) {
   return directory;
 }
 
-/** Starts a server, waits until `readyUrl` answers, and stops it after the current file or test. */
+/** Starts a server, waits for a 2xx from `readyUrl`, and stops it after the current file or test. */
 export async function startService(
   command,
   commandArguments,
@@ -55,15 +56,24 @@ export async function startService(
   child.stdout.on('data', (chunk) => (output += chunk));
   child.stderr.on('data', (chunk) => (output += chunk));
 
-  while (!(await fetch(readyUrl).catch(() => null))) {
-    if (child.exitCode !== null)
-      throw new Error(`${command} exited with ${child.exitCode}: ${output}`);
-    await setTimeout(POLL_INTERVAL_MS);
-  }
   after(async () => {
     // The negative id signals the process group, which includes the child that npm starts.
-    process.kill(-child.pid, 'SIGTERM');
+    if (child.exitCode === null) process.kill(-child.pid, 'SIGTERM');
     await closeEvent;
   });
-  return { getOutput: () => output };
+
+  async function waitUntil(predicate) {
+    while (!(await predicate())) {
+      if (child.exitCode !== null) {
+        throw new Error(`${command} exited with ${child.exitCode}: ${output}`);
+      }
+      await setTimeout(POLL_INTERVAL_MS);
+    }
+  }
+
+  await waitUntil(() => isUrlReady(readyUrl));
+  return {
+    getOutput: () => output,
+    waitForOutput: (text) => waitUntil(() => output.includes(text)),
+  };
 }
