@@ -7,6 +7,7 @@ import {
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { pressOfferPin } from '../../support/offers.js';
 import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { saveQueryStates } from '../../support/queryStates.js';
 
 const NOTE = 'Outside the pharmacy, behind the white van';
 const LONG_NAMED_VEHICLE = {
@@ -56,14 +57,29 @@ async function captureSeeker(scene) {
   await pressControl(page, 'Save vehicle');
   await savePhoneScreen(page, 'detail-page');
 
+  const stalledRoute = new Promise((resolve) => page.route('**/accept', resolve, { times: 1 }));
   await pressControl(page, 'Accept');
+  await savePhoneScreen(page, 'accept-loading');
+  await (await stalledRoute).continue();
   await waitForText(page, NOTE);
   await savePhoneScreen(page, 'seeker-handoff');
   await movePhone(page, spot);
   await postOfferAction(leaver, offer, 'messages', { code: 'leaving' });
   await waitForText(page, 'Spot is gone');
   await savePhoneScreen(page, 'seeker-arrived');
+  await page.route('**/spot-gone', (route) => route.abort());
+  await pressControl(page, 'Spot is gone');
+  await waitForText(page, "can't reach Curbloop");
+  await savePhoneScreen(page, 'seeker-error');
+  await page.unroute('**/spot-gone');
+  await page.getByText("can't reach Curbloop").waitFor({ state: 'detached' });
+  await pressControl(page, 'Spot is gone');
+  await savePhoneScreen(page, 'seeker-spot-gone');
+  await pressControl(page, 'Cancel');
+  await savePhoneScreen(page, 'seeker-cancel');
+  await pressControl(page, 'Keep handoff');
   await pressControl(page, 'Complete');
+  await pressControl(page, 'Yes, I got the spot');
   await pressControl(page, '5 stars', 'radio');
   await savePhoneScreen(page, 'rating');
   await page.close();
@@ -75,7 +91,12 @@ async function captureLeaver({ mapCenter, createUser, openPhone, savePhoneScreen
   await addTestVehicle(seeker, LONG_NAMED_VEHICLE);
   const page = await openPhone({ user: leaver, position: offsetPosition(mapCenter, 60, 0) });
 
-  await pressControl(page, "I'm leaving");
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'create',
+    urlPattern: '**/vehicles',
+    openScreen: () => pressControl(page, "I'm leaving"),
+  });
+  await waitForText(page, 'Offer my spot');
   await savePhoneScreen(page, 'create');
   await pressControl(page, 'Another vehicle', 'radio');
   await page.getByLabel('Note (optional)').fill(NOTE);
@@ -98,6 +119,11 @@ async function captureLeaver({ mapCenter, createUser, openPhone, savePhoneScreen
   await savePhoneScreen(page, 'leaver-offline');
   await setAirplaneMode(page, false);
 
+  await postOfferAction(seeker, offer, 'spot-gone', {
+    position: { lat: offer.lat, lng: offer.lng },
+  });
+  await waitForText(page, 'says the spot is gone');
+  await savePhoneScreen(page, 'leaver-spot-gone');
   await postOfferAction(seeker, offer, 'cancel');
   await waitForText(page, 'Offer again');
   await savePhoneScreen(page, 'cancelled');
@@ -108,12 +134,12 @@ async function captureProfileLists({ mapCenter, createUser, openPhone, savePhone
   const user = await createUser();
   const page = await openPhone({ user });
   await pressControl(page, 'Profile', 'tab');
-  await page.route('**/vehicles', (route) => route.abort());
-  await pressControl(page, 'Vehicles');
-  await waitForText(page, "Couldn't load this");
-  await savePhoneScreen(page, 'vehicles-error');
-  await page.unrouteAll();
-  await pressControl(page, 'Retry');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'vehicles',
+    urlPattern: '**/vehicles',
+    openScreen: () => pressControl(page, 'Vehicles'),
+  });
+  await waitForText(page, 'No vehicles yet');
   await savePhoneScreen(page, 'vehicles-empty');
   await addTestVehicle(user);
   await addTestVehicle(user, LONG_NAMED_VEHICLE);

@@ -1,6 +1,6 @@
 import { ESCROW_POINTS } from '@curbloop/domain/offers/limits.js';
 import { formatAge, formatTime } from '../../utils/format.js';
-import { MESSAGE_LABELS } from '../../utils/offers/labels.js';
+import { MESSAGE_LABELS } from '../../utils/offers/messages.js';
 import { Notice } from '../feedback/Notice.js';
 
 /** The most urgent thing that the other party has said or asked, if any. */

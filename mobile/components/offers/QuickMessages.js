@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme.js';
-import { MESSAGE_LABELS } from '../../utils/offers/labels.js';
+import { MESSAGE_LABELS } from '../../utils/offers/messages.js';
 import { Chip } from '../controls/Chip.js';
 
 const QUICK_MESSAGE_CODES = ['on_way', 'here', 'leaving'];

@@ -2,16 +2,20 @@ import { ESCROW_POINTS } from '@curbloop/domain/offers/limits.js';
 import { useMutation } from '@tanstack/react-query';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { useDialog } from '../../context/DialogContext.js';
+import { formatTime } from '../../utils/format.js';
 import { useSpeedCheck } from '../location/useSpeedCheck.js';
 import { useOfferMutation } from './useOffers.js';
 import { useRecentFix } from './useRecentFix.js';
 
-function describeCancellationCost({ role, status }) {
+function describeCancellationCost({ role, status, spotGoneAt, expiresAt }) {
+  if (role === 'seeker' && spotGoneAt) {
+    return `Cancelling costs you ${ESCROW_POINTS} points. Leave the handoff open and you get them back by ${formatTime(expiresAt)}, even if you drive on.`;
+  }
   if (role === 'seeker') {
     return `Cancelling costs you ${ESCROW_POINTS} points. They go to the driver who is waiting for you.`;
   }
   if (status === 'open') return 'Your spot will come off the map.';
-  return `A driver is on the way. They will get their ${ESCROW_POINTS} points back.`;
+  return `The other driver will get their ${ESCROW_POINTS} points back.`;
 }
 
 export function useCancelOffer(offer) {
@@ -38,8 +42,21 @@ export function useCompleteOffer(offer) {
   const getRecentFix = useRecentFix();
   const path = `/offers/${offer.id}/complete`;
 
+  async function completeIfConfirmed(httpClient, reasonText) {
+    const distanceConfirmed = await showDialog({
+      icon: 'location-outline',
+      title: 'Did you get the spot?',
+      message: `${reasonText} If you confirm, your ${ESCROW_POINTS} points go to the other driver.`,
+      confirmLabel: 'Yes, I got the spot',
+      cancelLabel: 'Not yet',
+    });
+    return distanceConfirmed ? httpClient.post(path, { distanceConfirmed }) : null;
+  }
+
   return useOfferMutation(async (httpClient) => {
     const isSeeker = offer.role === 'seeker';
+    if (isSeeker && offer.spotGoneAt)
+      return completeIfConfirmed(httpClient, 'You said the spot was gone.');
     try {
       return await httpClient.post(path, { position: isSeeker ? getRecentFix() : null }, {});
     } catch (error) {
@@ -47,15 +64,7 @@ export function useCompleteOffer(offer) {
     }
     // For the leaver, the server has asked the seeker, which the refetched offer shows.
     if (!isSeeker) return null;
-
-    const distanceConfirmed = await showDialog({
-      icon: 'location-outline',
-      title: 'Did you get the spot?',
-      message: `Your phone doesn't place you at the spot. If you confirm, your ${ESCROW_POINTS} points go to the other driver.`,
-      confirmLabel: 'Yes, I got the spot',
-      cancelLabel: 'Not yet',
-    });
-    return distanceConfirmed ? httpClient.post(path, { distanceConfirmed }) : null;
+    return completeIfConfirmed(httpClient, "Your phone doesn't place you at the spot.");
   });
 }
 

@@ -15,7 +15,8 @@ export function usePositionSharing() {
   const { activeOffer } = useActiveOffer();
   const { fix } = usePosition();
   const getRecentFix = useRecentFix();
-  const isSharing = activeOffer?.role === 'seeker' && fix !== null;
+  // After "Spot is gone", updates would show the leaver where the seeker parks instead.
+  const isSharing = activeOffer?.role === 'seeker' && !activeOffer.spotGoneAt && fix !== null;
   const hasArrived = isSharing && isAtSpot(fix, activeOffer);
 
   // A failed update is not shown, because the next one replaces it.

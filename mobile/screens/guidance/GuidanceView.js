@@ -4,24 +4,33 @@ import { formatCoordinates } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
-import { Linking, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Linking, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/controls/Button.js';
 import { TripSummary } from '../../components/guidance/TripSummary.js';
 import { TurnBanner } from '../../components/guidance/TurnBanner.js';
+import { BottomPanel } from '../../components/layout/BottomPanel.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useGuidance } from '../../hooks/guidance/useGuidance.js';
 import { useSpokenGuidance } from '../../hooks/guidance/useSpokenGuidance.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
-import { colors, spacing } from '../../theme.js';
+import { colors } from '../../theme.js';
 import { getBannerContent } from '../../utils/guidance/bannerContent.js';
 import { createMapsUrl } from '../../utils/guidance/mapsUrl.js';
 import { GuidanceMap } from './GuidanceMap.js';
 import { GuidanceNotice } from './GuidanceNotice.js';
 
-function Trip({ destination, title, mode, announcement, onFix, onArrive, onRestart, children }) {
-  const insets = useSafeAreaInsets();
+function Trip({
+  destination,
+  title,
+  mode,
+  announcement,
+  onFix,
+  onArrive,
+  onRestart,
+  footer,
+  children,
+}) {
   const nowMs = useServerTime(MINUTE_MS);
   const { permission, fix } = usePosition();
   const { progress, isRouteFailing } = useGuidance({ destination, mode, fix });
@@ -51,11 +60,7 @@ function Trip({ destination, title, mode, announcement, onFix, onArrive, onResta
         isMuted={isMuted}
         onToggleMute={toggleMute}
       />
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.panel}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.medium }]}
-      >
+      <BottomPanel footer={footer}>
         {!hasArrived && (
           <>
             <TripSummary
@@ -76,7 +81,7 @@ function Trip({ destination, title, mode, announcement, onFix, onArrive, onResta
           />
         )}
         {children}
-      </ScrollView>
+      </BottomPanel>
     </View>
   );
 }
@@ -88,6 +93,7 @@ function Trip({ destination, title, mode, announcement, onFix, onArrive, onResta
  * @param {string | null} [props.announcement] Spoken once when it appears, unless muted.
  * @param {() => void} [props.onArrive] Called once for each trip.
  * @param {React.ReactNode} [props.children] The bottom panel's content, shown in every state.
+ * @param {React.ReactNode} [props.footer] The part of the bottom panel that does not scroll.
  */
 export function GuidanceView({ mode = 'drive', ...tripProps }) {
   const [restartCount, setRestartCount] = useState(0);
@@ -104,11 +110,4 @@ export function GuidanceView({ mode = 'drive', ...tripProps }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.card },
-  panel: {
-    flexGrow: 0,
-    maxHeight: '60%',
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.hairline,
-  },
-  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.medium },
 });

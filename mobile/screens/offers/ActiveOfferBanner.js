@@ -12,11 +12,12 @@ export function ActiveOfferBanner() {
   const { activeOffer: offer } = useActiveOffer();
   if (!offer) return null;
 
+  const seekerStatus = offer.spotGoneAt ? 'Waiting for your refund' : 'A driver is waiting';
   const subject = offer.status === 'open' ? 'Your offer' : 'Your handoff';
   return (
     <Banner
       icon="swap-horizontal-outline"
-      title={offer.role === 'seeker' ? 'A driver is waiting' : describeLeaverStatus(offer, nowMs)}
+      title={offer.role === 'seeker' ? seekerStatus : describeLeaverStatus(offer, nowMs)}
       message={`${subject} ends in ${formatDuration(toEpochMs(offer.expiresAt) - nowMs)}`}
       actionLabel="Return"
       onAction={() => navigation.navigate('Offer', { offerId: offer.id })}

@@ -1,16 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
+import { BottomPanel } from '../../components/layout/BottomPanel.js';
 import { ApproachMap } from '../../components/offers/ApproachMap.js';
-import { colors, spacing } from '../../theme.js';
 import { describeLeaverStatus } from '../../utils/offers/labels.js';
+import { HandoffActions } from './HandoffActions.js';
 import { HandoffPanel } from './HandoffPanel.js';
 import { OfferStatusPanel } from './OfferStatusPanel.js';
 
 /** The leaver's screen from posting an offer until it ends. */
 export function LeaverView({ offer, nowMs }) {
-  const insets = useSafeAreaInsets();
+  const isAccepted = offer.status === 'accepted';
   // A sleeping phone receives no events, so the leaver would miss the acceptance.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -19,33 +19,21 @@ export function LeaverView({ offer, nowMs }) {
       <View style={styles.map}>
         <ApproachMap offer={offer} />
       </View>
-      <ScrollView
-        style={styles.panel}
-        contentContainerStyle={[
-          styles.panelContent,
-          { paddingBottom: insets.bottom + spacing.medium },
-        ]}
-      >
+      <BottomPanel footer={isAccepted && <HandoffActions offer={offer} />}>
         <AppText role="heading" aria-live="polite" variant="title">
           {describeLeaverStatus(offer, nowMs)}
         </AppText>
-        {offer.status === 'open' ? (
-          <OfferStatusPanel offer={offer} nowMs={nowMs} />
-        ) : (
+        {isAccepted ? (
           <HandoffPanel offer={offer} nowMs={nowMs} />
+        ) : (
+          <OfferStatusPanel offer={offer} nowMs={nowMs} />
         )}
-      </ScrollView>
+      </BottomPanel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.card },
-  map: { flex: 1, minHeight: 140 },
-  panel: { flexGrow: 0 },
-  panelContent: {
-    gap: spacing.medium,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.large,
-  },
+  screen: { flex: 1 },
+  map: { flex: 1 },
 });

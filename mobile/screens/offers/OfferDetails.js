@@ -28,10 +28,7 @@ export function OfferDetails({ offer }) {
 
   return (
     <>
-      <VehicleSummary
-        vehicle={offer.vehicle}
-        caption={`Leaving ${describeLeaveTime(offer, nowMs)}`}
-      />
+      <VehicleSummary vehicle={offer.vehicle} caption={describeLeaveTime(offer, nowMs)} />
       <Rows>
         {fix && (
           <DetailRow

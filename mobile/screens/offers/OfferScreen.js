@@ -7,12 +7,11 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { useOfferQuery } from '../../hooks/offers/useOffers.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatDuration } from '../../utils/format.js';
-import { GuidanceView } from '../guidance/GuidanceView.js';
 import { NextOption } from '../parking/NextOption.js';
-import { HandoffPanel } from './HandoffPanel.js';
 import { LeaverView } from './LeaverView.js';
 import { OfferDetailPage } from './OfferDetailPage.js';
 import { OfferOutcome } from './OfferOutcome.js';
+import { SeekerView } from './SeekerView.js';
 import { UnavailableOffer } from './UnavailableOffer.js';
 
 function getScreenTitle(offer, nowMs) {
@@ -36,11 +35,7 @@ function PartyView({ offer, nowMs }) {
     );
   }
   if (offer.role === 'leaver') return <LeaverView offer={offer} nowMs={nowMs} />;
-  return (
-    <GuidanceView destination={spot} title="Your spot">
-      <HandoffPanel offer={offer} nowMs={nowMs} />
-    </GuidanceView>
-  );
+  return <SeekerView offer={offer} spot={spot} nowMs={nowMs} />;
 }
 
 /** A driver who chose the offer in Find parking has a `trip`, which continues with its next option. */

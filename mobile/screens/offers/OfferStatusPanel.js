@@ -20,10 +20,7 @@ export function OfferStatusPanel({ offer, nowMs }) {
         Keep Curbloop open to see when someone accepts. A handoff earns you {COMPLETION_POINTS}{' '}
         points.
       </AppText>
-      <VehicleSummary
-        vehicle={offer.vehicle}
-        caption={`Leaving ${describeLeaveTime(offer, nowMs)}`}
-      />
+      <VehicleSummary vehicle={offer.vehicle} caption={describeLeaveTime(offer, nowMs)} />
       {offer.note !== '' && <AppText variant="secondary">“{offer.note}”</AppText>}
       <DetailRow
         icon="hourglass-outline"

@@ -2,20 +2,14 @@ import { MAX_SEEKER_POSITION_AGE_MS } from '@curbloop/domain/offers/limits.js';
 import { SECOND_MS, toEpochMs } from '@curbloop/domain/time.js';
 import { formatAge, formatDuration } from '../format.js';
 
-export const MESSAGE_LABELS = {
-  on_way: 'On my way',
-  here: 'Here',
-  leaving: 'Leaving now',
-  cancel: 'Please cancel',
-};
-
-/** "now" or "in 5 min". */
+/** "Leaving now" or "Leaving in 5 min". */
 export function describeLeaveTime(offer, nowMs) {
   const remainingMs = toEpochMs(offer.leaveAt) - nowMs;
   const isLeavingEarly = offer.messages?.some(
     ({ senderId, code }) => senderId === offer.leaverId && code === 'leaving',
   );
-  return remainingMs > 0 && !isLeavingEarly ? `in ${formatDuration(remainingMs)}` : 'now';
+  if (remainingMs <= 0 || isLeavingEarly) return 'Leaving now';
+  return `Leaving in ${formatDuration(remainingMs)}`;
 }
 
 /** The state of an open or accepted offer, for its leaver. */

@@ -1,0 +1,76 @@
+import { isAtSpot } from '@curbloop/domain/offers/handoff.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button.js';
+import { usePosition } from '../../context/PositionContext.js';
+import { useToast } from '../../context/ToastContext.js';
+import {
+  useCancelOffer,
+  useCompleteOffer,
+  useReportSpotGone,
+} from '../../hooks/offers/useHandoffActions.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { spacing } from '../../theme.js';
+import { getErrorMessage } from '../../utils/errorMessages/index.js';
+
+/** The buttons that end an accepted offer, for either party. */
+export function HandoffActions({ offer }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const { fix } = usePosition();
+  const completeOffer = useCompleteOffer(offer);
+  const cancelOffer = useCancelOffer(offer);
+  const reportSpotGone = useReportSpotGone(offer);
+  const isSeeker = offer.role === 'seeker';
+  const isSpotGone = offer.spotGoneAt !== null;
+  const canReportSpotGone = isSeeker && !isSpotGone && fix !== null && isAtSpot(fix, offer);
+
+  function showError(error) {
+    showToast(getErrorMessage(error), { isError: true });
+  }
+
+  function getButtonProps(mutation) {
+    return {
+      disabled: !isOnline,
+      isLoading: mutation.isPending,
+      onPress: () => mutation.mutate(undefined, { onError: showError }),
+    };
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button {...getButtonProps(cancelOffer)} label="Cancel" variant="destructive" />
+      {canReportSpotGone && (
+        <Button
+          {...getButtonProps(reportSpotGone)}
+          label="Spot is gone"
+          variant="secondary"
+          style={styles.wideButton}
+        />
+      )}
+      {(isSeeker || !isSpotGone) && (
+        <Button
+          {...getButtonProps(completeOffer)}
+          label="Complete"
+          variant={isSpotGone ? 'secondary' : 'primary'}
+          style={styles.wideButton}
+        />
+      )}
+      {isSeeker && isSpotGone && (
+        <Button
+          label="Find another spot"
+          icon="search-outline"
+          onPress={() => navigation.popTo('FindParking', {}, { merge: true })}
+          style={styles.fullRowButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.small },
+  wideButton: { flexGrow: 1 },
+  fullRowButton: { width: '100%' },
+});
