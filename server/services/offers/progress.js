@@ -41,10 +41,16 @@ function createSeekerProgress(route, updatedAt) {
   return { etaSeconds, isEstimate, hasArrived, isNearby, approachPolyline, updatedAt };
 }
 
+/** A stored time after `now` means that the clock was set back, not that its update is newer. */
+function hasNewerProgress({ seekerProgress }, receivedAt, now) {
+  if (!seekerProgress) return false;
+  const storedAt = new Date(seekerProgress.updatedAt);
+  return storedAt > receivedAt && storedAt <= now;
+}
+
 async function saveSeekerProgress(transaction, offer, seekerProgress) {
   const { hasArrived, updatedAt } = seekerProgress;
-  const isSuperseded = offer.seekerProgress && new Date(offer.seekerProgress.updatedAt) > updatedAt;
-  if (isSuperseded) return;
+  if (hasNewerProgress(offer, updatedAt, transaction.clock.now())) return;
 
   const isFirstArrival = hasArrived && !offer.arrivedAt;
   const arrivedAt = isFirstArrival ? updatedAt : offer.arrivedAt;

@@ -53,6 +53,16 @@ describe('PUT /offers/:id/position', () => {
     assert.deepEqual(await change, { topic: 'offers', id: offer.id });
   });
 
+  it('replaces an arrival after the clock is set back', async () => {
+    const { offer, leaver, seeker, spot } = await createAcceptedOffer();
+    await putSeekerPosition(seeker, offer, spot);
+    await advanceClock(-MINUTE_MS);
+
+    await putSeekerPosition(seeker, offer, offsetPosition(spot, 900, 0));
+
+    assert.equal((await getOffer(leaver, offer)).seekerProgress.hasArrived, false);
+  });
+
   it('refuses the leaver, who could otherwise fake an arrival', async () => {
     const { offer, leaver, spot } = await createAcceptedOffer();
 
