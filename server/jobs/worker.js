@@ -4,7 +4,7 @@ import { Logger, runTaskList } from 'graphile-worker';
 import { enqueueJob, recordWorkerHeartbeat, recoverAbandonedJobs } from '../services/jobQueue.js';
 import { tasks } from './index.js';
 
-const JOB_CONCURRENCY = 4;
+export const JOB_CONCURRENCY = 4;
 // One connection listens, and the others lock and complete jobs. Tasks use the request pool.
 const QUEUE_POOL_SIZE = 3;
 const HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;

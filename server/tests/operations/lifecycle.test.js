@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { describe, it } from 'node:test';
+import { sendRequest } from '@curbloop/dev/apiClient.js';
+import { JOB_CONCURRENCY } from '../../jobs/worker.js';
+import { createUniquePosition } from '../support/fixtures.js';
+import { startDatabaseProxy } from '../support/operations/databaseProxy.js';
+import { lockTable, startBlockedJobs, TEST_TASK } from '../support/operations/locks.js';
+import {
+  sendAsUser,
+  spawnServerProcess,
+  startServerProcess,
+} from '../support/operations/serverProcess.js';
+import { createTestUser, startTestServer } from '../support/testServer.js';
+
+const COMPLETED_JOB_PATTERN = new RegExp(`Completed task .*${TEST_TASK}`, 'g');
+
+const { context } = await startTestServer();
+
+async function startServerForTest(testContext, settings) {
+  const server = await startServerProcess(settings);
+  testContext.after(() => server.kill());
+  return server;
+}
+
+async function startShutdown(server) {
+  server.sendSignal('SIGTERM');
+  await server.waitForOutput('shutting down');
+}
+
+async function startBlockedRequest(testContext, server) {
+  const lock = await lockTable(testContext, 'reports');
+  const response = sendAsUser(server, await createTestUser(), 'POST', '/reports', {
+    body: { ...createUniquePosition(), type: 'empty' },
+  });
+  await lock.waitForBlockedStatements(1);
+  return { lock, response };
+}
+
+/** A WebSocket that, like a phone without a signal, does not answer a close frame. */
+async function openUnresponsiveSocket(testContext, server) {
+  const headers = {
+    connection: 'Upgrade',
+    upgrade: 'websocket',
+    'sec-websocket-version': 13,
+    'sec-websocket-key': Buffer.alloc(16).toString('base64'),
+  };
+  const upgrade = request(`${server.url}/socket.io/?EIO=4&transport=websocket`, { headers }).end();
+  const [, socket] = await once(upgrade, 'upgrade');
+  testContext.after(() => socket.destroy());
+}
+
+describe('startup', () => {
+  it('reports an unreachable database in one line', async () => {
+    const proxy = await startDatabaseProxy(context.config.databaseUrl);
+    proxy.refuseConnections();
+    const { host } = new URL(proxy.url);
+
+    const server = spawnServerProcess({ DATABASE_URL: proxy.url });
+
+    assert.equal(await server.waitForExitCode(), 1);
+    assert.equal(
+      server.getOutput(),
+      `DATABASE_URL: cannot connect to PostgreSQL at ${host} (connect ECONNREFUSED ${host})\n`,
+    );
+  });
+});
+
+describe('SIGTERM', () => {
+  it('answers a running request', async (testContext) => {
+    const server = await startServerForTest(testContext);
+    const { lock, response } = await startBlockedRequest(testContext, server);
+
+    await startShutdown(server);
+    await lock.release();
+
+    assert.equal((await response).status, 201);
+    assert.equal(await server.waitForExitCode(), 0);
+  });
+
+  it('finishes the running jobs', async (testContext) => {
+    const server = await startServerForTest(testContext, { LOG_LEVEL: 'debug' });
+    const lock = await startBlockedJobs(testContext);
+
+    await startShutdown(server);
+    await lock.release();
+
+    assert.equal(await server.waitForExitCode(), 0);
+    assert.equal(server.getOutput().match(COMPLETED_JOB_PATTERN)?.length, JOB_CONCURRENCY);
+  });
+
+  it('waits for neither an idle connection nor an unresponsive phone', async (testContext) => {
+    const server = await startServerForTest(testContext, { SHUTDOWN_TIMEOUT_MS: 20_000 });
+    await sendRequest(server.url, 'GET', '/health');
+    await openUnresponsiveSocket(testContext, server);
+
+    await startShutdown(server);
+
+    assert.equal(await server.waitForExitCode(), 0);
+  });
+
+  it('abandons a request at SHUTDOWN_TIMEOUT_MS and exits with 1', async (testContext) => {
+    const server = await startServerForTest(testContext, { SHUTDOWN_TIMEOUT_MS: 1 });
+    const { response } = await startBlockedRequest(testContext, server);
+
+    server.sendSignal('SIGTERM');
+
+    await assert.rejects(response);
+    assert.equal(await server.waitForExitCode(), 1);
+  });
+});
