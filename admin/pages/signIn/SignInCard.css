@@ -18,3 +18,13 @@
 .sign-in-page .state-message {
   padding: 16px 0 0;
 }
+.sign-in-page .account-id {
+  display: block;
+  margin-top: 8px;
+  padding: 10px 12px;
+  border-radius: var(--inner-radius);
+  color: var(--title);
+  background: var(--primary-faint);
+  overflow-wrap: anywhere;
+  user-select: all;
+}

@@ -19,6 +19,12 @@ function AccessRefusal({ user }) {
       title="This site is for Curbloop staff"
       message={`You're signed in as ${user.displayName}, and that account ${cause}.`}
     >
+      {!user.isSuspended && (
+        <p className="secondary-text">
+          Joining the team? Send this ID to whoever runs Curbloop.
+          <code className="account-id">{user.authSubject}</code>
+        </p>
+      )}
       <Button onClick={signOut}>Sign out</Button>
     </StateMessage>
   );
