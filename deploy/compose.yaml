@@ -23,7 +23,13 @@ services:
       dockerfile: deploy/Dockerfile
     restart: unless-stopped
     logging: *logging
+    init: true
+    # Longer than SHUTDOWN_TIMEOUT_MS.
     stop_grace_period: 40s
+    healthcheck:
+      test: node -e "fetch('http://127.0.0.1:3000/health').then(({ ok }) => process.exit(Number(!ok)))"
+      interval: 10s
+      start_period: 60s
     deploy:
       replicas: 2
     environment:
@@ -41,6 +47,11 @@ services:
       MAP_CENTER: ${MAP_CENTER:?is not set}
       SWITCH_OFFERS_ENABLED: ${SWITCH_OFFERS_ENABLED:-}
       HOST_COMMISSION_PERCENT: ${HOST_COMMISSION_PERCENT:-}
+      DATABASE_POOL_SIZE: ${DATABASE_POOL_SIZE:-}
+      DATABASE_TIMEOUT_MS: ${DATABASE_TIMEOUT_MS:-}
+      READS_PER_MINUTE: ${READS_PER_MINUTE:-}
+      WRITES_PER_MINUTE: ${WRITES_PER_MINUTE:-}
+      LOG_LEVEL: ${LOG_LEVEL:-}
     volumes:
       - app_data:/data
     depends_on: &after_postgres
@@ -57,6 +68,8 @@ services:
       KC_DB_URL: jdbc:postgresql://postgres/keycloak
       KC_DB_USERNAME: keycloak
       KC_DB_PASSWORD: ${KEYCLOAK_DATABASE_PASSWORD:?is not set}
+      # The default, 100, is every connection that PostgreSQL allows.
+      KC_DB_POOL_MAX_SIZE: '20'
       KC_HOSTNAME: https://${DOMAIN}
       KC_HTTP_ENABLED: 'true'
       KC_PROXY_HEADERS: xforwarded
