@@ -24,6 +24,14 @@ describe('sign-in', () => {
     assert.equal(adminPage.url(), pageUrl);
   });
 
+  it('shows a user who is not an admin the id that grant-admin takes', async (testContext) => {
+    const user = await createUser({ login: 'new-colleague' });
+
+    const userPage = await openOtherPage(testContext, siteUrl, user);
+
+    assert.equal(await userPage.getByRole('code').innerText(), 'test-login:new-colleague');
+  });
+
   it('refuses a callback that this tab did not start', async () => {
     await page.goto(`${siteUrl}/sign-in?code=old&state=old`);
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
+import { text as readText } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
 import { JOB_CONCURRENCY } from '../../jobs/worker.js';
@@ -36,6 +38,15 @@ async function startBlockedRequest(testContext, server) {
   });
   await lock.waitForBlockedStatements(1);
   return { lock, response };
+}
+
+/** Sends a request without its final empty line, and waits until the server has read it. */
+async function sendPartialRequest(server) {
+  const socket = connect(new URL(server.url).port, '127.0.0.1');
+  await once(socket, 'connect');
+  socket.write('GET /health HTTP/1.1\r\nHost: localhost\r\n');
+  await sendRequest(server.url, 'GET', '/health');
+  return socket;
 }
 
 /** A WebSocket that, like a phone without a signal, does not answer a close frame. */
@@ -88,6 +99,16 @@ describe('SIGTERM', () => {
 
     assert.equal(await server.waitForExitCode(), 0);
     assert.equal(server.getOutput().match(COMPLETED_JOB_PATTERN)?.length, JOB_CONCURRENCY);
+  });
+
+  it('tells a proxy not to reuse its connection', async (testContext) => {
+    const server = await startServerForTest(testContext);
+    const socket = await sendPartialRequest(server);
+
+    await startShutdown(server);
+    socket.write('\r\n');
+
+    assert.match(await readText(socket), /^HTTP\/1.1 200 .*Connection: close/s);
   });
 
   it('waits for neither an idle connection nor an unresponsive phone', async (testContext) => {
