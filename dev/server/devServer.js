@@ -12,6 +12,7 @@ import { createAdjustableClock } from './adjustableClock.js';
 import { createDevRouter } from './devRoutes.js';
 import { DEFAULT_ENVIRONMENT } from './environment.js';
 import { createFakePayments } from './payments/fakePayments.js';
+import { PAGES_PATH } from './payments/fakeProcessor.js';
 import {
   AUTHORIZATION_PATH,
   createTestIdentityProvider,
@@ -20,6 +21,7 @@ import {
 } from './testIdentityProvider.js';
 
 const STAND_IN_POOL_SIZE = 4;
+const STAND_IN_PATHS = ['/identity/*path', `${PAGES_PATH}/*path`, '/dev/*path'];
 
 /** A phone reaches this server by its LAN address, so public URLs follow the request's host. */
 function getPublicUrl(request) {
@@ -78,7 +80,8 @@ export async function startDevServer(settings, { adapters, seedData } = {}) {
       ...adapters,
     },
   });
-  devApp.use(identityProvider.router, payments.router);
+  // A request that enters a router and matches nothing waits for the next turn of the event loop.
+  devApp.all(STAND_IN_PATHS, identityProvider.router, payments.router);
   devApp.use('/dev', createDevRouter(app.context, pool));
   app.mountRoutes(devApp);
   app.attachSockets(httpServer);
