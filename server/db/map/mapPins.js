@@ -13,16 +13,27 @@ export function toBoxParameters(bbox) {
   return [first, second];
 }
 
-export async function insertMapPin(
+/** @returns {Promise<{ cell: string }[]>} The pin's cell, and its previous cell if it has moved. */
+export function upsertMapPin(
   db,
   { id, layer, cell, lat, lng, expiresAt, reportType, excludedUserIds, content },
 ) {
-  await db.execute(
-    `INSERT INTO map_pins
-       (id, layer, cell, lat, lng, expires_at, report_type, excluded_user_ids, content)
-     VALUES ($1, $2, $3, $4, $5, coalesce($6, timestamptz 'infinity'), $7, $8, $9)
-     RETURNING ${NOTIFY_CHANGE}`,
-    [id, layer, cell, lat, lng, expiresAt, reportType, excludedUserIds, content],
+  return db.queryRows(
+    {
+      name: 'upsertMapPin',
+      text: `WITH saved AS (
+               INSERT INTO map_pins
+                 (id, layer, cell, lat, lng, expires_at, report_type, excluded_user_ids, content)
+               VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+               ON CONFLICT (id) DO UPDATE
+               SET (cell, lat, lng, expires_at, report_type, excluded_user_ids, content)
+                 = ($3, $4, $5, $6, $7, $8, $9)
+               RETURNING id, cell
+             )
+             SELECT cell, ${NOTIFY_CHANGE}
+             FROM (TABLE saved UNION SELECT id, cell FROM map_pins WHERE id = $1) AS changes`,
+    },
+    [id, layer, cell, lat, lng, expiresAt ?? 'infinity', reportType, excludedUserIds, content],
   );
 }
 

@@ -1,5 +1,5 @@
 import { encodeCell } from '@curbloop/domain/map/cells.js';
-import { deleteMapPin, insertMapPin } from '../../db/map/mapPins.js';
+import { deleteMapPin, upsertMapPin } from '../../db/map/mapPins.js';
 
 // The change's notification evicts the cell too, but can arrive after the writer's next read.
 function evictAfterCommit({ db, mapCache }, cell) {
@@ -28,12 +28,10 @@ export async function saveMapPin(
   { excludedUserIds, isZoneOnly } = {},
 ) {
   const { id, lat, lng, expiresAt } = content;
-  const cell = encodeCell(content);
-  await removeMapPin(transaction, id);
-  await insertMapPin(transaction.db, {
+  const changes = await upsertMapPin(transaction.db, {
     id,
     layer,
-    cell,
+    cell: encodeCell(content),
     lat,
     lng,
     expiresAt,
@@ -41,5 +39,5 @@ export async function saveMapPin(
     excludedUserIds,
     content: isZoneOnly ? null : content,
   });
-  evictAfterCommit(transaction, cell);
+  for (const change of changes) evictAfterCommit(transaction, change.cell);
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
+import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createBboxAround, formatBbox, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
@@ -157,6 +158,17 @@ describe('GET /map with 300 spread and 300 identical positions', () => {
     await advanceClock(10 * MINUTE_MS);
 
     assert.equal(await countWorldPins(user, 'reports'), MAX_DETAILED_CELLS + 1);
+  });
+});
+
+describe('GET /map after an edit', () => {
+  it('drops a moved pin from the cached cell that it left', async () => {
+    const item = await postParkingInfo(user, createUniquePosition());
+    await getMapAround(user, item);
+
+    await requireSuccess(user.patch(`/parking-info/${item.id}`, createUniquePosition()));
+
+    assert.deepEqual((await getMapAround(user, item)).parkingInfo, []);
   });
 });
 
