@@ -13,6 +13,10 @@ import { DEMO_LOGINS } from './server/testLogins.js';
 const HEALTH_POLL_INTERVAL_MS = 500;
 const { PORT = DEFAULT_ENVIRONMENT.PORT, METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
 const rootDirectory = path.join(import.meta.dirname, '..');
+const lanInterface = Object.values(networkInterfaces())
+  .flat()
+  .find(({ family, internal }) => family === 'IPv4' && !internal);
+const lanAddress = lanInterface?.address ?? 'localhost';
 
 function createExpoCommand(name, directory, port) {
   return {
@@ -21,6 +25,7 @@ function createExpoCommand(name, directory, port) {
     cwd: path.join(rootDirectory, directory),
     env: {
       EXPO_PUBLIC_API_PORT: PORT,
+      EXPO_PUBLIC_LAN_ADDRESS: lanAddress,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       // Without this, `expo start` downloads the React Native DevTools app, even with EXPO_OFFLINE.
@@ -52,10 +57,7 @@ async function printAddresses() {
   await waitUntilAvailable(`http://localhost:${PORT}/health`);
   await waitUntilAvailable(`http://localhost:${METRO_PORT}/status`);
   await waitUntilAvailable(`http://localhost:${PREVIEW_PORT}/status`);
-  const lanInterface = Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal);
-  const phoneUrl = `exp://${lanInterface?.address ?? 'localhost'}:${METRO_PORT}`;
+  const phoneUrl = `exp://${lanAddress}:${METRO_PORT}`;
   const logins = DEMO_LOGINS.map(({ login, description }) => `  ${login.padEnd(17)}${description}`);
 
   qrcode.generate(phoneUrl, { small: true });

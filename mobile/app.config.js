@@ -8,7 +8,11 @@ const firebasePlugins =
     ? [
         ['@react-native-firebase/app', { ios: { disableSPM: true } }],
         '@react-native-firebase/crashlytics',
-        ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+        // As frameworks, these two pods cannot import the headers of the precompiled React Native.
+        [
+          'expo-build-properties',
+          { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+        ],
       ]
     : [];
 
@@ -36,7 +40,13 @@ module.exports = {
       monochromeImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundColor: PRIMARY_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Without it, Android 12 and later can delay a parking reminder until the meter has run out.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      'com.google.android.gms.permission.AD_ID',
+    ],
   },
   plugins: [
     [
@@ -66,10 +76,13 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    require.resolve('./plugins/withLocalNotificationsOnly.js'),
     [
       'expo-notifications',
       { icon: require.resolve('./assets/notification-icon.png'), color: PRIMARY_COLOR },
     ],
+    // The text is English, so a right-to-left system language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
     ...firebasePlugins,

@@ -3,8 +3,9 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createDevApp } from './createDevApp.js';
 
-// The API runs on the machine that serves this bundle.
-const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
+// The API runs on the machine that serves this bundle. Only Expo Go is told that machine's address.
+const host = Constants.expoConfig.hostUri ?? process.env.EXPO_PUBLIC_LAN_ADDRESS;
+const { hostname } = new URL(`http://${host}`);
 
 const { DevApp } = createDevApp({
   apiUrl: `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`,
