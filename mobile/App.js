@@ -1,6 +1,7 @@
 import { AdventPro_600SemiBold } from '@expo-google-fonts/advent-pro/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,6 +14,9 @@ import { PositionProvider } from './context/PositionContext.js';
 import { SessionProvider } from './context/SessionContext.js';
 import { ToastProvider } from './context/ToastContext.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
+
+// AppNavigator hides it once there is a screen to show.
+SplashScreen.preventAutoHideAsync();
 
 /** @param {object} props.adapters The members of `deviceAdapters`, and `crashReporter`. */
 export function App({ apiUrl, adapters }) {

@@ -88,5 +88,8 @@ export const tones = {
   neutral: { color: colors.unknown, backgroundColor: colors.input },
 };
 
+/** WCAG asks for 200%. At the 357% that iOS offers, one word of a title is wider than the screen. */
+export const FONT_SCALE_LIMIT = 2;
+
 /** Bars of fixed height limit text scaling to this factor. */
 export const BAR_FONT_SCALE_LIMIT = 1.2;

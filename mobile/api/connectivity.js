@@ -17,6 +17,8 @@ export function watchConnectivity(apiUrl) {
   );
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
+    // iOS reports no network change to a suspended app.
+    if (appState === 'active') NetInfo.refresh();
   });
 
   return function stopWatching() {

@@ -16,6 +16,7 @@ function appendQuery(path, query = {}) {
 export function createHttpClient({ apiUrl, tokenStore }) {
   let tokens = null;
   let pendingRefresh = null;
+  let signOutCount = 0;
   let clockOffsetMs = 0;
   let handleSessionRefused;
   // Repeating a POST that got no answer reuses its key, so that the server applies it once.
@@ -65,18 +66,30 @@ export function createHttpClient({ apiUrl, tokenStore }) {
   }
 
   async function sendRequest(method, path, body, headers) {
+    const initialSignOutCount = signOutCount;
+
+    // A late response must not be cached for the next user, nor be retried with their token.
+    function assertSameSession() {
+      if (signOutCount === initialSignOutCount) return;
+      throw new AppError({
+        code: 'signed_out',
+        message: `the session ended during ${method} ${path}`,
+        status: 401,
+      });
+    }
+
     function sendWithToken(accessToken) {
       return sendPublicRequest(method, path, body, {
         ...headers,
         Authorization: `Bearer ${accessToken}`,
-      });
+      }).finally(assertSameSession);
     }
 
     const accessToken = await getAccessToken();
     try {
       return await sendWithToken(accessToken);
     } catch (error) {
-      if (error.status !== 401) throw error;
+      if (error.status !== 401 || error.code === 'signed_out') throw error;
       return sendWithToken(await getAccessToken(accessToken));
     }
   }
@@ -122,6 +135,7 @@ export function createHttpClient({ apiUrl, tokenStore }) {
     async clearTokens() {
       const previousTokens = tokens;
       tokens = null;
+      signOutCount += 1;
       await tokenStore.clearTokens();
       return previousTokens;
     },

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@curbloop/domain/time.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 
 const STALE_TIME_MS = 10 * SECOND_MS;
 
@@ -39,6 +40,8 @@ export function createPersistOptions() {
   return {
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' }),
     maxAge: Infinity,
+    // A response cached by an earlier version can lack a field that this version reads.
+    buster: Constants.expoConfig.version,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) =>
         Boolean(meta?.isPersisted) && state.data !== undefined,

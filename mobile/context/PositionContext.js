@@ -1,11 +1,13 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAdapters } from './AdaptersContext.js';
+import { useSession } from './SessionContext.js';
 
 const PositionContext = createContext(null);
 
 export function PositionProvider({ children }) {
   const { location } = useAdapters();
+  const isSignedOut = useSession().status === 'signedOut';
   const [permission, setPermission] = useState(null);
   const [fix, setFix] = useState(null);
   const [isInBackground, setIsInBackground] = useState(false);
@@ -24,13 +26,13 @@ export function PositionProvider({ children }) {
   }, [location, isInBackground]);
 
   useEffect(() => {
-    if (!isGranted || isInBackground) return;
-    // The watch is refused while location services are off, which leaves the app without a fix.
+    if (!isGranted || isInBackground || isSignedOut) return;
+    // The watch is refused if the permission was withdrawn after it was read.
     const pendingSubscription = location.watchFixes(setFix).catch(() => setFix(null));
     return () => {
       pendingSubscription.then((subscription) => subscription?.remove());
     };
-  }, [location, isGranted, permission, isInBackground]);
+  }, [location, isGranted, permission, isInBackground, isSignedOut]);
 
   const requestPermission = useCallback(
     async () => setPermission(await location.requestPermission()),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { startLiveUpdates } from '../api/eventSocket.js';
+import { SIGN_IN_REQUEST_KEY } from '../api/signIn.js';
 import { useAdapters } from './AdaptersContext.js';
 import { useEventSocket, useHttpClient } from './ApiContext.js';
 
@@ -24,7 +25,17 @@ export function SessionProvider({ children }) {
     await httpClient.sendPublicRequest('DELETE', '/auth/session', { refreshToken }).catch(() => {});
   }, [httpClient]);
 
+  const eraseUserData = useCallback(async () => {
+    queryClient.removeQueries({ predicate: (query) => query.queryKey[0] !== 'config' });
+    localNotifications.clearAll();
+    clearPhotoCache();
+    const keys = await AsyncStorage.getAllKeys();
+    const userKeys = keys.filter((key) => key !== SIGN_IN_REQUEST_KEY);
+    await Promise.all(userKeys.map((key) => AsyncStorage.removeItem(key)));
+  }, [queryClient, localNotifications, clearPhotoCache]);
+
   async function startSession(session) {
+    if (status === 'unreadable') await eraseUserData();
     await httpClient.saveTokens(session);
     setStatus('signedIn');
   }
@@ -34,8 +45,8 @@ export function SessionProvider({ children }) {
     httpClient.onSessionRefused(signOut);
     httpClient
       .restoreTokens()
-      .catch(() => false)
-      .then((hasTokens) => setStatus(hasTokens ? 'signedIn' : 'signedOut'));
+      .then((hasTokens) => setStatus(hasTokens ? 'signedIn' : 'signedOut'))
+      .catch(() => setStatus('unreadable'));
   }, [httpClient, isRestoringCache, signOut]);
 
   useEffect(() => {
@@ -44,17 +55,16 @@ export function SessionProvider({ children }) {
 
   // As an effect, this runs after the signed-in screens unmount, so none can write a record back.
   useEffect(() => {
-    if (status !== 'signedOut') return;
-    queryClient.removeQueries({ predicate: (query) => query.queryKey[0] !== 'config' });
-    AsyncStorage.getAllKeys().then((keys) => keys.forEach((key) => AsyncStorage.removeItem(key)));
-    localNotifications.clearAll();
-    clearPhotoCache();
-  }, [status, queryClient, localNotifications, clearPhotoCache]);
+    if (status === 'signedOut') eraseUserData();
+  }, [status, eraseUserData]);
 
   return <SessionContext value={{ status, startSession, signOut }}>{children}</SessionContext>;
 }
 
-/** `status` is `restoring`, `signedOut` or `signedIn`. */
+/**
+ * `status` is `restoring`, `signedIn`, `signedOut`, or `unreadable` when the token store failed. The
+ * next launch may read it again, so the user's data then stays until someone signs in.
+ */
 export function useSession() {
   return useContext(SessionContext);
 }

@@ -1,8 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { QueryView } from '../components/feedback/QueryView.js';
 import { useSession } from '../context/SessionContext.js';
+import { SheetProvider } from '../context/SheetContext.js';
 import { useCurrentUserQuery } from '../hooks/account/useCurrentUser.js';
 import { useConfigQuery } from '../hooks/useConfig.js';
 import { SignInScreen } from '../screens/onboarding/SignInScreen.js';
@@ -57,7 +59,7 @@ function SignedInNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen
             name="Tabs"
@@ -68,13 +70,18 @@ function SignedInNavigator() {
             <Stack.Screen key={screen.name} {...screen} />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }
 
 export function AppNavigator() {
   const { status } = useSession();
+
+  useEffect(() => {
+    if (status !== 'restoring') SplashScreen.hide();
+  }, [status]);
+
   if (status === 'restoring') return null;
   return status === 'signedIn' ? <SignedInNavigator /> : <SignInScreen />;
 }

@@ -5,8 +5,12 @@ const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_YARD = 0.9144;
 
+// On a phone, reading the locale and creating a formatter are native calls, so each is made once.
+const [{ languageTag, measurementSystem }] = getLocales();
+const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
+
 export function formatNumber(value) {
-  return value.toLocaleString(getLocales()[0].languageTag, { maximumFractionDigits: 1 });
+  return numberFormat.format(value);
 }
 
 /** `formatCount(3, 'report')` is "3 reports". */
@@ -20,7 +24,6 @@ function roundToTen(value) {
 
 /** A rounded distance in the unit that the device's region uses on roads. */
 export function toLocalDistance(meters) {
-  const { measurementSystem } = getLocales()[0];
   if (measurementSystem !== 'us' && measurementSystem !== 'uk') {
     return roundToTen(meters) < 1000
       ? { value: roundToTen(meters), unit: 'm' }
@@ -52,7 +55,7 @@ export function formatCountdown(remainingMs) {
 }
 
 export function formatDate(time) {
-  return new Date(time).toLocaleDateString(getLocales()[0].languageTag, {
+  return new Date(time).toLocaleDateString(languageTag, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
@@ -60,10 +63,7 @@ export function formatDate(time) {
 }
 
 export function formatTime(time) {
-  return new Date(time).toLocaleTimeString(getLocales()[0].languageTag, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  return new Date(time).toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit' });
 }
 
 export function formatAge(time, nowMs) {

@@ -5,7 +5,8 @@ import { ListRow } from '../content/ListRow.js';
 export function SwitchRow({ icon, title, subtitle, value, disabled, onChange }) {
   const control = (
     <Switch
-      aria-label={title}
+      // Switch does not translate aria-label for the native view.
+      accessibilityLabel={title}
       value={value}
       disabled={disabled}
       onValueChange={onChange}

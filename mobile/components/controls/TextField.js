@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme.js';
+import { colors, FONT_SCALE_LIMIT, radii, sizes, spacing } from '../../theme.js';
 import { Field } from './Field.js';
 
 export function TextField({ label, hint, error, ...inputProps }) {
@@ -9,6 +9,7 @@ export function TextField({ label, hint, error, ...inputProps }) {
       <TextInput
         {...inputProps}
         aria-label={label}
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT}
         placeholderTextColor={colors.secondary}
         style={[styles.input, inputProps.multiline && styles.multiline]}
       />

@@ -1,4 +1,4 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
 import { HaloIcon } from '../content/HaloIcon.js';
@@ -20,7 +20,8 @@ export function ConfirmDialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // During a fade-out, iOS can refuse to present the next dialog, the camera or the browser.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={() => onAnswer(false)}
     >

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 import { StateMessage } from './StateMessage.js';
 
@@ -9,6 +10,7 @@ export class CrashBoundary extends Component {
   }
 
   componentDidCatch(error) {
+    SplashScreen.hide();
     // A failure to send a crash report must not cause a second crash.
     this.props.crashReporter.reportCrash(error).catch(() => {});
   }

@@ -6,7 +6,12 @@ import { Button } from '../controls/Button.js';
 export function NextPageStatus({ query }) {
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading more"
+        color={colors.primary}
+        style={styles.spinner}
+      />
     );
   }
   if (!query.hasNextPage) return null;

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../../theme.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
 import { AppText } from '../content/AppText.js';
@@ -19,9 +20,14 @@ export function Notice({ message, tone = 'info', icon = 'information-circle-outl
 
 /** Renders nothing while `error` is null. */
 export function ErrorNotice({ error }) {
-  return error ? (
-    <Notice tone="error" icon="alert-circle-outline" message={getErrorMessage(error)} />
-  ) : null;
+  const message = error ? getErrorMessage(error) : null;
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return message && <Notice tone="error" icon="alert-circle-outline" message={message} />;
 }
 
 /** Goes beside a button that is disabled while offline. `action` is a verb phrase, such as "pay". */

@@ -28,7 +28,8 @@ export function QueryView({ query, children }) {
   }
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessible
+      accessibilityLabel="Loading"
       size="large"
       color={colors.primary}
       style={styles.spinner}

@@ -1,14 +1,44 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetRegistration } from '../../context/SheetContext.js';
 import { colors, radii, spacing } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
 import { IconButton } from '../controls/IconButton.js';
 
+// A screen reader would stop at the library's own backdrop, background and handle.
 function Backdrop(props) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.3} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.3}
+    />
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
 }
 
 /**
@@ -21,7 +51,18 @@ export function Sheet({ title, onClose, children }) {
   const { height } = useWindowDimensions();
   const isScreenFocused = useIsFocused();
 
-  useEffect(() => modalRef.current.present(), []);
+  useSheetRegistration();
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    modal.present();
+    // Without this, a modal that is unmounted before its opening animation stays on screen.
+    return () => modal.dismiss();
+  }, []);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   useEffect(() => {
     if (!isScreenFocused) onClose();
@@ -51,12 +92,15 @@ export function Sheet({ title, onClose, children }) {
       stackBehavior="push"
       maxDynamicContentSize={height - insets.top - spacing.gutter}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}>
+        <View
+          onAccessibilityEscape={() => onClose()}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
+        >
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
               {title}
@@ -71,8 +115,9 @@ export function Sheet({ title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.sheet },
-  handle: { width: 40, backgroundColor: colors.primaryDisabled },
+  background: { borderRadius: radii.sheet, backgroundColor: colors.card },
+  handle: { alignItems: 'center', padding: 10 },
+  handleBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.primaryDisabled },
   content: { gap: spacing.medium, paddingHorizontal: spacing.gutter },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   title: { flex: 1 },

@@ -27,7 +27,8 @@ function UploadState({ photo, number, onPress, onRetry }) {
   }
   return (
     <ActivityIndicator
-      aria-label={`Uploading photo ${number}`}
+      accessible
+      accessibilityLabel={`Uploading photo ${number}`}
       color={colors.primary}
       style={styles.overlay}
     />

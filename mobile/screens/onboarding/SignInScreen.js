@@ -10,7 +10,7 @@ import { useSignIn } from '../../hooks/account/useSignIn.js';
 import { colors, spacing } from '../../theme.js';
 
 export function SignInScreen() {
-  const signIn = useSignIn();
+  const { signIn, isPending, error } = useSignIn();
   return (
     <LinearGradient
       colors={[colors.pinBorder, colors.card]}
@@ -36,12 +36,8 @@ export function SignInScreen() {
           </View>
         </ScrollView>
         <View style={styles.footer}>
-          <ErrorNotice error={signIn.error} />
-          <Button
-            label={signIn.isError ? 'Retry' : 'Sign in'}
-            isLoading={signIn.isPending}
-            onPress={signIn.mutate}
-          />
+          <ErrorNotice error={error} />
+          <Button label={error ? 'Retry' : 'Sign in'} isLoading={isPending} onPress={signIn} />
           <AppText variant="caption" isCentered>
             New here? You can create an account on the next page.
           </AppText>

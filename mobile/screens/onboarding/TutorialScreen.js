@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, Notice } from '../../components/feedback/Notice.js';
@@ -26,10 +26,19 @@ export function TutorialScreen() {
     },
   });
 
-  function showNextPage() {
-    setPageIndex(pageIndex + 1);
-    pagerRef.current.setPage(pageIndex + 1);
-  }
+  const showPage = useCallback((index) => {
+    setPageIndex(index);
+    pagerRef.current.setPage(index);
+  }, []);
+
+  useEffect(() => {
+    if (pageIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      showPage(pageIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [pageIndex, showPage]);
 
   async function finishTutorial() {
     await localNotifications.requestPermission();
@@ -84,7 +93,7 @@ export function TutorialScreen() {
         <Button
           label={isLastPage ? 'Finish' : 'Next'}
           isLoading={updateUser.isPending}
-          onPress={isLastPage ? finishTutorial : showNextPage}
+          onPress={isLastPage ? finishTutorial : () => showPage(pageIndex + 1)}
         />
       </View>
     </SafeAreaView>

@@ -20,7 +20,13 @@ function MissingOption({ query }) {
   if (query.isPaused) return <OfflineNotice action="find another spot" />;
   if (query.error) return <ErrorNotice error={query.error} />;
   if (query.isFetching)
-    return <ActivityIndicator aria-label="Finding another spot" color={colors.primary} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Finding another spot"
+        color={colors.primary}
+      />
+    );
   return <AppText variant="secondary">No other parking is known nearby.</AppText>;
 }
 

@@ -21,7 +21,12 @@ export function AddressSuggestions({ text, biasPosition, maxCount, onSelect }) {
   }
   if (!results)
     return (
-      <ActivityIndicator aria-label="Searching" color={colors.primary} style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Searching"
+        color={colors.primary}
+        style={styles.spinner}
+      />
     );
   if (results.length === 0) {
     return (

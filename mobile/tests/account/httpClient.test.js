@@ -31,6 +31,16 @@ describe('httpClient', () => {
     expect(device.requests.filter(({ path }) => path === '/auth/refresh')).toHaveLength(1);
   });
 
+  it('refreshes an expired token before it sends a request', async () => {
+    const httpClient = await createSignedInClient();
+    await advanceClock(16 * MINUTE_MS);
+    await httpClient.sendPublicRequest('GET', '/config');
+
+    await httpClient.get('/me');
+
+    expect(device.requests.map(({ path }) => path)).toEqual(['/config', '/auth/refresh', '/me']);
+  });
+
   it('stays signed in when a refresh fails for lack of a network', async () => {
     const httpClient = await createSignedInClient();
     await advanceClock(16 * MINUTE_MS);
@@ -61,6 +71,15 @@ describe('httpClient', () => {
     await httpClient.post('/reports', REPORT);
 
     expect((await httpClient.get('/me')).points).toBe(10);
+  });
+
+  it('rejects a response that arrives after sign-out', async () => {
+    const httpClient = await createSignedInClient();
+    const pendingUser = httpClient.get('/me');
+
+    await httpClient.clearTokens();
+
+    await expect(pendingUser).rejects.toMatchObject({ code: 'signed_out' });
   });
 
   it('times out after 15 seconds', async () => {

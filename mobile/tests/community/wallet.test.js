@@ -116,6 +116,7 @@ describe('vouchers', () => {
     await pressControl('Spend 100 points');
 
     expect(await screen.findByText('PARK-42')).toBeOnTheScreen();
+    await pressControl('Close');
     expect(await screen.findByLabelText('Balance: 150 points')).toBeOnTheScreen();
   });
 

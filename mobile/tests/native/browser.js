@@ -1,8 +1,8 @@
-import { device, setAppState } from './device.js';
+import { device, openLink, setAppState } from './device.js';
 
 async function returnFromCustomTab(pageUrl) {
   const url = await device.handleBrowserPage(pageUrl);
-  if (url) device.events.emit('url', { url });
+  if (url) openLink(url);
   setImmediate(setAppState, 'active');
 }
 

@@ -6,6 +6,9 @@ export const device = { events: new EventEmitter().setMaxListeners(0) };
 export function resetDevice() {
   device.isConnected = true;
   device.keychain = new Map();
+  device.isKeychainLocked = false;
+  device.isSplashVisible = true;
+  device.lastLinkUrl = null;
   jest.isolateModules(() => {
     device.storage = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
   });
@@ -25,6 +28,18 @@ export function addDeviceListener(eventName, listener) {
 export function setAirplaneMode(isOn) {
   device.isConnected = !isOn;
   device.events.emit('connectivity');
+}
+
+/** Sends a link to the app, whether or not it is running. */
+export function openLink(url) {
+  device.lastLinkUrl = url;
+  device.events.emit('onURLReceived', { url });
+  device.events.emit('url', { url });
+}
+
+/** Android's back button: the newest listener that returns true handles it. */
+export function pressBackButton() {
+  device.events.listeners('hardwareBackPress').findLast((listener) => listener());
 }
 
 /** @param {'active' | 'background'} appState */

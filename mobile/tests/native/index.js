@@ -7,3 +7,5 @@ import './dateTimePicker.js';
 import './photos.js';
 import './speech.js';
 import './notifications.js';
+import './location.js';
+import './crashlytics.js';

@@ -39,7 +39,11 @@ modules.ExpoNotificationScheduler = {
   scheduleNotificationAsync: async (identifier, content, trigger) =>
     notificationCenter.requests.push({ identifier, content, trigger }),
   cancelScheduledNotificationAsync: async () => {},
+  cancelAllScheduledNotificationsAsync: async () => (notificationCenter.requests = []),
 };
-modules.ExpoNotificationPresenter = { dismissNotificationAsync: async () => {} };
+modules.ExpoNotificationPresenter = {
+  dismissNotificationAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
+};
 modules.ExpoNotificationChannelManager = { setNotificationChannelAsync: async () => {} };
 modules.ExpoNotificationChannelGroupManager = {};

@@ -175,7 +175,9 @@ describe('badge', () => {
 
     fireEvent.press((await screen.findAllByLabelText(/^New: Empty spot nearby/))[0]);
 
-    expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Inbox', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -268,6 +270,8 @@ describe('expiry', () => {
     await advanceClock(REPORT_LIFETIME_MS);
     setAppState('active');
 
-    expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Inbox', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });
