@@ -1,5 +1,8 @@
+import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 import { seedStreetActivity } from '../../support/streetActivity.js';
+
+const MAP_URL = '**/map?*';
 
 async function captureSheets({ savePhoneScreen, mapCenter }, page) {
   const markerLabels = {
@@ -38,6 +41,17 @@ async function captureSearch({ savePhoneScreen }, page) {
   await savePhoneScreen(page, 'search-recent');
 }
 
+async function captureLoadStates({ savePhoneScreen, mapCenter }, page) {
+  await page.route(MAP_URL, () => {});
+  await movePhone(page, offsetPosition(mapCenter, 1000, 270));
+  await savePhoneScreen(page, 'loading');
+
+  await page.route(MAP_URL, (route) => route.abort());
+  await movePhone(page, offsetPosition(mapCenter, 1000, 90));
+  await waitForText(page, "Can't reach Curbloop");
+  await savePhoneScreen(page, 'error');
+}
+
 export async function captureScene(scene) {
   const { createUser, openPhone, savePhoneScreen } = scene;
   await seedStreetActivity(scene);
@@ -48,6 +62,8 @@ export async function captureScene(scene) {
   await captureSheets(scene, page);
   await setAirplaneMode(page, true);
   await savePhoneScreen(page, 'offline');
+  await setAirplaneMode(page, false);
+  await captureLoadStates(scene, page);
   await page.close();
 
   await captureSearch(scene, await openPhone({ user: await createUser(), permission: 'blocked' }));

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@curbloop/domain/time.js';
 import NetInfo from '@react-native-community/netinfo';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { snapBbox } from '../../utils/map/regions.js';
 import { useLatestResponse } from './useLatestResponse.js';
@@ -15,7 +16,7 @@ export function useViewport(bbox) {
   const bboxText = formatBbox(snappedBbox);
   useMapEvents(snappedBbox);
 
-  const { data, error, isLoading, refetch } = useQuery({
+  const { data, isError, isPending, isLoading, refetch } = useQuery({
     queryKey: ['map', bboxText],
     queryFn: () => httpClient.get('/map', { bbox: bboxText }),
     enabled: useIsFocused(),
@@ -25,10 +26,20 @@ export function useViewport(bbox) {
     refetchInterval: MINUTE_MS,
   });
 
+  // A failure lasts until the next success. Its banner changes the map's padding and so `bbox`, and
+  // the new query, which has no error yet, would remove the banner again.
+  const [isFailing, setIsFailing] = useState(false);
+  if (!isPending && isError !== isFailing) setIsFailing(isError);
+
   function retryLoading() {
     NetInfo.refresh();
     refetch();
   }
 
-  return { viewport: useLatestResponse('latestViewport', data), error, isLoading, retryLoading };
+  return {
+    viewport: useLatestResponse('latestViewport', data),
+    isFailing,
+    isLoading,
+    retryLoading,
+  };
 }

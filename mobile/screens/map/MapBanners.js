@@ -30,7 +30,7 @@ export function LocationBanner() {
     <Banner
       icon="location-outline"
       title={permission === 'approximate' ? 'Precise location is off' : 'Location is off'}
-      message="You need it to report spots."
+      message="Reporting needs it."
       actionLabel={canAskAgain ? 'Allow' : 'Settings'}
       onAction={canAskAgain ? requestPermission : () => Linking.openSettings()}
     />

@@ -65,7 +65,7 @@ export function MapScreen({ navigation, route }) {
     bottom: tabInsets.paddingBottom + panelsHeight,
     left: spacing.small,
   });
-  const { viewport, error, isLoading, retryLoading } = useViewport(camera.bbox);
+  const { viewport, isFailing, isLoading, retryLoading } = useViewport(camera.bbox);
   const publicLots = usePublicLots(camera.bbox);
   useSearchedCenter(destination, permission, camera.showPosition);
   useFocusPin(focusPin, camera, (pin) => {
@@ -147,7 +147,7 @@ export function MapScreen({ navigation, route }) {
             style={styles.panels}
           >
             <ActiveOfferBanner />
-            {isOnline && !error ? (
+            {isOnline && !isFailing ? (
               <LocationBanner />
             ) : (
               <OfflineBanner isOnline={isOnline} viewport={viewport} onRetry={retryLoading} />

@@ -174,6 +174,18 @@ describe('Map', () => {
     expect(refetchCount).toBeLessThanOrEqual(Math.ceil((Date.now() - startMs) / SECOND_MS) + 1);
   });
 
+  it('keeps the failure banner while the next area loads', async () => {
+    device.getNetworkFault = ({ path }) => path === '/map' && 'unreachable';
+    const { location, position } = await renderApp({ user: await createTestUser() });
+    await screen.findByText("Can't reach Curbloop");
+    device.getNetworkFault = ({ path }) => path === '/map' && 'lostResponse';
+
+    location.moveTo(offsetPosition(position, 2000, 0));
+    await waitFor(() => expect(device.requests.map(({ path }) => path)).toContain('/map'));
+
+    expect(screen.getByText("Can't reach Curbloop")).toBeOnTheScreen();
+  });
+
   it('opens a list for pins at one position', async () => {
     await openMapWithReports(['empty', 'busy']);
 

@@ -26,18 +26,20 @@ function isCoveredByPin(position, pin, zoom) {
   );
 }
 
-function isUncovered(position, center, zoom) {
+/** How many points `position` lies outside the uncovered part of the view. */
+function measureOverflow(position, center, zoom) {
   const { x, y } = measureScreenOffset(center, position, zoom);
-  return Math.hypot(x, y) <= UNCOVERED_RADIUS;
+  return Math.max(0, Math.hypot(x, y) - UNCOVERED_RADIUS);
 }
 
 /** A position in the zone that, if possible, is near the view's `center` and clear of `pins`. */
 export function findZoneLabelPosition(zoneId, { pins, center, zoom }) {
-  const positions = listGridPositions(decodeCellBbox(zoneId));
-  const uncoveredPositions = positions.filter((position) => isUncovered(position, center, zoom));
+  const positions = listGridPositions(decodeCellBbox(zoneId)).sort(
+    (first, second) => measureOverflow(first, center, zoom) - measureOverflow(second, center, zoom),
+  );
   // The user's location or their destination is usually at the centre.
   const markers = [center, ...pins];
-  const clearPosition = [...uncoveredPositions, ...positions].find(
+  const clearPosition = positions.find(
     (position) => !markers.some((marker) => isCoveredByPin(position, marker, zoom)),
   );
   return clearPosition ?? positions[0];
