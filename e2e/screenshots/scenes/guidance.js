@@ -32,17 +32,17 @@ export async function captureScene({ mapCenter, createUser, openPhone, savePhone
   await waitForText(page, 'Turn left');
   await savePhoneScreen(page, 'drive');
 
-  await pressControl(page, 'Show the whole route');
   await pressControl(page, 'Mute directions');
   await setAirplaneMode(page, true);
   await movePhone(page, offsetPosition(mapCenter, 120, 200));
   await waitForText(page, 'Off the route');
+  await pressControl(page, 'Show the whole route');
   await savePhoneScreen(page, 'offline-off-route');
 
   await page.route('**/routes?*', (route) => route.abort());
   await movePhone(page, origin);
-  await pressControl(page, 'Walk', 'radio');
   await setAirplaneMode(page, false);
+  await pressControl(page, 'Walk', 'radio');
   await waitForText(page, "We couldn't get a route");
   await savePhoneScreen(page, 'error');
 

@@ -1,4 +1,6 @@
+import { formatDistance } from '../../utils/format.js';
 import { splitAddressLabel } from '../../utils/search/labels.js';
+import { AppText } from '../content/AppText.js';
 import { ListRow } from '../content/ListRow.js';
 
 const TYPE_ICONS = {
@@ -8,7 +10,7 @@ const TYPE_ICONS = {
 };
 
 /** @param {object} props.result A `geocodeResultSchema` value, which `onSelect` receives. */
-export function AddressRow({ result, icon = TYPE_ICONS[result.type], onSelect }) {
+export function AddressRow({ result, icon = TYPE_ICONS[result.type], distanceMeters, onSelect }) {
   const { title, subtitle } = splitAddressLabel(result.label);
   const remark = result.isHouseNumberMissing && 'House number not found';
   return (
@@ -16,6 +18,11 @@ export function AddressRow({ result, icon = TYPE_ICONS[result.type], onSelect })
       icon={icon}
       title={title}
       subtitle={[subtitle, remark].filter(Boolean).join(' · ')}
+      trailing={
+        distanceMeters != null && (
+          <AppText variant="secondary">{formatDistance(distanceMeters)}</AppText>
+        )
+      }
       onPress={() => onSelect(result)}
     />
   );

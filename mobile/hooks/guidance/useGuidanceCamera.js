@@ -44,7 +44,9 @@ export function useGuidanceCamera({ destination, mode, remainder }) {
     followUser: () => setIsFollowing(true),
     showOverview() {
       setIsFollowing(false);
-      mapRef.current.fitToCoordinates([...remainder.points, destination].map(toLatLng), {
+      // Off the route, the user's position is not one of the line's points.
+      const positions = [remainder.position, ...remainder.points, destination];
+      mapRef.current.fitToCoordinates(positions.map(toLatLng), {
         edgePadding: OVERVIEW_PADDING,
       });
     },

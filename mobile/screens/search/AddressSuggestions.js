@@ -1,13 +1,16 @@
+import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { MapDataCredit } from '../../components/map/MapDataCredit.js';
 import { AddressRow } from '../../components/search/AddressRow.js';
+import { usePosition } from '../../context/PositionContext.js';
 import { useAddressSearch } from '../../hooks/search/useAddressSearch.js';
 import { colors, sizes, spacing } from '../../theme.js';
 
 export function AddressSuggestions({ text, biasPosition, maxCount, onSelect }) {
+  const { fix } = usePosition();
   const { data: results, error, isPaused, refetch } = useAddressSearch(text, biasPosition);
 
   if (isPaused) return <OfflineNotice action="search" />;
@@ -45,6 +48,7 @@ export function AddressSuggestions({ text, biasPosition, maxCount, onSelect }) {
           <AddressRow
             key={`${result.label} ${result.lat} ${result.lng}`}
             result={result}
+            distanceMeters={fix && calculateDistanceMeters(fix, result)}
             onSelect={onSelect}
           />
         ))}

@@ -53,6 +53,17 @@ describe('without precise location', () => {
     await waitFor(() => expect(measureCameraOffsetMeters(station)).toBe(0));
   });
 
+  it('says that a house number is unknown, and suggests its street', async () => {
+    await renderApp({ user: await createTestUser() });
+    await pressControl('Search for an address');
+
+    await typeText('Where are you going?', '9999 Maple St');
+
+    expect(
+      await screen.findByLabelText(/^Maple Street, .*House number not found/),
+    ).toBeOnTheScreen();
+  });
+
   it('lists a chosen result under recent searches', async () => {
     await searchStationWithoutLocation();
 
