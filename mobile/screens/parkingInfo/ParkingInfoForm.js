@@ -5,6 +5,7 @@ import {
   parkingInfoFormSchema,
 } from '@curbloop/domain/community/parkingInfo.js';
 import { useWatch } from 'react-hook-form';
+import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ChipGroup } from '../../components/controls/ChipGroup.js';
 import { Field } from '../../components/controls/Field.js';
@@ -72,6 +73,9 @@ export function ParkingInfoForm({
       ) : (
         <OfflineNotice action="save" />
       )}
+      <AppText variant="caption" isCentered numberOfLines={1}>
+        {address ? `Pinned near ${address.label}` : 'Check the pin at the end of this form'}
+      </AppText>
       <Button
         label={submitLabel}
         disabled={!isOnline || !isUploaded}
@@ -104,10 +108,7 @@ export function ParkingInfoForm({
         hint={`Up to ${MAX_PARKING_INFO_PHOTOS}. Keep people and number plates out of the picture.`}
       />
       {/* Last, because a drag that starts on the map moves the pin instead of scrolling. */}
-      <Field
-        label="Where is it?"
-        hint={address ? `Near ${address.label}` : 'At the centre of this map'}
-      >
+      <Field label="Where is it?">
         <PinPicker value={{ lat, lng }} caption="Drag the map to place it" onChange={movePin} />
       </Field>
       {children}

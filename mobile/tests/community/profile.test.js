@@ -201,6 +201,18 @@ describe('sign-out', () => {
     await waitFor(async () => expect(await listStoredPersonalTexts()).toEqual(PERSONAL_TEXTS));
   }
 
+  it('unregisters from push', async () => {
+    const gateway = { register: async () => 'token', onMessage() {}, unregister: jest.fn() };
+    const adapters = { createPushGateway: () => gateway };
+    await renderApp({ user: await createTestUser(), adapters });
+    await pressControl('Profile', 'tab');
+
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
+
+    await waitFor(() => expect(gateway.unregister).toHaveBeenCalledTimes(1));
+  });
+
   it.each(['online', 'offline'])('erases every cached personal record while %s', async (state) => {
     await cachePersonalRecords();
     setAirplaneMode(state === 'offline');

@@ -51,6 +51,14 @@ describe('Wallet', () => {
     expect(POINTS_REASONS.filter((reason) => !getLedgerLabel({ reason, delta: 1 }))).toEqual([]);
   });
 
+  it('shows a spinner while the ledger is slow to load', async () => {
+    device.getNetworkFault = ({ path }) => (path === '/points/ledger' ? 'stalled' : null);
+
+    await openWallet(await createTestUser());
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   it('loads the ledger on Retry after a failure', async () => {
     device.getNetworkFault = ({ path }) =>
       path.startsWith('/points/ledger') ? 'unreachable' : null;
