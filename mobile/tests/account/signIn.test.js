@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { submitSignInPage } from '@curbloop/dev/signInPage.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deviceLocation } from '../../adapters/deviceLocation.js';
 import { localNotifications } from '../../adapters/localNotifications.js';
 import {
@@ -79,6 +79,15 @@ describe('acceptance check 1', () => {
 });
 
 describe('sign-in', () => {
+  it('shows the next page of the Tutorial after a swipe', async () => {
+    await signIn();
+    const heading = await screen.findByRole('heading', { name: 'Reports' });
+
+    fireEvent(heading, 'pageSelected', { nativeEvent: { position: 1 } });
+
+    expect(await screen.findByRole('heading', { name: 'Switch Offers' })).toBeOnTheScreen();
+  });
+
   it('shows the safety notice after Skip', async () => {
     await signIn();
 
