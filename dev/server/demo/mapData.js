@@ -4,6 +4,7 @@ import path from 'node:path';
 import { formatCoordinates } from '@curbloop/domain/map/geometry.js';
 import { coordinatesQuerySchema } from '@curbloop/domain/schemas.js';
 import { ConfigError } from '@curbloop/server/config.js';
+import { createDatabase, createPool } from '@curbloop/server/db/database.js';
 import { readExtract } from '@curbloop/server/services/mapData/import/extract.js';
 import {
   findCurrentImport,
@@ -58,6 +59,16 @@ function getSeedMarkerPath({ dataDirectory }, mapImport) {
   return path.join(dataDirectory, `seeded-map-${mapImport.id}`);
 }
 
+/** The server's pool ends a transaction that idles for `DATABASE_TIMEOUT_MS`, as a tile build can. */
+async function importWithOwnPool({ config, logger }, filePath, options) {
+  const pool = createPool(config.databaseUrl, 1, logger);
+  try {
+    await importMap({ config, db: createDatabase(pool) }, filePath, options);
+  } finally {
+    await pool.end();
+  }
+}
+
 /**
  * Imports `OSM_EXTRACT`, or the demo town at `config.mapCenter`, unless that file is already in use.
  * Data from `npm run import-map` stays until `OSM_EXTRACT` or `DEMO_CENTER` asks for other data.
@@ -73,6 +84,6 @@ export async function seedMapData({ context }, environment = {}) {
   const filePath = OSM_EXTRACT ? getExtractPath(environment) : await writeDemoTown(config);
   if (currentImport?.fileHash === (await hashFile(filePath))) return;
   // Only a real extract takes long enough to need progress lines.
-  await importMap(context, filePath, { onProgress: OSM_EXTRACT ? console.log : undefined });
+  await importWithOwnPool(context, filePath, { onProgress: OSM_EXTRACT ? console.log : undefined });
   await writeFile(getSeedMarkerPath(config, await findCurrentImport(context)), '');
 }
