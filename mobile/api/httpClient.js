@@ -106,11 +106,14 @@ export function createHttpClient({ apiUrl, tokenStore }) {
     const earlierPost = unansweredPosts.get(signature);
     const isRetry = earlierPost && Date.now() - earlierPost.sentAtMs < RETRY_WINDOW_MS;
     const post = isRetry ? earlierPost : { key: randomUUID(), sentAtMs: Date.now() };
-    unansweredPosts.delete(signature);
+    // Stored before sending, so that the second tap of a double tap is a repeat too.
+    unansweredPosts.set(signature, post);
     try {
-      return await sendWrite('POST', path, body, post.key);
+      const result = await sendWrite('POST', path, body, post.key);
+      unansweredPosts.delete(signature);
+      return result;
     } catch (error) {
-      if (error.isTransient) unansweredPosts.set(signature, post);
+      if (!error.isTransient) unansweredPosts.delete(signature);
       throw error;
     }
   }

@@ -64,6 +64,14 @@ describe('httpClient', () => {
     expect((await httpClient.get('/me')).points).toBe(5);
   });
 
+  it('applies a write once when it is repeated before its response', async () => {
+    const httpClient = await createSignedInClient();
+
+    await Promise.all([httpClient.post('/reports', REPORT), httpClient.post('/reports', REPORT)]);
+
+    expect((await httpClient.get('/me')).points).toBe(5);
+  });
+
   it('applies two identical writes that were each answered', async () => {
     const httpClient = await createSignedInClient();
     await httpClient.post('/reports', REPORT);
