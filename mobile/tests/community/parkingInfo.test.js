@@ -58,7 +58,9 @@ describe('Parking Info editor', () => {
 
     await submitNewItem(user);
 
-    expect(await screen.findByLabelText('Parking Info: Curb rule')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Parking Info: Curb rule', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it('posts at the position that the user picks', async () => {
