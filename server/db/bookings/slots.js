@@ -26,10 +26,6 @@ export async function selectLastBookingEnd(db, listingId, now) {
   return slots.at(-1)?.end ?? null;
 }
 
-export async function hasUnfinishedBookings(db, listingId, now) {
-  return (await selectLastBookingEnd(db, listingId, now)) !== null;
-}
-
 /**
  * Published listings whose approximate position is in `bbox`, nearest to `center` first. With a
  * `period`, leaves out those that a booking holds during it.

@@ -3,12 +3,12 @@ import { paymentQueueRoutes } from '../payments/paymentQueue.js';
 import { payoutRoutes } from '../payments/payouts.js';
 import { disputeRoutes } from './disputes.js';
 import { extensionRoutes } from './extensions.js';
-import { reservationRoutes } from './reservations.js';
+import { lifecycleRoutes } from './lifecycle.js';
 import { rentalSearchRoutes } from './search.js';
 
 export const bookingRoutes = [
   ...rentalSearchRoutes,
-  ...reservationRoutes,
+  ...lifecycleRoutes,
   ...extensionRoutes,
   ...disputeRoutes,
   ...checkoutRoutes,

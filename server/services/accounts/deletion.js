@@ -20,7 +20,7 @@ import { selectLastBookingEnd } from '../../db/bookings/slots.js';
 import { selectHostListings, updateListingState } from '../../db/listings/listings.js';
 import { deleteReportOutcomes } from '../../db/map/reportOutcomes.js';
 import { selectActiveOffer } from '../../db/offers/offers.js';
-import { closeBookingRecords, getBookingDeletionImpact } from '../bookings/accountClosure.js';
+import { eraseBookingData, getBookingDeletionImpact } from '../bookings/erasure.js';
 import { eraseCommunityData } from '../community/erasure.js';
 import { enqueueJob } from '../jobQueue.js';
 import { eraseListing } from '../listings/erasure.js';
@@ -86,7 +86,7 @@ async function closeAccount(transaction, user) {
 
 async function erasePersonalData(transaction, userId) {
   await eraseOfferData(transaction, userId);
-  await closeBookingRecords(transaction, userId);
+  await eraseBookingData(transaction, userId);
   await eraseUnbookedListings(transaction, userId);
   await releaseUnattachedPhotos(transaction, userId);
   await eraseCommunityData(transaction, userId);

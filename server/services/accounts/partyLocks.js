@@ -1,5 +1,5 @@
 import { lockUsers } from '../../db/accounts/users.js';
-import { listBookingPartyIds } from '../bookings/accountClosure.js';
+import { listBookingPartyIds } from '../bookings/cancellation.js';
 import { listActiveOfferPartyIds } from '../offers/cancellation.js';
 import { runInTransaction } from '../transaction.js';
 

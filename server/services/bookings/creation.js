@@ -51,7 +51,7 @@ export function assertExpectedTotal({ totalCents }, expectedTotalCents) {
   );
 }
 
-async function assertPendingQuota(transaction, user) {
+async function assertBelowPendingLimit(transaction, user) {
   const bookings = await selectUnfinishedBookings(transaction.db, { driverId: user.id });
   const pendingCount = bookings.filter((booking) => booking.status === 'pending_payment').length;
   if (pendingCount >= MAX_PENDING_BOOKINGS) {
@@ -70,7 +70,7 @@ export function createBooking(context, user, request) {
     const listing = await getPublishedListing(transaction, request.listingId);
     const now = await lockSlots(transaction, user, listing);
     const quote = await quoteBooking(transaction, await selectUser(db, user.id), request, now);
-    await assertPendingQuota(transaction, user);
+    await assertBelowPendingLimit(transaction, user);
     assertExpectedTotal(quote, request.expectedTotalCents);
 
     const vehicle = await getVehicleOrDefault(transaction, user, request.vehicleId);

@@ -13,8 +13,8 @@ import { releaseHeldTransfers } from '../payments/earnings.js';
 import { attachPhotos } from '../photos/photos.js';
 import { runInTransaction } from '../transaction.js';
 import { applyCancellation, applyDeadlines, refundBooking } from './lifecycle.js';
+import { notifyParties, publishBookingChange } from './notices.js';
 import { assertImpartial, getDriverBooking, lockBooking } from './parties.js';
-import { notifyParties, publishBookingChange } from './notifications.js';
 
 /** @throws {RuleError} `dispute_not_allowed` or `dispute_exists` */
 export function openDispute(context, user, bookingId, input) {

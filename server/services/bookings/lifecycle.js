@@ -19,7 +19,7 @@ import { enqueueJob } from '../jobQueue.js';
 import { addEarnings, withdrawEarnings } from '../payments/earnings.js';
 import { queueRefund } from '../payments/refunds.js';
 import { changeReservedPoints, recordPoints } from '../points.js';
-import { notifyParties, publishBookingChange } from './notifications.js';
+import { notifyParties, publishBookingChange } from './notices.js';
 
 async function applyTransition(transaction, booking, event, fields) {
   const transition = BOOKING_TRANSITIONS[event];

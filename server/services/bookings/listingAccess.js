@@ -1,6 +1,6 @@
 import { areInstructionsReleased, isInEffect } from '@curbloop/domain/rentals/bookingRules.js';
 import { selectUnfinishedBookings } from '../../db/bookings/bookings.js';
-import { notifyParties, publishBookingChange } from './notifications.js';
+import { notifyParties, publishBookingChange } from './notices.js';
 
 /** Which private fields of a listing the user's bookings there entitle them to. */
 export async function getDriverAccess(context, userId, listingId) {

@@ -5,7 +5,7 @@ import {
   isVerificationRequired,
   MAX_LISTINGS_PER_HOST,
 } from '@curbloop/domain/rentals/listings.js';
-import { hasUnfinishedBookings } from '../../db/bookings/slots.js';
+import { selectLastBookingEnd } from '../../db/bookings/slots.js';
 import {
   insertListing,
   markListingSubmitted,
@@ -49,7 +49,7 @@ function assertChargeablePrice(context, pricePerHourCents) {
 
 /** Every booking write locks the host's row, so the answer holds until the transaction ends. */
 async function assertNoUnfinishedBookings(transaction, listingId) {
-  if (await hasUnfinishedBookings(transaction.db, listingId, transaction.clock.now())) {
+  if (await selectLastBookingEnd(transaction.db, listingId, transaction.clock.now())) {
     throw new RuleError(
       'listing_has_bookings',
       `listing ${listingId} cannot change its address or pin, or be deleted, until its bookings end`,

@@ -6,7 +6,7 @@ import {
   updateUserSuspension,
 } from '../../db/moderation/suspensions.js';
 import { runWithPartiesLocked } from '../accounts/partyLocks.js';
-import { cancelFutureBookings } from '../bookings/accountClosure.js';
+import { cancelFutureBookings } from '../bookings/cancellation.js';
 import { publishUserChange } from '../events.js';
 import { requireListing } from '../listings/access.js';
 import { syncListingPin } from '../listings/publication.js';

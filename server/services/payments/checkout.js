@@ -1,7 +1,7 @@
 import { RuleError } from '@curbloop/domain/errors.js';
 import { selectBooking, updatePaymentIntentId } from '../../db/bookings/bookings.js';
 import { insertCheckout, selectCheckouts } from '../../db/payments/checkouts.js';
-import { publishBookingChange } from '../bookings/notifications.js';
+import { publishBookingChange } from '../bookings/notices.js';
 import { getDriverBooking, lockBooking } from '../bookings/parties.js';
 import { runInTransaction } from '../transaction.js';
 import { callProcessor } from './processor.js';

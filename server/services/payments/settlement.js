@@ -7,7 +7,7 @@ import {
   updateOpenCheckout,
 } from '../../db/payments/checkouts.js';
 import { applyDeadlines, fulfillCharge, scheduleReconciliation } from '../bookings/lifecycle.js';
-import { notifyParties, publishBookingChange } from '../bookings/notifications.js';
+import { notifyParties, publishBookingChange } from '../bookings/notices.js';
 import { lockBooking } from '../bookings/parties.js';
 import { runInTransaction } from '../transaction.js';
 import { tryProcessorCall } from './processor.js';
@@ -60,18 +60,20 @@ async function applyCheckoutState(transaction, booking, { checkoutId, state }) {
  */
 export async function settleBooking(context, bookingId) {
   const openCheckouts = await selectCheckouts(context.db, bookingId, { status: 'open' });
-  const reports = [];
+  const checkoutStates = [];
   for (const { id: checkoutId } of openCheckouts) {
     const { result: state } = await tryProcessorCall(context, 'getCheckout', { checkoutId });
-    if (state) reports.push({ checkoutId, state });
+    if (state) checkoutStates.push({ checkoutId, state });
   }
 
   await runInTransaction(context, async (transaction) => {
     let booking = await lockBooking(transaction, bookingId);
-    for (const report of reports) booking = await applyCheckoutState(transaction, booking, report);
+    for (const checkoutState of checkoutStates) {
+      booking = await applyCheckoutState(transaction, booking, checkoutState);
+    }
     await applyDeadlines(transaction, booking);
   });
-  return { isComplete: reports.length === openCheckouts.length };
+  return { isComplete: checkoutStates.length === openCheckouts.length };
 }
 
 async function listStaleCheckouts({ db }, bookingId) {

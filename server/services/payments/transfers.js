@@ -14,7 +14,7 @@ import {
   sumFundedPoints,
   updateTransferHold,
 } from '../../db/payments/transfers.js';
-import { notifyParties } from '../bookings/notifications.js';
+import { notifyParties } from '../bookings/notices.js';
 import { lockBooking } from '../bookings/parties.js';
 import { publishUserChange } from '../events.js';
 import { runInTransaction } from '../transaction.js';

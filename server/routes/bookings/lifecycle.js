@@ -28,7 +28,7 @@ function createListRoute({ path, role, summary }) {
   };
 }
 
-export const reservationRoutes = [
+export const lifecycleRoutes = [
   {
     method: 'post',
     path: '/bookings/quote',

@@ -4,7 +4,7 @@ import { notifyUser } from '../notifications/notify.js';
 const REFUND_TEXT = 'Your payment and any points you used are being returned.';
 
 /** Event name to the `[title, body]` that each party receives. */
-const MESSAGES = {
+const NOTICES = {
   confirmed: {
     driver: ['Booking confirmed', 'Your spot is booked. Open the booking to see the address.'],
     host: ['New booking', 'A driver has booked your spot.'],
@@ -58,7 +58,7 @@ export async function notifyParties(transaction, booking, eventName) {
     driver: { userId: booking.driverId, type: 'booking' },
     host: { userId: booking.hostId, type: 'hosting' },
   };
-  for (const [role, [title, body]] of Object.entries(MESSAGES[eventName])) {
+  for (const [role, [title, body]] of Object.entries(NOTICES[eventName])) {
     await notifyUser(transaction, { ...recipients[role], refId: booking.id, title, body });
   }
 }
