@@ -38,7 +38,16 @@ function postFollowingBooking(otherDriver, { listing, booking }) {
 }
 
 describe('POST /bookings/:id/extension', () => {
-  it("moves the end once paid, at the booking's price and with no discount", async () => {
+  it('moves the end once it is paid', async () => {
+    const { driver, booking } = await createPendingExtension();
+
+    await payBooking(driver, booking, { webhookCount: 3 });
+
+    const { end } = await getBooking(driver, booking);
+    assert.equal(end, addMilliseconds(booking.end, 30 * MINUTE_MS).toISOString());
+  });
+
+  it("charges the booking's hourly price, with no discount", async () => {
     const { host, listing, driver, booking } = await createConfirmedBooking({
       applyPointsDiscount: false,
     });
@@ -47,8 +56,6 @@ describe('POST /bookings/:id/extension', () => {
 
     await payBooking(driver, booking, { webhookCount: 3 });
 
-    const { end } = await getBooking(driver, booking);
-    assert.equal(end, addMilliseconds(booking.end, 30 * MINUTE_MS).toISOString());
     await assertPaymentRecords(booking, { chargedCents: 750, refundedCents: 0 });
   });
 

@@ -43,18 +43,18 @@ async function attemptPayment({ checkoutUrls }, { driver, path }, body) {
   return sendRequest(response.body.checkoutUrl, 'POST', '', { body });
 }
 
-/** Each event takes `(world, choice, hold)`. The server may refuse any of them. */
+/** Each event takes `(state, choice, hold)`. The server may refuse any of them. */
 const EVENTS = {
   holdSlot,
-  pay: (world, choice, hold) =>
-    attemptPayment(world, hold, { outcome: 'succeeded', webhookCount: choice % 3 }),
-  decline: (world, choice, hold) => attemptPayment(world, hold, { outcome: 'declined' }),
+  pay: (state, choice, hold) =>
+    attemptPayment(state, hold, { outcome: 'succeeded', webhookCount: choice % 3 }),
+  decline: (state, choice, hold) => attemptPayment(state, hold, { outcome: 'declined' }),
   payEarlierPage({ checkoutUrls }, choice) {
     const checkoutUrl = pickRecent(checkoutUrls, choice);
     const body = { outcome: 'succeeded', webhookCount: choice % 3 };
     return checkoutUrl && sendRequest(checkoutUrl, 'POST', '', { body });
   },
-  extend: (world, choice, { driver, path }) =>
+  extend: (state, choice, { driver, path }) =>
     driver.post(`${path}/extension`, { extraMinutes: 60 }),
   cancel: ({ host }, choice, { driver, path }) =>
     (choice % 3 ? driver : host).post(`${path}/cancel`),
@@ -65,9 +65,9 @@ const EVENTS = {
       `/moderation/disputes/${response.body.id}/${choice % 3 ? 'approve' : 'reject'}`,
     );
   },
-  setFault: (world, choice) =>
+  setFault: (state, choice) =>
     setProcessorFault(['lost_reply', 'fail_once', 'down'][choice] ?? 'none'),
-  advance: (world, choice) => advanceClock([4, 11, 45][choice % 3] * MINUTE_MS),
+  advance: (state, choice) => advanceClock([4, 11, 45][choice % 3] * MINUTE_MS),
 };
 
 const eventArbitrary = fc.record({
@@ -79,17 +79,17 @@ const sequenceArbitrary = fc.array(fc.tuple(eventArbitrary, eventArbitrary), {
   maxLength: 12,
 });
 
-async function createWorld() {
+async function createInitialState() {
   const { host, admin, listing } = await createVerifiedListing();
   await setUpPayouts(host);
   const drivers = await runConcurrently(2, () => createTestUser({ initialPoints: INITIAL_POINTS }));
-  const world = { host, admin, listing, drivers, holds: [], checkoutUrls: [] };
-  await holdSlot(world, 0);
-  return world;
+  const state = { host, admin, listing, drivers, holds: [], checkoutUrls: [] };
+  await holdSlot(state, 0);
+  return state;
 }
 
-async function applyEvent(world, { name, choice }) {
-  const response = await EVENTS[name](world, choice, pickRecent(world.holds, choice));
+async function applyEvent(state, { name, choice }) {
+  const response = await EVENTS[name](state, choice, pickRecent(state.holds, choice));
   assert.notEqual(response?.status, 500, `${name} caused an internal error`);
 }
 
@@ -112,7 +112,7 @@ async function assertDriverBalanced(driver) {
   return soldBookings;
 }
 
-async function assertWorldBalanced({ host, drivers }) {
+async function assertInvariants({ host, drivers }) {
   const soldBookings = (await Promise.all(drivers.map(assertDriverBalanced))).flat();
   const { transferredCents } = (await host.get(`/dev/payments/transfers?hostId=${host.id}`)).body;
   assert.equal(transferredCents, (sumField(soldBookings, 'amountCents') * 9) / 10);
@@ -127,15 +127,15 @@ async function assertWorldBalanced({ host, drivers }) {
 
 it('loses no money or points and sells no slot twice in random pairs of concurrent events', async () => {
   const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
-    const world = await createWorld();
+    const state = await createInitialState();
 
     for (const events of sequence) {
-      await Promise.all(events.map((event) => applyEvent(world, event)));
+      await Promise.all(events.map((event) => applyEvent(state, event)));
     }
     await setProcessorFault('none');
     await advanceClock(2 * DAY_MS);
 
-    await assertWorldBalanced(world);
+    await assertInvariants(state);
   });
   await fc.assert(property, { seed: 1, numRuns: 5, unbiased: true, endOnFailure: true });
 });
