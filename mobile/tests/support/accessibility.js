@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 const INPUT_TYPES = ['TextInput', 'RCTSwitch', 'AndroidSwitch'];
 
 function isUnnamedControl({ type, props }) {
+  if (typeof type !== 'string') return false;
   const hasLabel = Boolean(props.accessibilityLabel ?? props['aria-label']);
   if (INPUT_TYPES.includes(type)) return !hasLabel;
   // Pressable, the Touchable components and a Text with onPress give their host view one of these.
