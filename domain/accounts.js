@@ -20,6 +20,10 @@ export const createSessionSchema = z.object({
 
 export const refreshTokenSchema = z.object({ refreshToken: credentialSchema });
 
+export const refreshSessionSchema = refreshTokenSchema.extend({
+  attemptId: idSchema.optional().describe('Random. Repeat it to retry after a lost response'),
+});
+
 export const updateUserSchema = z.object({
   displayName: displayNameSchema.optional(),
   tutorialDone: z.boolean().optional(),

@@ -16,6 +16,8 @@ function appendQuery(path, query = {}) {
 export function createHttpClient({ apiUrl, tokenStore }) {
   let tokens = null;
   let pendingRefresh = null;
+  // Never stored, so only this process can repeat a refresh whose response was lost.
+  const attemptId = randomUUID();
   let signOutCount = 0;
   let clockOffsetMs = 0;
   let handleSessionRefused;
@@ -42,7 +44,7 @@ export function createHttpClient({ apiUrl, tokenStore }) {
   async function requestNewTokens() {
     const { refreshToken } = tokens;
     try {
-      const session = await sendPublicRequest('POST', '/auth/refresh', { refreshToken });
+      const session = await sendPublicRequest('POST', '/auth/refresh', { refreshToken, attemptId });
       // The user can sign out while the request is in flight.
       if (tokens?.refreshToken === refreshToken) await saveTokens(session);
       return session.accessToken;

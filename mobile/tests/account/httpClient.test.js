@@ -72,6 +72,18 @@ describe('httpClient', () => {
     expect((await httpClient.get('/me')).points).toBe(5);
   });
 
+  it('stays signed in when the response to a refresh is lost for minutes', async () => {
+    const httpClient = await createSignedInClient();
+    await advanceClock(16 * MINUTE_MS);
+    device.getNetworkFault = ({ path }) => path === '/auth/refresh' && 'lostResponse';
+    await expect(httpClient.get('/me')).rejects.toMatchObject({ code: 'server_unreachable' });
+    await advanceClock(5 * MINUTE_MS);
+
+    device.getNetworkFault = () => null;
+
+    await expect(httpClient.get('/me')).resolves.toMatchObject({ points: 0 });
+  });
+
   it('applies two identical writes that were each answered', async () => {
     const httpClient = await createSignedInClient();
     await httpClient.post('/reports', REPORT);

@@ -33,11 +33,12 @@ export async function insertRefreshToken(db, { tokenHash, sessionId, expiresAt }
   );
 }
 
-export function markRefreshTokenUsed(db, tokenHash, now) {
+export function markRefreshTokenUsed(db, tokenHash, { now, attemptId }) {
   return db.queryRow(
-    `UPDATE refresh_tokens SET first_used_at = coalesce(first_used_at, $2)
+    `UPDATE refresh_tokens
+     SET first_used_at = coalesce(first_used_at, $2), first_attempt_id = coalesce(first_attempt_id, $3)
      WHERE token_hash = $1
      RETURNING *`,
-    [tokenHash, now],
+    [tokenHash, now, attemptId],
   );
 }

@@ -26,7 +26,8 @@ CREATE TABLE refresh_tokens (
   token_hash bytea PRIMARY KEY,
   session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
   expires_at timestamptz NOT NULL,
-  first_used_at timestamptz
+  first_used_at timestamptz,
+  first_attempt_id uuid
 );
 CREATE INDEX ON refresh_tokens (session_id);
 

@@ -1,5 +1,6 @@
 import {
   createSessionSchema,
+  refreshSessionSchema,
   refreshTokenSchema,
   sessionSchema,
 } from '@curbloop/domain/accounts.js';
@@ -23,10 +24,10 @@ export const sessionRoutes = [
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for a new token pair',
     access: 'public',
-    body: refreshTokenSchema,
+    body: refreshSessionSchema,
     response: sessionSchema,
     async handle(context, { body }) {
-      return serializeSession(await refreshSession(context, body.refreshToken));
+      return serializeSession(await refreshSession(context, body));
     },
   },
   {

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { REFRESH_REUSE_GRACE_MS, REFRESH_TOKEN_LIFETIME_MS } from '@curbloop/domain/accounts.js';
 import { AuthenticationError } from '@curbloop/domain/errors.js';
 import { addMilliseconds } from '@curbloop/domain/time.js';
@@ -63,19 +63,21 @@ export async function signInWithCode(context, authorization) {
 }
 
 /**
- * Exchanges a refresh token for a new pair. Reuse within the grace period is a retry; later reuse
- * suggests theft, and revokes the sign-in.
+ * Exchanges a refresh token for a new pair. Reuse is a retry if it comes within the grace period or
+ * repeats the first use's `attemptId`. Any other reuse suggests theft, and revokes the sign-in.
  *
  * @throws {AuthenticationError} `refresh_token_invalid`
  */
-export async function refreshSession(context, refreshToken) {
+export async function refreshSession(context, { refreshToken, attemptId = randomUUID() }) {
   const tokenHash = hashRefreshToken(refreshToken);
   const tokens = await runInTransaction(context, async (transaction) => {
     const now = context.clock.now();
     const session = await lockSessionByToken(transaction.db, tokenHash);
-    const storedToken = session && (await markRefreshTokenUsed(transaction.db, tokenHash, now));
+    const storedToken =
+      session && (await markRefreshTokenUsed(transaction.db, tokenHash, { now, attemptId }));
     if (!storedToken || storedToken.expiresAt <= now) return null;
-    if (now - storedToken.firstUsedAt > REFRESH_REUSE_GRACE_MS) {
+    const isInGracePeriod = now - storedToken.firstUsedAt <= REFRESH_REUSE_GRACE_MS;
+    if (!isInGracePeriod && storedToken.firstAttemptId !== attemptId) {
       await revokeSession(transaction, session.id);
       return null;
     }

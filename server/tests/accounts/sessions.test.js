@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@curbloop/domain/time.js';
 import { connectSocket } from '../support/sockets.js';
@@ -15,8 +16,8 @@ async function createSession() {
   return (await createTestUser()).getSession();
 }
 
-function refreshTokens({ refreshToken }) {
-  return sendAnonymousRequest('POST', '/auth/refresh', { refreshToken });
+function refreshTokens({ refreshToken }, attemptId) {
+  return sendAnonymousRequest('POST', '/auth/refresh', { refreshToken, attemptId });
 }
 
 function signOut({ refreshToken }) {
@@ -62,6 +63,23 @@ describe('sessions', () => {
     await refreshTokens(session);
 
     assert.equal((await refreshTokens(rotatedSession)).status, 401);
+  });
+
+  it('accepts a late reuse that repeats the first attemptId', async () => {
+    const session = await createSession();
+    const attemptId = randomUUID();
+    await refreshTokens(session, attemptId);
+    await advanceClock(10 * MINUTE_MS);
+
+    assert.equal((await refreshTokens(session, attemptId)).status, 200);
+  });
+
+  it('refuses a late reuse with another attemptId', async () => {
+    const session = await createSession();
+    await refreshTokens(session, randomUUID());
+    await advanceClock(10 * MINUTE_MS);
+
+    assert.equal((await refreshTokens(session, randomUUID())).status, 401);
   });
 
   it('refuses a refresh token after 180 days', async () => {
