@@ -13,8 +13,9 @@ export function describeLeaveTime(offer, nowMs) {
 }
 
 /** The state of an open or accepted offer, for its leaver. */
-export function describeLeaverStatus({ status, seekerProgress }, nowMs) {
+export function describeLeaverStatus({ status, spotGoneAt, seekerProgress }, nowMs) {
   if (status === 'open') return 'Waiting for a driver';
+  if (spotGoneAt) return 'Spot reported gone';
   if (!seekerProgress) return 'A driver is on the way';
 
   const { etaSeconds, hasArrived, isEstimate, updatedAt } = seekerProgress;
