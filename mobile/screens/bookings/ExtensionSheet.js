@@ -6,19 +6,21 @@ import { useState } from 'react';
 import { DetailRow } from '../../components/content/DetailRow.js';
 import { Button } from '../../components/controls/Button.js';
 import { Stepper } from '../../components/controls/Stepper.js';
-import { ErrorNotice } from '../../components/feedback/Notice.js';
+import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { Sheet } from '../../components/layout/Sheet.js';
 import { useCreateExtension } from '../../hooks/bookings/useBookingActions.js';
 import { useExtensionOptions } from '../../hooks/bookings/useBookings.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { getPayParams } from '../../utils/bookings/status.js';
 import { formatDuration } from '../../utils/format.js';
 import { formatLocalDateTime, formatLocalTime } from '../../utils/localTime.js';
 
 export function ExtensionSheet({ booking, nowMs, onClose }) {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const optionsQuery = useExtensionOptions(booking.id);
   const creation = useCreateExtension(booking.id);
   const [chosenMinutes, setChosenMinutes] = useState(BLOCK_MINUTES);
@@ -66,9 +68,10 @@ export function ExtensionSheet({ booking, nowMs, onClose }) {
             value={formatLocalDateTime(longestOption.localEnd, nowMs)}
           />
         </Rows>
-        <ErrorNotice error={creation.error} />
+        {isOnline ? <ErrorNotice error={creation.error} /> : <OfflineNotice action="extend" />}
         <Button
           label={`Extend for ${formatMoney(option.totalCents, booking.currency)}`}
+          disabled={!isOnline}
           isLoading={creation.isPending}
           onPress={() => holdExtension(option)}
         />

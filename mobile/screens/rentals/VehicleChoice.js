@@ -18,7 +18,7 @@ export function VehicleChoice({ value, onChange }) {
           icon="car-outline"
           title="Add your vehicle"
           subtitle="Optional. It tells the host which car to expect."
-          onPress={() => navigation.navigate('Vehicles')}
+          onPress={() => navigation.navigate('VehicleEditor')}
         />
       ) : (
         <ChipGroup

@@ -218,6 +218,19 @@ describe('cancelling', () => {
 });
 
 describe('extending', () => {
+  it('is disabled when the connection drops while the sheet is open', async () => {
+    await renderWithBooking();
+    await openBooking();
+    await pressControl('Extend');
+    await screen.findByText(/^Extend for/);
+
+    setAirplaneMode(true);
+
+    expect(
+      await screen.findByRole('button', { name: /^Extend for/, disabled: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('moves the end and its reminder once paid', async () => {
     const { localNotifications } = await renderWithBooking();
     await openBooking();

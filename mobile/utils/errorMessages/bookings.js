@@ -7,6 +7,7 @@ export const bookingErrorMessages = {
   extension_pending: 'Pay for the extra time you already asked for, or release it first.',
   no_payment_due: 'There is nothing left to pay for this booking.',
   outside_availability: "The spot isn't open for all of that time. Choose a different time.",
+  own_listing: "You can't book your own driveway.",
   payments_disabled: "Payments aren't switched on yet, so driveways can't be booked.",
   pending_booking_limit_reached:
     'You already have two unpaid bookings. Pay for one or release it in Bookings.',
