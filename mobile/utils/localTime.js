@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS, toEpochMs } from '@curbloop/domain/time.js';
 import { getLocales } from 'expo-localization';
 
 const RELATIVE_DAYS = ['Today', 'Tomorrow'];
+const [{ languageTag }] = getLocales();
 
 /** @returns {{ date: string, time: string }} `YYYY-MM-DD` and `HH:mm`. */
 export function readWallClock(localTimestamp) {
@@ -27,19 +28,19 @@ export function readDeviceClock(time) {
   return readClockAtOffset(time, getDeviceOffsetMs(time));
 }
 
+/** @param {string} date `YYYY-MM-DD`, shown with the `Intl.DateTimeFormat` `options`. */
+export function formatCalendarDate(date, options) {
+  return new Date(date).toLocaleDateString(languageTag, { ...options, timeZone: 'UTC' });
+}
+
 /** "Sun, Mar 14" for `2027-03-14`. */
 export function formatLocalDate(date) {
-  return new Date(`${date}T00:00:00Z`).toLocaleDateString(getLocales()[0].languageTag, {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    timeZone: 'UTC',
-  });
+  return formatCalendarDate(date, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
 /** "1:00 PM" for `13:00`, with a non-breaking space. */
 export function formatWallClockTime(time) {
-  const text = new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(getLocales()[0].languageTag, {
+  const text = new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(languageTag, {
     hour: 'numeric',
     minute: '2-digit',
     timeZone: 'UTC',

@@ -24,7 +24,7 @@ export function BookingCard({ booking, nowMs, onPress, children }) {
       >
         <BookingSummary booking={booking} caption={period}>
           <View style={styles.statusRow}>
-            <BookingStatusTag booking={booking} />
+            <BookingStatusTag status={booking.status} />
             <AppText variant="label">{describeAmount(booking)}</AppText>
           </View>
         </BookingSummary>

@@ -13,6 +13,6 @@ export function getStatusLabel(status) {
   return STATUS_TAGS[status].label;
 }
 
-export function BookingStatusTag({ booking }) {
-  return <Tag {...STATUS_TAGS[booking.status]} />;
+export function BookingStatusTag({ status }) {
+  return <Tag {...STATUS_TAGS[status]} />;
 }

@@ -1,7 +1,7 @@
 import { formatMoney } from '@curbloop/domain/rentals/money.js';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme.js';
-import { formatCalendarDate } from '../../utils/hosting/calendar.js';
+import { formatCalendarDate } from '../../utils/localTime.js';
 import { AppText } from '../content/AppText.js';
 
 const PLOT_HEIGHT = 130;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BAR_FONT_SCALE_LIMIT, colors, sizes, spacing } from '../../theme.js';
-import { formatCalendarDate, getMonthStart, listMonthWeeks } from '../../utils/hosting/calendar.js';
-import { formatLocalDate } from '../../utils/localTime.js';
+import { getMonthStart, listMonthWeeks } from '../../utils/hosting/calendar.js';
+import { formatCalendarDate, formatLocalDate } from '../../utils/localTime.js';
 import { AppText } from '../content/AppText.js';
 import { IconButton } from '../controls/IconButton.js';
 import { Touchable } from '../controls/Touchable.js';

@@ -58,7 +58,7 @@ export function useListingEditor({
   }
 
   /** @param {(body: object) => Promise<boolean>} [confirmSave] Can stop the request. */
-  function submit(confirmSave = async () => true) {
+  function submitListing(confirmSave = async () => true) {
     async function saveValidBody(body) {
       if (!photoQueue.isUploaded) {
         form.setError('photos', { message: 'Wait until your photos have uploaded.' });
@@ -76,7 +76,7 @@ export function useListingEditor({
     stepIndex,
     setStepIndex,
     showNextStep,
-    submit,
+    submitListing,
     isSaving: saving.isPending,
     savedListing: saving.data,
     saveError: saving.error?.details?.missingPhotoIds ? { code: 'photos_expired' } : saving.error,

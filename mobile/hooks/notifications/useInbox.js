@@ -1,15 +1,12 @@
-import { MINUTE_MS, SECOND_MS, toEpochMs } from '@curbloop/domain/time.js';
+import { MINUTE_MS, SECOND_MS } from '@curbloop/domain/time.js';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { createInboxQuery } from '../../api/inboxQuery.js';
 import { useHttpClient } from '../../context/ApiContext.js';
+import { isExpired } from '../../utils/map/liveLayers.js';
 import { usePagedQuery } from '../usePagedQuery.js';
 import { useServerTime } from '../useServerTime.js';
 
 const EXPIRY_CHECK_INTERVAL_MS = 10 * SECOND_MS;
-
-function isLive(notification, nowMs) {
-  return nowMs < toEpochMs(notification.expiresAt);
-}
 
 function useLatestPage() {
   return useQuery(createInboxQuery(useHttpClient())).data;
@@ -19,7 +16,7 @@ function useLatestPage() {
 export function useUnreadCount() {
   const nowMs = useServerTime(EXPIRY_CHECK_INTERVAL_MS);
   const { items = [], unreadCount = 0 } = useLatestPage() ?? {};
-  return unreadCount - items.filter((item) => !item.isRead && !isLive(item, nowMs)).length;
+  return unreadCount - items.filter((item) => !item.isRead && isExpired(item, nowMs)).length;
 }
 
 /** The paged query of live notifications. It starts from the badge's page, which opens offline. */
@@ -34,7 +31,7 @@ export function useInboxPages() {
     gcTime: 0,
     refetchInterval: MINUTE_MS,
   });
-  return { ...query, data: query.data?.filter((item) => isLive(item, nowMs)), nowMs };
+  return { ...query, data: query.data?.filter((item) => !isExpired(item, nowMs)), nowMs };
 }
 
 /** `mutate({})` marks everything as read, and `mutate({ refId })` one subject's notifications. */

@@ -28,7 +28,7 @@ function BookingHeading({ booking, nowMs }) {
   return (
     <>
       <BookingSummary booking={booking} caption={formatLocalPeriod(booking, nowMs)}>
-        <BookingStatusTag booking={{ status: getCurrentStatus(booking, nowMs) }} />
+        <BookingStatusTag status={getCurrentStatus(booking, nowMs)} />
       </BookingSummary>
       <BookingNotices booking={booking} />
     </>

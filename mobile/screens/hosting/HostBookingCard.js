@@ -78,7 +78,7 @@ export function HostBookingCard({ booking, nowMs }) {
   return (
     <Card style={styles.card}>
       <View style={styles.statusRow}>
-        <BookingStatusTag booking={booking} />
+        <BookingStatusTag status={booking.status} />
         {booking.isRefunded ? (
           <AppText variant="secondary">Refunded</AppText>
         ) : (

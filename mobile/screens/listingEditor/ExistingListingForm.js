@@ -53,7 +53,7 @@ export function ExistingListingForm({ listing }) {
         <SubmitFooter
           editor={editor}
           label={listing.status === 'rejected' ? 'Submit again' : 'Save changes'}
-          onPress={() => editor.submit(confirmUnpublishing)}
+          onPress={() => editor.submitListing(confirmUnpublishing)}
         />
       }
     />

@@ -81,7 +81,11 @@ function DraftForm({ initialDraft, storeDraft, onDiscard }) {
     stepIndex < STEPS.length - 1 ? (
       <Button label="Next" onPress={editor.showNextStep} />
     ) : (
-      <SubmitFooter editor={editor} label="Submit for verification" onPress={editor.submit} />
+      <SubmitFooter
+        editor={editor}
+        label="Submit for verification"
+        onPress={editor.submitListing}
+      />
     );
 
   return (

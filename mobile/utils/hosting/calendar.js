@@ -1,6 +1,6 @@
 // Dates here are `YYYY-MM-DD` strings in no time zone.
 import { addMilliseconds, DAY_MS } from '@curbloop/domain/time.js';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 
 export function addDays(date, dayCount) {
   return addMilliseconds(date, dayCount * DAY_MS)
@@ -29,12 +29,4 @@ export function listMonthWeeks(monthStart) {
     weeks.push(Array.from({ length: 7 }, (element, index) => addDays(date, index)));
   }
   return weeks;
-}
-
-/** @param {Intl.DateTimeFormatOptions} options */
-export function formatCalendarDate(date, options) {
-  return new Date(date).toLocaleDateString(getLocales()[0].languageTag, {
-    ...options,
-    timeZone: 'UTC',
-  });
 }
