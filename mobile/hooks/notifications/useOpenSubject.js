@@ -11,7 +11,8 @@ function navigateToSubject(navigation, { type, refId, lat, lng }) {
       });
     case 'offer':
     case 'handoff':
-      return navigation.navigate('Offer', { offerId: refId });
+      // Merging keeps the `trip` parameter of an Offer screen that is already open.
+      return navigation.navigate('Offer', { offerId: refId }, { merge: true });
     case 'booking':
       return navigation.navigate('Booking', { bookingId: refId });
     case 'hosting':
