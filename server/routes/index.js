@@ -6,7 +6,7 @@ import { communityRoutes } from './community/index.js';
 import { listingRoutes } from './listings/index.js';
 import { reportRoutes } from './map/reports.js';
 import { viewportRoutes } from './map/viewport.js';
-import { mapDataRoutes } from './mapData/index.js';
+import { mapDataRoutes } from './mapData.js';
 import { moderationRoutes } from './moderation/index.js';
 import { notificationRoutes } from './notifications.js';
 import { offerRoutes } from './offers/index.js';

@@ -5,7 +5,7 @@ import {
   queuedDisputeSchema,
 } from '@curbloop/domain/rentals/disputes.js';
 import { createListSchema, idParamsSchema, pageQuerySchema } from '@curbloop/domain/schemas.js';
-import { serializeDispute, serializeQueuedDispute } from '../../serializers/disputes.js';
+import { serializeDispute, serializeQueuedDispute } from '../../serializers/bookings/disputes.js';
 import { serializeList } from '../../serializers/lists.js';
 import { decideDispute, listOpenDisputes, openDispute } from '../../services/bookings/disputes.js';
 

@@ -4,7 +4,7 @@ import {
   extensionOptionSchema,
 } from '@curbloop/domain/rentals/bookings.js';
 import { createListSchema, idParamsSchema } from '@curbloop/domain/schemas.js';
-import { serializeBooking, serializeExtensionOption } from '../../serializers/bookings.js';
+import { serializeBooking, serializeExtensionOption } from '../../serializers/bookings/bookings.js';
 import { serializeList } from '../../serializers/lists.js';
 import {
   cancelExtension,

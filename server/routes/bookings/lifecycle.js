@@ -7,7 +7,7 @@ import {
   quoteSchema,
 } from '@curbloop/domain/rentals/bookings.js';
 import { createListSchema, idParamsSchema } from '@curbloop/domain/schemas.js';
-import { serializeBooking, serializeQuote } from '../../serializers/bookings.js';
+import { serializeBooking, serializeQuote } from '../../serializers/bookings/bookings.js';
 import { serializeList } from '../../serializers/lists.js';
 import { cancelBooking } from '../../services/bookings/cancellation.js';
 import { createBooking, quoteBooking } from '../../services/bookings/creation.js';

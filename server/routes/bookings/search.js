@@ -5,8 +5,8 @@ import {
   searchResultSchema,
 } from '@curbloop/domain/rentals/search.js';
 import { createListSchema, idParamsSchema } from '@curbloop/domain/schemas.js';
+import { serializeFreeTimes, serializeSearchResult } from '../../serializers/bookings/search.js';
 import { serializeList } from '../../serializers/lists.js';
-import { serializeFreeTimes, serializeSearchResult } from '../../serializers/rentalSearch.js';
 import { getFreeTimes } from '../../services/bookings/freeTimes.js';
 import { searchListings } from '../../services/bookings/search.js';
 

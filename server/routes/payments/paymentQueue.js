@@ -1,7 +1,7 @@
 import { paymentQueueQuerySchema, queuedPaymentSchema } from '@curbloop/domain/rentals/payments.js';
 import { createListSchema, idParamsSchema } from '@curbloop/domain/schemas.js';
+import { serializeQueuedPayment } from '../../serializers/bookings/payments.js';
 import { serializeList } from '../../serializers/lists.js';
-import { serializeQueuedPayment } from '../../serializers/payments.js';
 import {
   approveTransfer,
   listQueuedPayments,

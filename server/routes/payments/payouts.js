@@ -3,7 +3,7 @@ import {
   onboardingSchema,
   payoutAccountSchema,
 } from '@curbloop/domain/rentals/payments.js';
-import { serializePayoutAccount } from '../../serializers/payments.js';
+import { serializePayoutAccount } from '../../serializers/bookings/payments.js';
 import { getEarnings } from '../../services/payments/earnings.js';
 import { startOnboarding, syncPayoutAccount } from '../../services/payments/payoutAccounts.js';
 import { getReturnUrl } from './returnPage.js';

@@ -7,15 +7,15 @@ import {
 import { publicLotSchema, streetSchema } from '@curbloop/domain/mapData/layers.js';
 import { routeQuerySchema, routeSchema } from '@curbloop/domain/mapData/routes.js';
 import { createListSchema } from '@curbloop/domain/schemas.js';
-import { serializeList } from '../../serializers/lists.js';
+import { serializeList } from '../serializers/lists.js';
 import {
   serializeGeocodeResult,
   serializePublicLot,
   serializeStreet,
-} from '../../serializers/mapData.js';
-import { describePosition } from '../../services/mapData/geocoding/reverse.js';
-import { searchMap } from '../../services/mapData/geocoding/search.js';
-import { listPublicLots, listStreets } from '../../services/mapData/layers.js';
+} from '../serializers/mapData.js';
+import { describePosition } from '../services/mapData/geocoding/reverse.js';
+import { searchMap } from '../services/mapData/geocoding/search.js';
+import { listPublicLots, listStreets } from '../services/mapData/layers.js';
 
 export const mapDataRoutes = [
   {

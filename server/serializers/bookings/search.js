@@ -1,4 +1,4 @@
-import { serializePublicListing } from './listings.js';
+import { serializePublicListing } from '../listings.js';
 import { formatLocalTimestamp } from './localTime.js';
 
 export function serializeSearchResult({ listing, period, isOwn, amountCents, distanceMeters }) {

@@ -1,5 +1,5 @@
 import { DateTime, FixedOffsetZone } from 'luxon';
-import { getOffsetMinutes } from '../timeZones.js';
+import { getOffsetMinutes } from '../../timeZones.js';
 
 /** ISO 8601 with the UTC offset of `timeZone`, so that a phone needs no time zone data. */
 export function formatLocalTimestamp(time, timeZone) {
