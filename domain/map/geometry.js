@@ -40,6 +40,11 @@ export function calculateLongitudeSpan({ west, east }) {
   return west <= east ? east - west : east - west + 360;
 }
 
+export function calculateBboxCenter(bbox) {
+  const lng = bbox.west + calculateLongitudeSpan(bbox) / 2;
+  return { lat: (bbox.south + bbox.north) / 2, lng: lng > 180 ? lng - 360 : lng };
+}
+
 /** One or two bboxes that cover `bbox` without crossing the antimeridian. */
 export function splitAtAntimeridian(bbox) {
   if (bbox.west <= bbox.east) return [bbox];

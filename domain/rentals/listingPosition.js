@@ -1,5 +1,5 @@
 import { decodeCellBbox, encodeCell } from '../map/cells.js';
-import { calculateDistanceMeters, offsetPosition } from '../map/geometry.js';
+import { calculateBboxCenter, calculateDistanceMeters, offsetPosition } from '../map/geometry.js';
 
 /** The exact pin is within this distance of the approximate one. */
 export const LISTING_APPROXIMATION_METERS = 130;
@@ -10,8 +10,7 @@ const CELL_PRECISION = 7;
 const MAX_JITTER_METERS = 20;
 
 function getCellCenter(position) {
-  const { west, south, east, north } = decodeCellBbox(encodeCell(position, CELL_PRECISION));
-  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return calculateBboxCenter(decodeCellBbox(encodeCell(position, CELL_PRECISION)));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
+import { calculateBboxCenter } from '@curbloop/domain/map/geometry.js';
 import { ROAD_CLASSES } from '@curbloop/domain/mapData/layers.js';
 import { toBoxParameters } from '../map/mapPins.js';
 import { buildDistanceOrder } from './distance.js';
@@ -15,14 +15,13 @@ export function selectRoads(db, bbox, limit) {
 }
 
 export function selectPublicLots(db, bbox, limit) {
-  const centerLat = (bbox.south + bbox.north) / 2;
-  const centerLng = bbox.west + calculateLongitudeSpan(bbox) / 2;
+  const center = calculateBboxCenter(bbox);
   return db.queryRows(
     `SELECT id, name, street, has_fee, capacity, lat, lng
      FROM public_lots
      WHERE point(lng, lat) <@ $1::box OR point(lng, lat) <@ $2::box
      ORDER BY ${buildDistanceOrder('$3', '$4')}
      LIMIT $5`,
-    [...toBoxParameters(bbox), centerLat, centerLng, limit],
+    [...toBoxParameters(bbox), center.lat, center.lng, limit],
   );
 }

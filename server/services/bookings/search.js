@@ -1,4 +1,4 @@
-import { calculateDistanceMeters, calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
+import { calculateBboxCenter, calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import {
   createPeriod,
   MAX_ADVANCE_MS,
@@ -12,11 +12,6 @@ import { DateTime } from 'luxon';
 import { selectUnbookedListings } from '../../db/bookings/slots.js';
 import { isOpenDuring } from '../listings/availability.js';
 import { toInterval } from './slots.js';
-
-function calculateCenter(bbox) {
-  const lng = bbox.west + calculateLongitudeSpan(bbox) / 2;
-  return { lat: (bbox.south + bbox.north) / 2, lng: lng > 180 ? lng - 360 : lng };
-}
 
 /** Reads `wallClockStart` in the time zone of the listing that is nearest to the centre. */
 async function resolveWallClockStart(db, wallClockStart, area) {
@@ -41,7 +36,7 @@ async function resolveSearchPeriod(db, query, area) {
  */
 export async function searchListings(context, user, query) {
   const { bbox, durationMinutes = MIN_DURATION_MINUTES, cursor: offset = 0 } = query;
-  const center = calculateCenter(bbox);
+  const center = calculateBboxCenter(bbox);
   const area = { bbox, center, now: context.clock.now() };
   const period = await resolveSearchPeriod(context.db, query, area);
   if (period && period.start - area.now > MAX_ADVANCE_MS) return { items: [], nextCursor: null };
