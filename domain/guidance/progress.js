@@ -2,7 +2,7 @@ import { calculateDistanceMeters } from '../map/geometry.js';
 import { selectCue } from './instructions.js';
 import { isApproachingCourse, matchFix } from './matching.js';
 
-export const ARRIVAL_RADIUS_METERS = { drive: 25, walk: 15 };
+export const DESTINATION_RADIUS_METERS = { drive: 25, walk: 15 };
 export const MAX_GUIDANCE_ERROR_METERS = 50;
 export const OFF_ROUTE_FIX_COUNT = 3;
 export const ESTIMATE_REFRESH_METERS = 500;
@@ -33,7 +33,7 @@ export function createProgress(course) {
 }
 
 function isAtDestination({ destination, mode }, fix) {
-  return calculateDistanceMeters(fix, destination) <= ARRIVAL_RADIUS_METERS[mode];
+  return calculateDistanceMeters(fix, destination) <= DESTINATION_RADIUS_METERS[mode];
 }
 
 function advanceDirectly(progress, fix) {
@@ -62,7 +62,7 @@ function advanceOnRoute(progress, fix, match) {
     needsNewRoute: false,
     cue: selectCue({ course, offsetMeters, fix }, progress.cue),
     // Measured along the line, which can pass the destination on the other carriageway first.
-    hasArrived: course.lengthMeters - offsetMeters <= ARRIVAL_RADIUS_METERS[course.mode],
+    hasArrived: course.lengthMeters - offsetMeters <= DESTINATION_RADIUS_METERS[course.mode],
   };
 }
 

@@ -19,15 +19,15 @@ export function decodePolyline(encodedPolyline) {
 /** The point of the line through `points` that is nearest to `position`, for distances within a town. */
 export function findNearestPoint(points, position) {
   const lngScale = Math.cos((position.lat * Math.PI) / 180);
-  function subtract(to, from) {
+  function calculateOffset(to, from) {
     return { x: (to.lng - from.lng) * lngScale, y: to.lat - from.lat };
   }
 
   let nearest = { point: points[0], offsetLength: Infinity };
   for (let index = 1; index < points.length; index += 1) {
     const start = points[index - 1];
-    const segment = subtract(points[index], start);
-    const target = subtract(position, start);
+    const segment = calculateOffset(points[index], start);
+    const target = calculateOffset(position, start);
     const projection =
       (target.x * segment.x + target.y * segment.y) / (segment.x ** 2 + segment.y ** 2 || 1);
     const fraction = Math.min(Math.max(projection, 0), 1);

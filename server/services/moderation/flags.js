@@ -29,7 +29,7 @@ async function lockFlaggableContent(transaction, user, target) {
   return content;
 }
 
-async function assertWithinDailyLimit(transaction, user) {
+async function assertBelowDailyLimit(transaction, user) {
   const since = getServiceDayStart(transaction);
   if ((await countFlagsSince(transaction.db, user.id, since)) >= MAX_FLAGS_PER_DAY) {
     throw new RuleError('flag_limit_reached', `a user has ${MAX_FLAGS_PER_DAY} flags per day`);
@@ -60,7 +60,7 @@ export function createFlag(context, user, input) {
     const content = await lockFlaggableContent(transaction, user, target);
     const existingFlag = await selectUserFlag(transaction.db, user.id, target.targetId);
     if (existingFlag) return existingFlag;
-    await assertWithinDailyLimit(transaction, user);
+    await assertBelowDailyLimit(transaction, user);
 
     const { id: caseId, flagCount } = await countFlagInCase(transaction, target, content);
     const thresholds = FLAG_THRESHOLDS[target.targetType];

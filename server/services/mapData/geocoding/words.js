@@ -28,14 +28,14 @@ const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const ACCENT = /\p{M}/gu;
 const ORDINAL_NUMBER = /^(\d+)(?:st|nd|rd|th|e|de|ste|er|eme)$/;
 
-export function transliterate(text) {
+export function transliterateText(text) {
   return anyAscii(text)
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
 }
 
 function splitEntry(entry) {
-  return entry.split(' ').map(transliterate);
+  return entry.split(' ').map(transliterateText);
 }
 
 const abbreviations = new Map(
@@ -51,7 +51,7 @@ const ordinals = new Map(
 );
 const genericTexts = new Set([...GENERIC_WORDS.flatMap(splitEntry), ...PARTICLES]);
 
-function abbreviate(text) {
+function abbreviateWord(text) {
   const wholeWord = abbreviations.get(text) ?? ordinals.get(text) ?? ORDINAL_NUMBER.exec(text)?.[1];
   if (wholeWord) return wholeWord;
   const [ending, abbreviation] = COMPOUND_ENDINGS.find(([suffix]) => text.endsWith(suffix)) ?? [];
@@ -74,12 +74,12 @@ export function splitWords(input) {
   return clauses
     .flatMap((clause, clauseIndex) =>
       (clause.match(WORD) ?? []).map((original) => {
-        const text = transliterate(original);
+        const text = transliterateText(original);
         return {
           original,
           plain: original.normalize('NFD').replace(ACCENT, ''),
           text,
-          short: abbreviate(text),
+          short: abbreviateWord(text),
           isGeneric: genericTexts.has(text),
           clauseIndex,
         };

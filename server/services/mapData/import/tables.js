@@ -2,7 +2,7 @@ import { encodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { insertMapRows } from '../../../db/mapData/imports.js';
 import { indexByHouseNumber } from '../geocoding/houseNumbers.js';
 import { listIndexTerms } from '../geocoding/searchTerms.js';
-import { expandUmlauts, transliterate } from '../geocoding/words.js';
+import { expandUmlauts, transliterateText } from '../geocoding/words.js';
 import { groupBy, listDistinct } from '../collections.js';
 import { createAddressFormatter, formatLabel } from './labels.js';
 import { assembleStreets } from './streets.js';
@@ -13,7 +13,7 @@ const MIN_CHAIN_BRANCH_COUNT = 3;
 /** People type a whole postcode, or only its first part: "3511" of "3511 AB", "SW1A" of "SW1A 2AA". */
 function listPostcodeForms(postcode) {
   const [firstPart = ''] = /^\d{4,}|^\w{3,}/.exec(postcode) ?? [];
-  return [postcode, firstPart].map(transliterate);
+  return [postcode, firstPart].map(transliterateText);
 }
 
 /** The columns that streets and places share. `addresses` supply the postcodes and districts. */
