@@ -30,8 +30,9 @@ export async function isUrlReady(url) {
 /** The body of a successful response. Throws for any other, so that a failed setup step is loud. */
 export async function requireSuccess(responsePromise) {
   const { status, body } = await responsePromise;
-  if (status >= 400)
+  if (status >= 400) {
     throw new Error(`request failed with status ${status}: ${JSON.stringify(body)}`);
+  }
   return body;
 }
 

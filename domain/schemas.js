@@ -43,8 +43,8 @@ function flushToZero(degrees) {
   return Math.abs(degrees) < Number.EPSILON ? 0 : degrees;
 }
 
-export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
-export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
+const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export const positionSchema = coordinatesSchema.extend({
   accuracyMeters: z.number().nonnegative().nullish(),

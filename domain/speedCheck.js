@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { RuleError } from './errors.js';
 
-export const MAX_UNCONFIRMED_SPEED_KMH = 15;
+const MAX_UNCONFIRMED_SPEED_KMH = 15;
 const KMH_PER_METER_PER_SECOND = 3.6;
 
 export const speedFields = {

@@ -2,7 +2,7 @@ import pino from 'pino';
 
 // A pg error carries the failing row in `detail`, and an OAuth error carries the token response.
 // Listing the fields keeps positions and tokens out of the log.
-export function serializeError(error) {
+function serializeError(error) {
   return {
     type: error.constructor.name,
     code: error.code,

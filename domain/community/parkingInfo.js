@@ -4,7 +4,7 @@ import { coordinatesSchema, createTextSchema, idSchema, timestampSchema } from '
 
 export const MAX_PARKING_INFO_PER_DAY = 10;
 export const MAX_PARKING_INFO_PHOTOS = 4;
-export const MIN_PARKING_INFO_LENGTH = 10;
+const MIN_PARKING_INFO_LENGTH = 10;
 export const MAX_PARKING_INFO_LENGTH = 500;
 
 export const PARKING_INFO_CATEGORY_LABELS = {

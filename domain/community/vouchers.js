@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { ValidationError } from '../errors.js';
 import { createTextSchema, idSchema, timestampSchema } from '../schemas.js';
 
-export const MAX_VOUCHER_POINTS_COST = 100_000;
-export const MAX_VOUCHER_CODE_LENGTH = 40;
-export const MAX_VOUCHER_CODES_PER_PASTE = 2000;
+const MAX_VOUCHER_POINTS_COST = 100_000;
+const MAX_VOUCHER_CODE_LENGTH = 40;
+const MAX_VOUCHER_CODES_PER_PASTE = 2000;
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 // Byte order marks, zero-width spaces and direction marks.

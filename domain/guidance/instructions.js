@@ -1,7 +1,7 @@
 // A turn stays current until it is this far behind, so that jitter at the junction does not skip it.
 const STEP_PASSED_METERS = 10;
-export const FINAL_CUE_METERS = { drive: 60, walk: 15 };
-export const FINAL_CUE_SECONDS = 5;
+const FINAL_CUE_METERS = { drive: 60, walk: 15 };
+const FINAL_CUE_SECONDS = 5;
 
 // Ranges are multiples of the final cue's distance. The gaps between them keep two cues apart.
 const CUE_STAGES = [

@@ -1,7 +1,7 @@
 import { calculateDistanceMeters, createBboxAround } from '../map/geometry.js';
 import { findNearestPoint } from '../mapData/polyline.js';
 
-export const ROUTE_TOLERANCE_METERS = 25;
+const ROUTE_TOLERANCE_METERS = 25;
 // Below this speed a GPS heading is mostly noise.
 const MIN_HEADING_SPEED_METERS_PER_SECOND = 3;
 // Above 90 degrees, because the heading lags behind in a corner.

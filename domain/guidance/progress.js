@@ -2,11 +2,11 @@ import { calculateDistanceMeters } from '../map/geometry.js';
 import { selectCue } from './instructions.js';
 import { isApproachingCourse, matchFix } from './matching.js';
 
-export const DESTINATION_RADIUS_METERS = { drive: 25, walk: 15 };
-export const MAX_GUIDANCE_ERROR_METERS = 50;
-export const OFF_ROUTE_FIX_COUNT = 3;
-export const ESTIMATE_REFRESH_METERS = 500;
-export const DEPARTURE_METERS = 100;
+const DESTINATION_RADIUS_METERS = { drive: 25, walk: 15 };
+const MAX_GUIDANCE_ERROR_METERS = 50;
+const OFF_ROUTE_FIX_COUNT = 3;
+const ESTIMATE_REFRESH_METERS = 500;
+const DEPARTURE_METERS = 100;
 
 /** Whether the user has moved away again after arriving, as when they circle the block. */
 export function hasLeftDestination(progress, fix) {

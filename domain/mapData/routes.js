@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { coordinatesQuerySchema } from '../schemas.js';
 
-export const MANEUVERS = [
+const MANEUVERS = [
   'depart',
   'arrive',
   'straight',

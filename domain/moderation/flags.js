@@ -3,8 +3,8 @@ import { coordinatesSchema, createTextSchema, idSchema, timestampSchema } from '
 
 export const FLAGS_TO_HIDE = 3;
 export const MAX_FLAGS_PER_DAY = 20;
-export const MAX_FLAG_REASON_LENGTH = 500;
-export const MAX_FLAG_DETAILS_LENGTH = 400;
+const MAX_FLAG_REASON_LENGTH = 500;
+const MAX_FLAG_DETAILS_LENGTH = 400;
 export const MAX_STAFF_NOTE_LENGTH = 500;
 
 /**

@@ -7,7 +7,7 @@ export const MAX_DURATION_MINUTES = 24 * 60;
 export const START_STEP_MS = 5 * MINUTE_MS;
 export const MAX_ADVANCE_MS = 90 * DAY_MS;
 export const PAYMENT_TIMEOUT_MS = 10 * MINUTE_MS;
-export const REFUND_NOTICE_MS = HOUR_MS;
+const REFUND_NOTICE_MS = HOUR_MS;
 export const MAX_PENDING_BOOKINGS = 2;
 
 /** Each event lists the statuses that allow it, and the status that it leads to. */

@@ -3,8 +3,8 @@ import { createTextSchema, idSchema, timestampSchema } from '../schemas.js';
 import { MINUTE_MS, toEpochMs } from '../time.js';
 import { isInEffect } from './bookingRules.js';
 
-export const DISPUTE_LEAD_MS = 15 * MINUTE_MS;
-export const MAX_DISPUTE_NOTE_LENGTH = 500;
+const DISPUTE_LEAD_MS = 15 * MINUTE_MS;
+const MAX_DISPUTE_NOTE_LENGTH = 500;
 
 export const DISPUTE_REASON_LABELS = {
   occupied: 'Another vehicle is in the spot',

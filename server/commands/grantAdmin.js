@@ -4,14 +4,16 @@ import { createDatabase, createPool } from '../db/database.js';
 import { createLogger } from '../logger.js';
 
 async function main([authSubject]) {
-  if (!authSubject)
+  if (!authSubject) {
     throw new Error('usage: npm run grant-admin -- <user id at the identity provider>');
+  }
   const { DATABASE_URL } = loadSettings(process.env, ['DATABASE_URL']);
   const pool = createPool(DATABASE_URL, 1, createLogger('warn'));
   try {
     const user = await updateUserRole(createDatabase(pool), authSubject.trim(), 'admin');
-    if (!user)
+    if (!user) {
       throw new Error(`no user has authSubject ${authSubject}; the user must sign in once first`);
+    }
     console.log(`${user.displayName} (${user.id}) is now an admin`);
   } finally {
     await pool.end();

@@ -11,7 +11,7 @@ import { abandonCharge, applyCancellation, applyDeadlines } from './lifecycle.js
 import { notifyParties } from './notices.js';
 import { getPartyBooking, lockBooking } from './parties.js';
 
-export async function cancelAndNotify(transaction, booking, { cancelledBy, isRefunded }) {
+async function cancelAndNotify(transaction, booking, { cancelledBy, isRefunded }) {
   await applyCancellation(transaction, booking, { cancelledBy, isRefunded });
   if (!booking.confirmedAt) return;
   const eventName = isRefunded ? `cancelled_by_${cancelledBy}` : 'cancelled_late';

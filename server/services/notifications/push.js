@@ -11,8 +11,9 @@ export async function pushToLocalRecipients({ db, io }, notificationId) {
   const connectedNumbers = sockets.map((socket) => socket.data.recipientNumber);
   const recipientNumbers = await selectRecipientNumbers(db, notificationId, connectedNumbers);
   for (const socket of sockets) {
-    if (recipientNumbers.has(socket.data.recipientNumber))
+    if (recipientNumbers.has(socket.data.recipientNumber)) {
       socket.emit('push', { id: notificationId });
+    }
   }
 }
 

@@ -167,8 +167,9 @@ describe('a bad map file', () => {
 
   it('is rejected when truncated between two blocks of ways', async () => {
     const largeMap = createMap(BEECH_STREET);
-    for (let index = 0; index < 8000; index += 1)
+    for (let index = 0; index < 8000; index += 1) {
       addStreet(largeMap, BEECH_STREET.start, BEECH_STREET);
+    }
 
     await assert.rejects(importContent(largeMap.encodeBlocks().slice(0, -1)), /is truncated/);
   });

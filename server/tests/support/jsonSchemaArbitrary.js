@@ -37,8 +37,9 @@ function createValidArbitrary(schema, knownIds) {
   }
 
   if (schema.enum) return fc.constantFrom(...schema.enum);
-  if (schema.anyOf ?? schema.oneOf)
+  if (schema.anyOf ?? schema.oneOf) {
     return fc.oneof(...(schema.anyOf ?? schema.oneOf).map(createChild));
+  }
   if (schema.prefixItems) return fc.tuple(...schema.prefixItems.map(createChild));
 
   const range = { min: schema.minimum, max: schema.maximum };

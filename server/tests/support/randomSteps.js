@@ -46,8 +46,9 @@ function createDecisionStep(action) {
   return async function runDecisionStep({ state: { admin }, choice }) {
     const { items } = await getResult(admin.get('/moderation/cases?limit=100'));
     const moderationCase = items.at(-1 - (choice % RECENT_RECORD_COUNT));
-    if (moderationCase)
+    if (moderationCase) {
       await getResult(admin.post(`/moderation/cases/${moderationCase.id}/${action}`));
+    }
   };
 }
 

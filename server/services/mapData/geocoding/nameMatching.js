@@ -33,13 +33,14 @@ function pairPhrases(typedPhrases, namePhrases) {
   for (const typed of typedPhrases) {
     for (const expected of namePhrases) {
       const cost = comparePhrases(typed, expected);
-      if (cost !== null)
+      if (cost !== null) {
         candidates.push({
           typed,
           expected,
           cost,
           gain: typed.text.length - cost * LETTERS_PER_COST,
         });
+      }
     }
   }
 
@@ -68,8 +69,9 @@ function measureOmission(words, pairs) {
   const skippedCost = sumBy(skippedWords, getOmittedWordCost);
   const endingCost = sumBy(words.slice(lastPair.expected.end), getOmittedWordCost);
   const endsMidWord = lastPair.cost === COSTS.prefix;
-  if (!endsMidWord && endingCost < COSTS.prefix)
+  if (!endsMidWord && endingCost < COSTS.prefix) {
     return { cost: skippedCost + endingCost, untypedShare: 0 };
+  }
 
   // The name is half typed, which costs `prefix` once.
   const typedShare = countLetters(pairs.map((pair) => pair.typed)) / countLetters(words);

@@ -54,8 +54,9 @@ export function listIndexTerms({ type, names, town, postcodes, is_prominent: isP
   const terms = new Map();
   function addTerms(newTerms, priority) {
     const typePriority = priority + (type === 'street' || isProminent ? 0 : 1);
-    for (const term of newTerms)
+    for (const term of newTerms) {
       terms.set(term, Math.min(typePriority, terms.get(term) ?? Infinity));
+    }
   }
   function addPhrase(phrase, priority) {
     addTerms([...listExactTerms(phrase), ...listTypoTerms(phrase)], priority);
@@ -73,14 +74,16 @@ export function listIndexTerms({ type, names, town, postcodes, is_prominent: isP
       addPhrase(joinWords(words.slice(index)), PRIORITY.innerWord);
     });
     // Finds a far town's Main Street when many nearer towns have one.
-    if (town)
+    if (town) {
       addTerms(listExactTerms(joinWords([...words, ...splitWords(town)])), PRIORITY.context);
+    }
   }
-  if (type === 'street')
+  if (type === 'street') {
     addTerms(
       postcodes.flatMap((text) => listExactTerms({ text })),
       PRIORITY.context,
     );
+  }
   return terms;
 }
 

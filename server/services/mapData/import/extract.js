@@ -54,8 +54,9 @@ function createCollector() {
 
     addTaggedElement(way, center);
     const roadClass = getRoadClass(way.tags);
-    if (roadClass && points.length > 1)
+    if (roadClass && points.length > 1) {
       extract.roads.push({ roadClass, names: listNames(way.tags), points });
+    }
   }
 
   /** In France and elsewhere, a relation gives the street of the houses that are its members. */
@@ -84,8 +85,9 @@ function createCollector() {
  * but it has relations and its last block is not full.
  */
 function isCutBetweenBlocks({ positions, relationCount, lastBlockSize }) {
-  if (lastBlockSize === FULL_BLOCK_SIZE)
+  if (lastBlockSize === FULL_BLOCK_SIZE) {
     return positions.node.hasOrphans() || positions.way.hasOrphans();
+  }
   return relationCount === 0 && positions.way.hasOrphans();
 }
 

@@ -34,8 +34,9 @@ export function createPositionTable() {
 
   return {
     addElement({ id, tags }, { lat, lng }) {
-      if (size === ids.length)
+      if (size === ids.length) {
         [ids, lats, lngs, orphanFlags] = [ids, lats, lngs, orphanFlags].map(doubleCapacity);
+      }
       if (size > 0 && id < ids[size - 1]) isSorted = false;
       ids[size] = id;
       lats[size] = Math.round(lat * UNITS_PER_DEGREE);

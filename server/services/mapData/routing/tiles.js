@@ -58,7 +58,8 @@ export async function buildTiles(filePath, tileDirectory, { isLeftHandTraffic })
 export async function deleteTilesExcept(dataDirectory, keptImportIds) {
   const tileRoot = getTileRoot(dataDirectory);
   for (const importId of await readdir(tileRoot)) {
-    if (!keptImportIds.includes(importId))
+    if (!keptImportIds.includes(importId)) {
       await rm(path.join(tileRoot, importId), { recursive: true });
+    }
   }
 }
