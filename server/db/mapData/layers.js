@@ -17,7 +17,7 @@ export function selectRoads(db, bbox, limit) {
 export function selectPublicLots(db, bbox, limit) {
   const center = calculateBboxCenter(bbox);
   return db.queryRows(
-    `SELECT id, name, street, has_fee, capacity, lat, lng
+    `SELECT id, name, street, has_fee, capacity, outline, lat, lng
      FROM public_lots
      WHERE point(lng, lat) <@ $1::box OR point(lng, lat) <@ $2::box
      ORDER BY ${buildDistanceOrder('$3', '$4')}

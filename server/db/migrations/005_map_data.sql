@@ -63,6 +63,8 @@ CREATE TABLE public_lots (
   street text,
   has_fee boolean,
   capacity integer,
+  -- An encoded polyline. Empty unless the car park is mapped as one way.
+  outline text NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL
 );

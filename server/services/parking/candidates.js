@@ -1,5 +1,6 @@
-import { createBboxAround } from '@curbloop/domain/map/geometry.js';
+import { calculateDistanceMeters, createBboxAround } from '@curbloop/domain/map/geometry.js';
 import { REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
+import { decodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { MIN_POINTS_TO_ACCEPT } from '@curbloop/domain/offers/limits.js';
 import { calculateSpendablePoints } from '@curbloop/domain/points.js';
 import { roundUpToDuration } from '@curbloop/domain/rentals/bookingRules.js';
@@ -58,4 +59,21 @@ export async function listCandidates(context, user, { destination, durationMinut
     listPublicLots(context, bbox),
   ]);
   return [...streetCandidates, ...rentalCandidates, ...lots.map(serializeLotOption)];
+}
+
+function sortByDistance(positions, origin) {
+  return positions.toSorted(
+    (first, second) =>
+      calculateDistanceMeters(origin, first) - calculateDistanceMeters(origin, second),
+  );
+}
+
+/** The car parks around `destination`, each positioned at its corner nearest to it. Nearest first. */
+export async function listLotCorners(context, destination) {
+  const lots = await listPublicLots(context, createBboxAround(destination, SEARCH_RADIUS_METERS));
+  const corners = lots.map((lot) => {
+    const [corner] = sortByDistance(decodePolyline(lot.outline), destination);
+    return serializeLotOption({ ...lot, ...corner });
+  });
+  return sortByDistance(corners, destination);
 }

@@ -1,10 +1,10 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { rankParkingOptions } from '@curbloop/domain/parking/ranking.js';
 import { describePosition } from '../mapData/geocoding/reverse.js';
-import { listCandidates } from './candidates.js';
+import { listCandidates, listLotCorners } from './candidates.js';
 
 export const SHORTLIST_SIZE = 10;
-export const SHORT_WALK_SECONDS = 10 * 60;
+const SHORT_WALK_SECONDS = 10 * 60;
 const MAX_FALLBACK_WALKS = 50;
 const MAX_FALLBACK_DRIVES = 3;
 // A routed walk starts and ends on a path, so it can be this much shorter than the straight line.
@@ -65,6 +65,10 @@ function isLotWithin(option, walkSeconds) {
   return option.type === 'public_lot' && option.walkSeconds <= walkSeconds;
 }
 
+function hasNearbyLot(options) {
+  return options.some((option) => isLotWithin(option, SHORT_WALK_SECONDS));
+}
+
 /** The car parks among `candidates` that are a short walk away. Walks are cheaper to route. */
 async function findFallbackLots(context, candidates, trip) {
   const lots = candidates
@@ -93,12 +97,20 @@ export async function listParkingOptions(context, user, query) {
     addBestCaseTimes(candidate, trip),
   );
   const shortlist = selectShortlist(rankParkingOptions(candidates, trip));
-  const options = await measureCandidates(context, shortlist, trip);
+  let options = await measureCandidates(context, shortlist, trip);
 
   // The car parks that are nearest in a straight line can all be across a river or a railway.
-  if (!options.some((option) => isLotWithin(option, SHORT_WALK_SECONDS))) {
+  if (!hasNearbyLot(options)) {
     const otherCandidates = candidates.filter((candidate) => !shortlist.includes(candidate));
     options.push(...(await findFallbackLots(context, otherCandidates, trip)));
+  }
+  // The centre of a large car park can be out of range, or on no footpath, while a corner is near.
+  if (!hasNearbyLot(options)) {
+    const corners = (await listLotCorners(context, destination)).map((corner) =>
+      addBestCaseTimes(corner, trip),
+    );
+    const lots = await findFallbackLots(context, corners, trip);
+    options = [...options.filter(({ id }) => !lots.some((lot) => lot.id === id)), ...lots];
   }
   return Promise.all(rankParkingOptions(options, trip).map((option) => addStreet(context, option)));
 }

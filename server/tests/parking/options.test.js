@@ -4,7 +4,12 @@ import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
 import { getParkingOptions } from '@curbloop/dev/fixtures/parkingOptions.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
-import { formatCoordinates, offsetPosition } from '@curbloop/domain/map/geometry.js';
+import {
+  calculateDistanceMeters,
+  formatCoordinates,
+  offsetPosition,
+} from '@curbloop/domain/map/geometry.js';
+import { encodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { isPublicLot } from '../../services/mapData/import/tags.js';
 import { estimateTravelTime } from '../../services/mapData/routing/estimates.js';
@@ -38,12 +43,11 @@ function listWithContext(overrides, origin) {
   return listParkingOptions({ ...context, ...overrides }, user, { origin, durationMinutes: 60 });
 }
 
-function insertLot(name, { lat, lng }) {
-  return context.db.execute('INSERT INTO public_lots (name, lat, lng) VALUES ($1, $2, $3)', [
-    name,
-    lat,
-    lng,
-  ]);
+function insertLot(name, { lat, lng }, outline = []) {
+  return context.db.execute(
+    'INSERT INTO public_lots (name, lat, lng, outline) VALUES ($1, $2, $3, $4)',
+    [name, lat, lng, encodePolyline(outline)],
+  );
 }
 
 describe('public car parks', () => {
@@ -71,6 +75,19 @@ describe('public car parks', () => {
 
   it('leaves out bicycle parking', () => {
     assert.equal(isPublicLot({ amenity: 'parking', parking: 'bicycle' }), false);
+  });
+
+  it('lists a large one once, at its near corner, when its centre is over 10 minutes away', async () => {
+    const origin = createUniquePosition();
+    const outline = [offsetPosition(origin, 1300, 0), offsetPosition(origin, 300, 0)];
+    await insertLot('Stadium', offsetPosition(origin, 880, 0), outline);
+
+    const options = await getParkingOptions(driver, { origin });
+
+    assert.deepEqual(
+      options.map((option) => Math.round(calculateDistanceMeters(origin, option))),
+      [300],
+    );
   });
 
   it('finds a walkable one when no path reaches any on the shortlist', async () => {

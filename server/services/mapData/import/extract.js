@@ -20,7 +20,7 @@ function createCollector() {
   const positions = { node: createPositionTable(), way: createPositionTable() };
   const addressesWithoutStreet = new Map();
 
-  function addTaggedElement({ type, id, tags }, { lat, lng }) {
+  function addTaggedElement({ type, id, tags }, { lat, lng }, outline = []) {
     if (tags['addr:housenumber']?.trim()) {
       const address = { lat, lng, ...parseAddress(tags) };
       if (address.street) extract.addresses.push(address);
@@ -36,7 +36,7 @@ function createCollector() {
         isSettlement: isSettlement(tags),
       });
     }
-    if (isPublicLot(tags)) extract.lots.push({ lat, lng, ...parseLot(tags) });
+    if (isPublicLot(tags)) extract.lots.push({ lat, lng, outline, ...parseLot(tags) });
   }
 
   function addNode(node) {
@@ -52,7 +52,7 @@ function createCollector() {
     positions.way.addElement(way, center);
     if (!way.tags) return;
 
-    addTaggedElement(way, center);
+    addTaggedElement(way, center, points);
     const roadClass = getRoadClass(way.tags);
     if (roadClass && points.length > 1) {
       extract.roads.push({ roadClass, names: listNames(way.tags), points });

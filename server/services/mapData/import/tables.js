@@ -91,7 +91,12 @@ function* generateRoadRows(roads, { findTown }) {
 }
 
 function createLotRows(lots, { findStreet }) {
-  return lots.map(({ hasFee, ...lot }) => ({ ...lot, has_fee: hasFee, street: findStreet(lot) }));
+  return lots.map(({ hasFee, outline, ...lot }) => ({
+    ...lot,
+    has_fee: hasFee,
+    outline: encodePolyline(outline),
+    street: findStreet(lot),
+  }));
 }
 
 /** Writes the result of `readExtract` to the emptied map tables, and returns the counts. */
