@@ -31,7 +31,12 @@ export function planDrive(points) {
  *
  * @param {object} [options.realLocation] The adapter that `switchToRealGps` hands over to.
  */
-export function createSimulatedLocation({ position, permission = 'precise', realLocation }) {
+export function createSimulatedLocation({
+  position,
+  permission = 'precise',
+  realLocation,
+  fixIntervalMs = FIX_INTERVAL_MS,
+}) {
   const listeners = new Set();
   let currentFix = position ? { ...STATIONARY, lat: position.lat, lng: position.lng } : null;
   let routePoints = [];
@@ -65,7 +70,7 @@ export function createSimulatedLocation({ position, permission = 'precise', real
       requestPermission: async () => (permission = 'precise'),
       getCurrentFix: async () => readFix(),
       async watchFixes(onFix) {
-        const intervalId = setInterval(emitNextFix, FIX_INTERVAL_MS);
+        const intervalId = setInterval(emitNextFix, fixIntervalMs);
         listeners.add(onFix);
         onFix(readFix());
         return {

@@ -2,6 +2,7 @@ import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { planDrive } from '@curbloop/dev-mobile/simulatedLocation.js';
 import { formatCoordinates, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { decodePolyline } from '@curbloop/domain/mapData/polyline.js';
+import { HOUR_MS } from '@curbloop/domain/time.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { device, setAirplaneMode } from '../native/device.js';
@@ -33,8 +34,8 @@ async function openReport(options) {
   return app;
 }
 
-async function startGuidance() {
-  const { location } = await openReport();
+async function startGuidance(options) {
+  const { location } = await openReport(options);
   await pressControl('Navigate');
   await screen.findByText('Turn left onto Main Street');
   return location;
@@ -69,7 +70,8 @@ async function missTurn(location) {
 
 describe('a drive with one wrong turn', () => {
   it('gives the instructions in order, one new route and an arrival', async () => {
-    const location = await startGuidance();
+    // A repeated fix would count as one more off the route, and move the start of the new one.
+    const location = await startGuidance({ fixIntervalMs: HOUR_MS });
 
     const lastFix = await missTurn(location);
     await screen.findByText('Turn right onto 2nd Avenue');

@@ -17,9 +17,10 @@ export async function renderApp({
   user,
   position = createUniquePosition(),
   permission,
+  fixIntervalMs,
   adapters,
 } = {}) {
-  const location = createSimulatedLocation({ position, permission });
+  const location = createSimulatedLocation({ position, permission, fixIntervalMs });
   const allAdapters = {
     ...deviceAdapters,
     location: location.adapter,
