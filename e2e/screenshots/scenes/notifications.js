@@ -1,6 +1,7 @@
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { saveQueryStates } from '../../support/queryStates.js';
 
 async function fillInbox({ mapCenter, createUser }, user) {
   const otherUser = await createUser({ initialPoints: 50 });
@@ -15,18 +16,18 @@ async function fillInbox({ mapCenter, createUser }, user) {
 
 async function captureEmptyInbox({ createUser, openPhone, savePhoneScreen }) {
   const page = await openPhone({ user: await createUser() });
-  await page.route('**/notifications', (route) => route.abort());
   await page.addInitScript(() => {
     localStorage.removeItem('queryCache');
     window.previewOptions.areNotificationsGranted = false;
   });
-  await page.reload();
-  await pressControl(page, 'Inbox');
-  await waitForText(page, "Couldn't load this");
-  await savePhoneScreen(page, 'inbox-error');
-
-  await page.unroute('**/notifications');
-  await pressControl(page, 'Retry');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'inbox',
+    urlPattern: '**/notifications',
+    async openScreen() {
+      await page.reload();
+      await pressControl(page, 'Inbox');
+    },
+  });
   await waitForText(page, 'Nothing new');
   await savePhoneScreen(page, 'inbox-empty-denied');
   await page.close();
