@@ -2,6 +2,6 @@ import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen.j
 import { FlagScreen } from '../../screens/moderation/FlagScreen.js';
 
 export const moderationScreens = [
-  { name: 'Flag', component: FlagScreen, options: { title: 'Flag or block' } },
+  { name: 'Flag', component: FlagScreen, options: { title: 'Flag a problem' } },
   { name: 'DeleteAccount', component: DeleteAccountScreen, options: { title: 'Delete account' } },
 ];

@@ -13,6 +13,7 @@ import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Card } from '../../components/layout/Card.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { usePostFlag } from '../../hooks/moderation/usePostFlag.js';
+import { useConfig } from '../../hooks/useConfig.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -29,6 +30,7 @@ function describeNextStep(targetType) {
 export function FlagScreen({ navigation, route }) {
   const { targetType, targetId } = route.params;
   const { question, reasons } = FLAG_TARGETS[targetType];
+  const { switchOffersEnabled } = useConfig();
   const isOnline = useIsOnline();
   const postFlag = usePostFlag();
   const { control, handleSubmit } = useSchemaForm(flagFormSchema, { summary: '', details: '' });
@@ -85,7 +87,7 @@ export function FlagScreen({ navigation, route }) {
           </Card>
         </>
       )}
-      <BlockAuthorCard target={{ targetType, targetId }} />
+      {switchOffersEnabled && <BlockAuthorCard target={{ targetType, targetId }} />}
     </ScrollScreen>
   );
 }

@@ -71,7 +71,7 @@ export function TutorialScreen() {
               {page === SAFETY_NOTICE && (
                 <Notice
                   icon="notifications-outline"
-                  message="Next, allow notifications to hear about new spots and Switch Offers near you."
+                  message="Next, allow notifications to hear about new spots near you."
                 />
               )}
             </TutorialPage>

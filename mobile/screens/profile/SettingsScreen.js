@@ -4,8 +4,10 @@ import { RowCard } from '../../components/layout/Card.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.js';
+import { useConfig } from '../../hooks/useConfig.js';
 
 export function SettingsScreen({ navigation: { navigate } }) {
+  const { switchOffersEnabled } = useConfig();
   const { displayName } = useCurrentUser();
   return (
     <ScrollScreen>
@@ -16,11 +18,13 @@ export function SettingsScreen({ navigation: { navigate } }) {
             title="Notification settings"
             onPress={() => navigate('NotificationSettings')}
           />
-          <ListRow
-            icon="ban-outline"
-            title="Blocked users"
-            onPress={() => navigate('BlockedUsers')}
-          />
+          {switchOffersEnabled && (
+            <ListRow
+              icon="ban-outline"
+              title="Blocked users"
+              onPress={() => navigate('BlockedUsers')}
+            />
+          )}
           <ListRow
             icon="phone-portrait-outline"
             title="Phone permissions"

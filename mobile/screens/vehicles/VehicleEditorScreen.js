@@ -33,7 +33,7 @@ export function VehicleEditorScreen({ navigation, route }) {
   async function confirmDeletion() {
     const isConfirmed = await showDialog({
       title: `Delete ${formatVehicleName(vehicle)}?`,
-      message: 'A handoff or booking that uses it keeps its description.',
+      message: 'Anyone who is already expecting it still sees its description.',
       confirmLabel: 'Delete',
       cancelLabel: 'Keep vehicle',
       isDestructive: true,

@@ -8,12 +8,14 @@ import { Rows } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { CarPicture } from '../../components/vehicles/CarPicture.js';
 import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
+import { useConfig } from '../../hooks/useConfig.js';
 
 function describeVehicleDetails({ isDefault, plateLast3 }) {
   return [isDefault && 'Default', plateLast3 && `Plate …${plateLast3}`].filter(Boolean).join(' · ');
 }
 
 export function VehiclesScreen({ navigation }) {
+  const { switchOffersEnabled } = useConfig();
   const vehiclesQuery = useVehiclesQuery();
 
   function openEditor(vehicle) {
@@ -26,7 +28,7 @@ export function VehiclesScreen({ navigation }) {
         <StateMessage
           icon="car-outline"
           title="No vehicles yet"
-          message="Add your car so that other drivers and hosts can recognise you."
+          message="Add your car so that whoever is expecting you can recognise it."
           actionLabel="Add a vehicle"
           onAction={openEditor}
         />
@@ -48,7 +50,9 @@ export function VehiclesScreen({ navigation }) {
           ))}
         </Rows>
         <AppText variant="secondary">
-          Only the other driver in a handoff and the host of a booking see your plate.
+          {switchOffersEnabled
+            ? 'Only the other driver in a handoff and the host of a booking see your plate.'
+            : 'Only the host of a booking sees your plate.'}
         </AppText>
       </ScrollScreen>
     );

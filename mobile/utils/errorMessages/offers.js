@@ -10,6 +10,8 @@ export const offerErrorMessages = {
   message_limit_reached: "That's all the messages you can send in one handoff.",
   offer_already_taken: 'This spot is already taken.',
   offer_closed: 'This offer has ended.',
+  offer_not_accepted: 'This handoff is not under way.',
+  offer_not_completed: 'You can rate a handoff once it is complete.',
   own_offer: "You can't accept your own offer.",
   switch_offers_disabled: "Switch Offers aren't available in this city.",
   too_far_from_spot: 'Get closer to the spot before you report it gone.',
