@@ -45,7 +45,7 @@ export function PartnersPage() {
   return (
     <Page
       title="Partners"
-      description="Lots and garages whose vouchers users redeem with points."
+      description="Car parks whose vouchers users redeem with points."
       actions={<AddPartnerButton />}
     >
       <Card>

@@ -122,7 +122,7 @@ export function PaymentsPage() {
       </Card>
       <Card
         title="Held for approval"
-        subtitle={`Payouts to hosts whose guests used more than ${discountLimit} in ${DISCOUNT_REVIEW_WINDOW_MS / DAY_MS} days.`}
+        subtitle={`Payouts to hosts whose bookings used more than ${discountLimit} in ${DISCOUNT_REVIEW_WINDOW_MS / DAY_MS} days.`}
       >
         <QueryTable
           label="Held payouts"

@@ -43,7 +43,7 @@ export function UserSuspensionButton({ user }) {
       path={`/moderation/users/${user.id}`}
       name={user.displayName}
       isSuspended={user.suspendedAt !== null}
-      suspensionEffect="They can no longer post, accept offers or book. Their live offer is cancelled, their listings leave the map, and their guests' upcoming bookings are refunded."
+      suspensionEffect="They can no longer post, accept offers or book. Their live offer is cancelled, their listings leave the map, and the upcoming bookings that they host are refunded."
       liftEffect="They can post and book again, and the listings that were suspended with them return."
     />
   );

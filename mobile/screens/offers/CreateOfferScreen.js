@@ -27,7 +27,7 @@ export function CreateOfferScreen({ navigation, route }) {
         icon="location-outline"
         title="Finding your spot"
         message="Offering a spot needs your location. If this takes long, check that location is on."
-        actionLabel="Open settings"
+        actionLabel="Open phone settings"
         onAction={() => Linking.openSettings()}
       />
     );

@@ -83,7 +83,11 @@ export function CarReminder({ remindAtMs, nowMs }) {
             icon="notifications-off-outline"
             message="Turn on notifications to get a reminder."
           />
-          <Button label="Open settings" variant="text" onPress={() => Linking.openSettings()} />
+          <Button
+            label="Open phone settings"
+            variant="text"
+            onPress={() => Linking.openSettings()}
+          />
         </>
       )}
     </Field>

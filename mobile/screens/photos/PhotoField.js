@@ -83,7 +83,11 @@ export function PhotoField({ queue, label, hint, error, hasCover = false }) {
           ))}
       </View>
       {picking.error?.code === 'camera_denied' && (
-        <Button label="Open Settings" variant="secondary" onPress={() => Linking.openSettings()} />
+        <Button
+          label="Open phone settings"
+          variant="secondary"
+          onPress={() => Linking.openSettings()}
+        />
       )}
     </Field>
   );

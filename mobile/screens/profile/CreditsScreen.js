@@ -12,7 +12,7 @@ const CREDITS = [
   {
     icon: 'map-outline',
     title: '© OpenStreetMap contributors',
-    subtitle: 'Streets, addresses and public lots, under the Open Database Licence',
+    subtitle: 'Streets, addresses and car parks, under the Open Database Licence',
     url: 'https://www.openstreetmap.org/copyright',
   },
   {

@@ -78,7 +78,7 @@ export function EarningGuide() {
           />
           <ListRow
             icon="ticket-outline"
-            title="Partner lots"
+            title="Partner car parks"
             subtitle="Swap points for a voucher code."
           />
           <ListRow

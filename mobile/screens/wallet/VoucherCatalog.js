@@ -18,7 +18,7 @@ function PartnerList({ partners, spendablePoints, onSelect }) {
       <StateMessage
         icon="ticket-outline"
         title="No vouchers right now"
-        message="Offers from partner lots and garages will appear here. Your points do not expire."
+        message="Vouchers for partner car parks will appear here. Your points do not expire."
       />
     );
   }

@@ -22,8 +22,8 @@ export function listDeletionConsequences(impact, currency) {
     },
     impact.hostBookingCount > 0 && {
       icon: 'people-outline',
-      title: formatCount(impact.hostBookingCount, 'guest booking'),
-      subtitle: 'Cancelled. Your guests get a full refund.',
+      title: `${formatCount(impact.hostBookingCount, 'booking')} that you host`,
+      subtitle: 'Cancelled. Each driver gets a full refund.',
     },
     impact.hasActiveBooking && {
       icon: 'time-outline',
@@ -33,7 +33,7 @@ export function listDeletionConsequences(impact, currency) {
     impact.listingCount > 0 && {
       icon: 'home-outline',
       title: formatCount(impact.listingCount, 'listing'),
-      subtitle: 'Taken off the map, and erased once no guest is parked there.',
+      subtitle: 'Taken off the map, and erased once no driver is parked there.',
     },
     impact.unpaidEarningsCents > 0 &&
       impact.isPayoutReady && {
