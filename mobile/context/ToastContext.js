@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Toast } from '../components/feedback/Toast.js';
+import { getErrorMessage } from '../utils/errorMessages/index.js';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -31,4 +32,10 @@ export function ToastProvider({ children }) {
 /** @returns {(message: string, options?: { isError: boolean }) => void} */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+/** @returns {(error: object) => void} Shows `error` in the user's words. */
+export function useErrorToast() {
+  const showToast = useToast();
+  return (error) => showToast(getErrorMessage(error), { isError: true });
 }

@@ -1,18 +1,12 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme.js';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme.js';
 import { Button } from '../controls/Button.js';
+import { Spinner } from './Spinner.js';
 
 /** The footer of a list that `usePagedQuery` fills. */
 export function NextPageStatus({ query }) {
   if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator
-        accessible
-        accessibilityLabel="Loading more"
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    );
+    return <Spinner label="Loading more" style={styles.spinner} />;
   }
   if (!query.hasNextPage) return null;
   const label = query.isFetchNextPageError ? "Couldn't load more. Retry" : 'Show more';

@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme.js';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
+import { Spinner } from './Spinner.js';
 import { StateMessage } from './StateMessage.js';
 
 /** Renders `children(data)` once `query` has data, and its loading, offline or error state until then. */
@@ -26,15 +27,7 @@ export function QueryView({ query, children }) {
       />
     );
   }
-  return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel="Loading"
-      size="large"
-      color={colors.primary}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner label="Loading" size="large" style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.section } });

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme.js';
-import { NextPageStatus } from '../feedback/NextPageStatus.js';
 import { QueryView } from '../feedback/QueryView.js';
+import { ItemList } from './ItemList.js';
 
 /** The body of a stack screen that shows one card for each item of a `usePagedQuery` result. */
 export function CardListScreen({ query, renderCard, emptyState }) {
@@ -15,13 +14,11 @@ export function CardListScreen({ query, renderCard, emptyState }) {
           items.length === 0 ? (
             emptyState
           ) : (
-            <FlashList
+            <ItemList
               data={items}
               keyExtractor={(item) => item.id}
               renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
-              ListFooterComponent={<NextPageStatus query={query} />}
-              onEndReached={query.loadMore}
-              maintainVisibleContentPosition={{ disabled: true }}
+              pagedQuery={query}
               contentContainerStyle={{
                 paddingTop: spacing.medium,
                 paddingBottom: insets.bottom + spacing.medium,

@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing, withAlpha } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
 import { Icon } from '../content/Icon.js';
 import { Tag } from '../content/Tag.js';
 import { Touchable } from '../controls/Touchable.js';
+import { Spinner } from '../feedback/Spinner.js';
 import { Photo } from './Photo.js';
 
 function UploadState({ photo, number, onPress, onRetry }) {
@@ -25,14 +26,7 @@ function UploadState({ photo, number, onPress, onRetry }) {
       </Touchable>
     );
   }
-  return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel={`Uploading photo ${number}`}
-      color={colors.primary}
-      style={styles.overlay}
-    />
-  );
+  return <Spinner label={`Uploading photo ${number}`} style={styles.overlay} />;
 }
 
 /** One photo of a `PhotoField`. `number` counts from 1. */

@@ -2,8 +2,7 @@ import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useHttpClient } from '../../context/ApiContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../utils/errorMessages/index.js';
+import { useErrorToast, useToast } from '../../context/ToastContext.js';
 
 const FOCUS_RADIUS_METERS = 200;
 // The server lists the pins of so small an area one by one, and does not cluster them.
@@ -13,6 +12,7 @@ const LOOKUP_RADIUS_METERS = 5;
 export function useFocusPin(focusPin, camera, onFound) {
   const httpClient = useHttpClient();
   const showToast = useToast();
+  const showError = useErrorToast();
 
   const openPin = useLatestCallback(async ({ layer, id, lat, lng }) => {
     camera.showPosition({ lat, lng }, FOCUS_RADIUS_METERS);
@@ -23,7 +23,7 @@ export function useFocusPin(focusPin, camera, onFound) {
       if (pin) onFound({ ...pin, layer });
       else showToast('This is no longer on the map.', { isError: true });
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showError(error);
     }
   });
 

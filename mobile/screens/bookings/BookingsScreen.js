@@ -1,21 +1,18 @@
 import { isInEffect } from '@curbloop/domain/rentals/bookingRules.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { BookingCard } from '../../components/bookings/BookingCard.js';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { ItemList } from '../../components/layout/ItemList.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { useCurrentBookings, usePastBookings } from '../../hooks/bookings/useBookings.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
 import { listBookingRows } from '../../utils/bookings/status.js';
 import { CancelButton, ContinuePaymentButton, NavigateButton } from './BookingButtons.js';
-
-// New bookings appear at the top, where anchoring to the old first row would hide them.
-const SCROLL_ANCHORING = { disabled: true };
 
 export function BookingsScreen({ navigation }) {
   const tabInsets = useTabInsets();
@@ -77,12 +74,12 @@ export function BookingsScreen({ navigation }) {
     );
   }
   return (
-    <FlashList
+    <ItemList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.booking ? 'booking' : 'title')}
       renderItem={renderRow}
-      onEndReached={pagingQuery.loadMore}
+      pagedQuery={pagingQuery}
       ListHeaderComponent={
         <Button
           label="Find a driveway"
@@ -91,7 +88,6 @@ export function BookingsScreen({ navigation }) {
           onPress={openSearch}
         />
       }
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ ...tabInsets, paddingHorizontal: spacing.gutter }}
     />
   );

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChipGroup } from '../../components/controls/ChipGroup.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { ItemList } from '../../components/layout/ItemList.js';
 import { useHostBookings } from '../../hooks/hosting/useHostBookings.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
@@ -34,14 +34,13 @@ export function HostBookingsTab() {
     if (bookings.length === 0)
       return <StateMessage icon="calendar-outline" {...EMPTY_STATES[period]} />;
     return (
-      <FlashList
+      <ItemList
         key={period}
         data={bookings}
         keyExtractor={(booking) => booking.id}
         // Without a key, a recycled card would keep the state of another booking's cancellation.
         renderItem={({ item }) => <HostBookingCard key={item.id} booking={item} nowMs={nowMs} />}
-        onEndReached={query.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
+        pagedQuery={query}
         contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.small }}
       />
     );

@@ -1,12 +1,12 @@
 import { LEADERBOARD_SIZE } from '@curbloop/domain/community/leaderboard.js';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { CardCell } from '../../components/layout/CardCell.js';
+import { ItemList } from '../../components/layout/ItemList.js';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { LeaderboardRow } from '../../components/leaderboard/LeaderboardRow.js';
@@ -51,7 +51,7 @@ function Ranking({ leaderboard: { items, ownEntry, xpToNextRank } }) {
   );
   return (
     <>
-      <FlashList
+      <ItemList
         data={rowEntries}
         ListHeaderComponent={header}
         ListFooterComponent={<View style={styles.footer} />}
@@ -65,7 +65,6 @@ function Ranking({ leaderboard: { items, ownEntry, xpToNextRank } }) {
           </CardCell>
         )}
         contentContainerStyle={{ paddingTop, paddingBottom, paddingHorizontal: spacing.gutter }}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {ownEntry && (
         <OwnRankBar

@@ -1,12 +1,12 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { ItemList } from '../../components/layout/ItemList.js';
 import { Hairline } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { NotificationRow } from '../../components/notifications/NotificationRow.js';
@@ -46,7 +46,7 @@ function InboxHeader() {
   );
 }
 
-function NotificationList({ notifications, nowMs, onEndReached }) {
+function NotificationList({ notifications, nowMs, pagedQuery }) {
   const insets = useSafeAreaInsets();
   const { fix } = usePosition();
   const openSubject = useOpenSubject();
@@ -66,16 +66,14 @@ function NotificationList({ notifications, nowMs, onEndReached }) {
   }
 
   return (
-    <FlashList
+    <ItemList
       data={notifications}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
       ItemSeparatorComponent={Hairline}
       ListHeaderComponent={InboxHeader}
-      // By default the list holds its first row in place, which hides a new one above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
-      onEndReached={onEndReached}
+      pagedQuery={pagedQuery}
     />
   );
 }
@@ -87,11 +85,7 @@ export function InboxScreen({ navigation }) {
     <QueryView query={query}>
       {(notifications) =>
         notifications.length > 0 ? (
-          <NotificationList
-            notifications={notifications}
-            nowMs={query.nowMs}
-            onEndReached={query.loadMore}
-          />
+          <NotificationList notifications={notifications} nowMs={query.nowMs} pagedQuery={query} />
         ) : (
           <ScrollScreen>
             <PermissionPrompt />

@@ -6,14 +6,13 @@ import { QueryView } from '../../components/feedback/QueryView.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
-import { useToast } from '../../context/ToastContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import {
   useNotificationSettings,
   useSetTypeEnabled,
 } from '../../hooks/notifications/useNotificationSettings.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { getErrorMessage } from '../../utils/errorMessages/index.js';
 import { formatDistance } from '../../utils/format.js';
 import { TYPE_LABELS } from '../../utils/notifications/typeLabels.js';
 import { AlertAreaSection } from './AlertAreaSection.js';
@@ -22,13 +21,13 @@ import { PermissionPrompt } from './PermissionPrompt.js';
 const SWITCH_OFFER_TYPES = ['offer', 'handoff'];
 
 function TypeSwitch({ type, isEnabled }) {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const { mutate, isPending, variables: pendingValue } = useSetTypeEnabled(type);
   const { icon, title, subtitle } = TYPE_LABELS[type];
 
   function saveValue(value) {
-    mutate(value, { onError: (error) => showToast(getErrorMessage(error), { isError: true }) });
+    mutate(value, { onError: showError });
   }
 
   return (

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button.js';
 import { usePosition } from '../../context/PositionContext.js';
-import { useToast } from '../../context/ToastContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import {
   useCancelOffer,
   useCompleteOffer,
@@ -11,13 +11,12 @@ import {
 } from '../../hooks/offers/useHandoffActions.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { spacing } from '../../theme.js';
-import { getErrorMessage } from '../../utils/errorMessages/index.js';
 
 /** The buttons that end an accepted offer, for either party. */
 export function HandoffActions({ offer }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { fix } = usePosition();
   const completeOffer = useCompleteOffer(offer);
   const cancelOffer = useCancelOffer(offer);
@@ -25,10 +24,6 @@ export function HandoffActions({ offer }) {
   const isSeeker = offer.role === 'seeker';
   const isSpotGone = offer.spotGoneAt !== null;
   const canReportSpotGone = isSeeker && !isSpotGone && fix !== null && isAtSpot(fix, offer);
-
-  function showError(error) {
-    showToast(getErrorMessage(error), { isError: true });
-  }
 
   function getButtonProps(mutation) {
     return {

@@ -5,24 +5,19 @@ import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { HandoffNotice } from '../../components/offers/HandoffNotice.js';
 import { QuickMessages } from '../../components/offers/QuickMessages.js';
 import { VehicleSummary } from '../../components/vehicles/VehicleSummary.js';
-import { useToast } from '../../context/ToastContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { useSendMessage } from '../../hooks/offers/useHandoffActions.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { spacing } from '../../theme.js';
-import { getErrorMessage } from '../../utils/errorMessages/index.js';
 import { describeLeaveTime } from '../../utils/offers/labels.js';
 import { findLastMessage } from '../../utils/offers/messages.js';
 
 /** The other driver's vehicle and the messages of an accepted offer, for either party. */
 export function HandoffPanel({ offer, nowMs }) {
   const isOnline = useIsOnline();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const sendMessage = useSendMessage(offer);
   const isSeeker = offer.role === 'seeker';
-
-  function showError(error) {
-    showToast(getErrorMessage(error), { isError: true });
-  }
 
   return (
     <View style={styles.panel}>

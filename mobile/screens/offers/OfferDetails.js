@@ -1,9 +1,7 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { findAcceptWarning } from '@curbloop/domain/offers/handoff.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
-import { useNavigation } from '@react-navigation/native';
 import { DetailRow } from '../../components/content/DetailRow.js';
-import { Button } from '../../components/controls/Button.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { VehicleSummary } from '../../components/vehicles/VehicleSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
@@ -11,6 +9,7 @@ import { useOfferRoute } from '../../hooks/offers/useOfferRoute.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatCount, formatDistance, formatDuration, formatNumber } from '../../utils/format.js';
 import { describeLeaveTime } from '../../utils/offers/labels.js';
+import { FlagButton } from '../moderation/FlagButton.js';
 import { AcceptForm } from './AcceptForm.js';
 
 function describeDrive({ durationSeconds, isEstimate }) {
@@ -20,7 +19,6 @@ function describeDrive({ durationSeconds, isEstimate }) {
 
 /** An open offer, for a driver who can accept it. A map pin, which has no rating, also works. */
 export function OfferDetails({ offer }) {
-  const navigation = useNavigation();
   const nowMs = useServerTime(10 * SECOND_MS);
   const { fix } = usePosition();
   const route = useOfferRoute(offer, fix);
@@ -52,12 +50,7 @@ export function OfferDetails({ offer }) {
         offerId={offer.id}
         warning={findAcceptWarning(offer, nowMs, route?.durationSeconds)}
       />
-      <Button
-        label="Flag or block"
-        icon="flag-outline"
-        variant="text"
-        onPress={() => navigation.navigate('Flag', { targetType: 'offer', targetId: offer.id })}
-      />
+      <FlagButton label="Flag or block" targetType="offer" targetId={offer.id} />
     </>
   );
 }

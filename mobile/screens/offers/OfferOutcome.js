@@ -9,6 +9,7 @@ import { useRateOffer } from '../../hooks/offers/useOffers.js';
 import { useParkedCarCleanup } from '../../hooks/offers/useParkedCarCleanup.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { describeOutcome } from '../../utils/offers/outcomes.js';
+import { FlagButton } from '../moderation/FlagButton.js';
 import { NextStepButton } from './NextStepButton.js';
 
 /** @param {object} [props.spot] The exact position, if this phone saw the offer before it ended. */
@@ -55,12 +56,7 @@ export function OfferOutcome({ offer, spot }) {
         />
       )}
       {offer.seekerId && (
-        <Button
-          label="Flag or block"
-          icon="flag-outline"
-          variant="text"
-          onPress={() => navigation.navigate('Flag', { targetType: 'offer', targetId: offer.id })}
-        />
+        <FlagButton label="Flag or block" targetType="offer" targetId={offer.id} />
       )}
     </ScrollScreen>
   );

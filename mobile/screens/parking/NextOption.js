@@ -1,16 +1,17 @@
 import { isDirectOption, isUsableOption } from '@curbloop/domain/parking/options.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
+import { Spinner } from '../../components/feedback/Spinner.js';
 import { ButtonPair } from '../../components/parking/ButtonPair.js';
 import { OptionSummary } from '../../components/parking/OptionSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useParkingOptions } from '../../hooks/parking/useParkingOptions.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
-import { colors, spacing } from '../../theme.js';
+import { spacing } from '../../theme.js';
 import { formatDuration } from '../../utils/format.js';
 import { isExpired } from '../../utils/map/liveLayers.js';
 import { describeOption } from '../../utils/parking/optionLabels.js';
@@ -19,14 +20,7 @@ import { getOptionRoute } from '../../utils/parking/optionRoute.js';
 function MissingOption({ query }) {
   if (query.isPaused) return <OfflineNotice action="find another spot" />;
   if (query.error) return <ErrorNotice error={query.error} />;
-  if (query.isFetching)
-    return (
-      <ActivityIndicator
-        accessible
-        accessibilityLabel="Finding another spot"
-        color={colors.primary}
-      />
-    );
+  if (query.isFetching) return <Spinner label="Finding another spot" />;
   return <AppText variant="secondary">No other parking is known nearby.</AppText>;
 }
 

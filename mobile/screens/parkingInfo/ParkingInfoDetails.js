@@ -8,6 +8,7 @@ import { Rows } from '../../components/layout/Rows.js';
 import { PhotoStrip } from '../../components/photos/PhotoStrip.js';
 import { useParkingInfoQuery } from '../../hooks/parkingInfo/useParkingInfo.js';
 import { formatDate } from '../../utils/format.js';
+import { FlagButton } from '../moderation/FlagButton.js';
 
 // Two fit side by side on a 320-point screen.
 const PHOTO_SIZE = 136;
@@ -50,12 +51,11 @@ export function ParkingInfoDetails({ pin }) {
           onPress={() => navigate('ParkingInfoEditor', { itemId: id })}
         />
       ) : (
-        <Button
+        <FlagButton
           label="Flag this info"
-          icon="flag-outline"
-          variant="text"
+          targetType="parking_info"
+          targetId={id}
           disabled={isOwn === undefined}
-          onPress={() => navigate('Flag', { targetType: 'parking_info', targetId: id })}
         />
       )}
     </>

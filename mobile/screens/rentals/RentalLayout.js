@@ -1,10 +1,8 @@
 import { LISTING_APPROXIMATION_METERS } from '@curbloop/domain/rentals/listingPosition.js';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { HourlyPrice } from '../../components/bookings/HourlyPrice.js';
 import { WeeklyHours } from '../../components/bookings/WeeklyHours.js';
 import { AppText } from '../../components/content/AppText.js';
-import { Button } from '../../components/controls/Button.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
 import { ApproximateArea } from '../../components/map/ApproximateArea.js';
@@ -12,10 +10,10 @@ import { MapThumbnail } from '../../components/map/MapThumbnail.js';
 import { PinMarker } from '../../components/map/PinMarker.js';
 import { PhotoGallery } from '../../components/photos/PhotoGallery.js';
 import { spacing } from '../../theme.js';
+import { FlagButton } from '../moderation/FlagButton.js';
 
 /** A listing's page. `children` go between its heading and its rules. */
 export function RentalLayout({ listing, footer, children }) {
-  const navigation = useNavigation();
   const { id, title, streetName, photoIds, rules, address, lat, lng, isApproximate } = listing;
   return (
     <ScrollScreen footer={footer}>
@@ -49,12 +47,7 @@ export function RentalLayout({ listing, footer, children }) {
         </AppText>
       </Section>
       {!listing.isOwn && (
-        <Button
-          label="Flag this listing"
-          icon="flag-outline"
-          variant="text"
-          onPress={() => navigation.navigate('Flag', { targetType: 'listing', targetId: id })}
-        />
+        <FlagButton label="Flag this listing" targetType="listing" targetId={id} />
       )}
     </ScrollScreen>
   );

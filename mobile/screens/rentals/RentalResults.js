@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RentalRow } from '../../components/bookings/RentalRow.js';
@@ -7,13 +6,11 @@ import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
+import { ItemList } from '../../components/layout/ItemList.js';
 import { Hairline } from '../../components/layout/Rows.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { spacing } from '../../theme.js';
 import { formatCount } from '../../utils/format.js';
-
-// Each pan reorders the list, and following the old first row would hide the nearest results.
-const SCROLL_ANCHORING = { disabled: true };
 
 function ResultsHeading({ query }) {
   const isOnline = useIsOnline();
@@ -59,7 +56,7 @@ export function RentalResults({ query, onSelect }) {
   const listings = query.data ?? [];
 
   return (
-    <FlashList
+    <ItemList
       data={listings}
       keyExtractor={(listing) => listing.id}
       renderItem={({ item }) => <RentalRow listing={item} onPress={() => onSelect(item)} />}
@@ -76,7 +73,6 @@ export function RentalResults({ query, onSelect }) {
           />
         )
       }
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom }}
     />
   );

@@ -9,6 +9,7 @@ import { usePosition } from '../../context/PositionContext.js';
 import { useIsReportGone } from '../../hooks/map/useIsReportGone.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatAge } from '../../utils/format.js';
+import { FlagButton } from '../moderation/FlagButton.js';
 
 export function ReportDetails({ pin: report }) {
   const navigation = useNavigation();
@@ -42,12 +43,7 @@ export function ReportDetails({ pin: report }) {
         {fix && <DistanceRow from={fix} to={report} />}
       </Rows>
       <Button label="Navigate" icon="navigate-outline" onPress={startGuidance} />
-      <Button
-        label="Flag this report"
-        icon="flag-outline"
-        variant="text"
-        onPress={() => navigation.navigate('Flag', { targetType: 'report', targetId: report.id })}
-      />
+      <FlagButton label="Flag this report" targetType="report" targetId={report.id} />
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/feedback/Notice.js';
+import { Spinner } from '../../components/feedback/Spinner.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { MapDataCredit } from '../../components/map/MapDataCredit.js';
 import { AddressRow } from '../../components/search/AddressRow.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useAddressSearch } from '../../hooks/search/useAddressSearch.js';
-import { colors, sizes, spacing } from '../../theme.js';
+import { sizes, spacing } from '../../theme.js';
 
 export function AddressSuggestions({ text, biasPosition, maxCount, onSelect }) {
   const { fix } = usePosition();
@@ -22,15 +23,7 @@ export function AddressSuggestions({ text, biasPosition, maxCount, onSelect }) {
       </View>
     );
   }
-  if (!results)
-    return (
-      <ActivityIndicator
-        accessible
-        accessibilityLabel="Searching"
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    );
+  if (!results) return <Spinner label="Searching" style={styles.spinner} />;
   if (results.length === 0) {
     return (
       <Notice

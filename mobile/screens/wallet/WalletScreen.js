@@ -1,12 +1,11 @@
 import { POINTS_AWARDS } from '@curbloop/domain/points.js';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip.js';
-import { NextPageStatus } from '../../components/feedback/NextPageStatus.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { CardCell } from '../../components/layout/CardCell.js';
+import { ItemList } from '../../components/layout/ItemList.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { LedgerRow } from '../../components/wallet/LedgerRow.js';
 import { useLedgerQuery } from '../../hooks/wallet/usePoints.js';
@@ -62,7 +61,7 @@ export function WalletScreen() {
   );
 
   return (
-    <FlashList
+    <ItemList
       data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item: entry, index }) => (
@@ -71,10 +70,7 @@ export function WalletScreen() {
         </CardCell>
       )}
       ListHeaderComponent={header}
-      ListFooterComponent={isLedgerShown ? <NextPageStatus query={ledgerQuery} /> : null}
-      onEndReached={isLedgerShown ? ledgerQuery.loadMore : null}
-      // The default scrolls down when an entry is added at the top, which hides the balance.
-      maintainVisibleContentPosition={{ disabled: true }}
+      pagedQuery={isLedgerShown ? ledgerQuery : null}
       contentContainerStyle={{ ...tabInsets, paddingHorizontal: spacing.gutter }}
     />
   );
