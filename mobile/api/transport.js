@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@curbloop/domain/time.js';
 import { AppError } from '../utils/AppError.js';
 
-export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * Sends one HTTP request and parses its JSON response.

@@ -53,7 +53,7 @@ export function formatLocalTime(localTimestamp) {
 }
 
 /** "Today", "Tomorrow" or the date. */
-export function formatLocalDay(localTimestamp, nowMs) {
+function formatLocalDay(localTimestamp, nowMs) {
   const { date } = readWallClock(localTimestamp);
   const today = readClockAtOffset(nowMs, getOffsetMs(localTimestamp)).date;
   const dayCount = (toEpochMs(date) - toEpochMs(today)) / DAY_MS;

@@ -4,7 +4,7 @@ import { MapPin } from '../../components/map/MapPin.jsx';
 import { formatCount, formatNumber, formatTime } from '../../utils/format.js';
 import { LIVE_LAYERS } from './liveLayers.jsx';
 
-const OCCUPANCY_LABELS = { green: 'Spaces free', yellow: 'Busy', red: 'Full' };
+const OCCUPANCY_LABELS = { green: 'Spaces free', yellow: 'Busy area', red: 'Full area' };
 
 export function countClusteredPins(clusters, layers) {
   const counts = clusters.flatMap(({ layerCounts }) =>

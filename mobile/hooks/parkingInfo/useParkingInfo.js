@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { usePagedQuery } from '../usePagedQuery.js';
 
-const topics = ['parkingInfo', 'map', 'me'];
+const CHANGED_TOPICS = ['parkingInfo', 'map', 'me'];
 
 export function useParkingInfoQuery(itemId) {
   const httpClient = useHttpClient();
@@ -26,7 +26,7 @@ export function useSaveParkingInfo(itemId) {
       itemId
         ? httpClient.patch(`/parking-info/${itemId}`, fields)
         : httpClient.post('/parking-info', fields),
-    meta: { topics },
+    meta: { topics: CHANGED_TOPICS },
   });
 }
 
@@ -34,6 +34,6 @@ export function useDeleteParkingInfo(itemId) {
   const httpClient = useHttpClient();
   return useMutation({
     mutationFn: () => httpClient.delete(`/parking-info/${itemId}`),
-    meta: { topics },
+    meta: { topics: CHANGED_TOPICS },
   });
 }

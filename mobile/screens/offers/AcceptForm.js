@@ -4,7 +4,6 @@ import {
   HOLD_DURATION_MS,
   MIN_POINTS_TO_ACCEPT,
 } from '@curbloop/domain/offers/limits.js';
-import { formatVehicleName } from '@curbloop/domain/offers/vehicles.js';
 import { POINTS_AWARDS } from '@curbloop/domain/points.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -19,6 +18,7 @@ import { useAcceptOffer } from '../../hooks/offers/useOffers.js';
 import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { formatCount, formatDuration } from '../../utils/format.js';
+import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 
 const HOLD_TEXT = `A handoff ends ${formatDuration(HOLD_DURATION_MS)} after you accept`;
 const WARNING_MESSAGES = {
@@ -82,10 +82,7 @@ export function AcceptForm({ offerId, warning }) {
         <Field label="You're driving">
           <ChipGroup
             label="Vehicle"
-            options={vehicles.map((vehicle) => ({
-              value: vehicle.id,
-              label: formatVehicleName(vehicle),
-            }))}
+            options={listVehicleOptions(vehicles)}
             value={vehicleId ?? vehicles[0].id}
             onChange={setVehicleId}
           />

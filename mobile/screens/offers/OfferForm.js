@@ -1,7 +1,6 @@
 import { COMPLETION_POINTS } from '@curbloop/domain/offers/lifecycle.js';
 import { MAX_LEAVE_IN_MINUTES, MAX_NOTE_LENGTH } from '@curbloop/domain/offers/limits.js';
 import { offerFormSchema } from '@curbloop/domain/offers/schemas.js';
-import { formatVehicleName } from '@curbloop/domain/offers/vehicles.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { AppText } from '../../components/content/AppText.js';
@@ -18,6 +17,7 @@ import { useSaveVehicle, useVehicleForm } from '../../hooks/offers/useVehicles.j
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 
 const PRESET_MINUTES = [0, 2, 5, 10, 15, 20, MAX_LEAVE_IN_MINUTES];
 const NEW_VEHICLE_OPTION = { value: null, label: 'Another vehicle', icon: 'add-outline' };
@@ -43,10 +43,7 @@ export function OfferForm({ spot, vehicles, suggestedMinutes = 5, onMoveSpot }) 
     name: 'leaveInMinutes',
   }).field;
   const [vehicleId, setVehicleId] = useState(vehicles[0]?.id ?? null);
-  const vehicleOptions = vehicles.map((vehicle) => ({
-    value: vehicle.id,
-    label: formatVehicleName(vehicle),
-  }));
+  const vehicleOptions = listVehicleOptions(vehicles);
 
   useDiscardGuard(vehicleForm.formState.isDirty || Boolean(formState.dirtyFields.note));
 

@@ -8,11 +8,11 @@ import { SearchPill } from '../../components/search/SearchPill.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { spacing } from '../../theme.js';
+import { DEFAULT_DURATION_MINUTES } from '../../utils/bookings/stay.js';
 import { formatDuration } from '../../utils/format.js';
 import { getDestinationTitle } from '../../utils/search/labels.js';
 import { OptionList } from './OptionList.js';
 
-const DEFAULT_STAY_MINUTES = 120;
 const PRESET_STAY_MINUTES = [60, 120, 180, 240, 480, 1440];
 
 function listStayOptions(selectedMinutes) {
@@ -22,7 +22,7 @@ function listStayOptions(selectedMinutes) {
 }
 
 export function FindParkingScreen({ navigation, route }) {
-  const { destination, durationMinutes = DEFAULT_STAY_MINUTES } = route.params ?? {};
+  const { destination, durationMinutes = DEFAULT_DURATION_MINUTES } = route.params ?? {};
   const { mapCenter } = useConfig();
   const { fix } = usePosition();
 

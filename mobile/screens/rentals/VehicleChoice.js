@@ -1,9 +1,9 @@
-import { formatVehicleName } from '@curbloop/domain/offers/vehicles.js';
 import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../components/content/ListRow.js';
 import { ChipGroup } from '../../components/controls/ChipGroup.js';
 import { Section } from '../../components/layout/Section.js';
 import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
+import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 
 /** Without `value`, the default vehicle is selected, which is also what the server uses. */
 export function VehicleChoice({ value, onChange }) {
@@ -23,11 +23,7 @@ export function VehicleChoice({ value, onChange }) {
       ) : (
         <ChipGroup
           label="Your vehicle"
-          options={vehicles.map((vehicle) => ({
-            value: vehicle.id,
-            label: formatVehicleName(vehicle),
-            icon: 'car-outline',
-          }))}
+          options={listVehicleOptions(vehicles)}
           value={value ?? vehicles.find((vehicle) => vehicle.isDefault)?.id}
           onChange={onChange}
         />

@@ -1,3 +1,4 @@
+import { COMPLETION_POINTS } from '@curbloop/domain/offers/lifecycle.js';
 import { ESCROW_POINTS, MIN_POINTS_TO_ACCEPT } from '@curbloop/domain/offers/limits.js';
 import { POINTS_AWARDS } from '@curbloop/domain/points.js';
 import { MAX_DISCOUNT_PERCENT } from '@curbloop/domain/rentals/pricing.js';
@@ -43,7 +44,7 @@ export function EarningGuide() {
             icon="swap-horizontal-outline"
             title="Hand over your spot"
             subtitle={`${POINTS_AWARDS.offer_completed} points, plus ${ESCROW_POINTS} from the other driver`}
-            trailing={<Award points={POINTS_AWARDS.offer_completed + ESCROW_POINTS} />}
+            trailing={<Award points={COMPLETION_POINTS} />}
             onPress={() => navigate('Map')}
           />
         )}

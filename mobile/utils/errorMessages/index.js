@@ -7,7 +7,7 @@ import { offerErrorMessages } from './offers.js';
 import { parkingErrorMessages } from './parking.js';
 
 /** Error code to text, or to a function of the error's `details`. */
-export const errorMessages = {
+const errorMessages = {
   ...commonErrorMessages,
   ...bookingErrorMessages,
   ...communityErrorMessages,

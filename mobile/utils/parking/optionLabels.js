@@ -1,7 +1,7 @@
 import { MIN_POINTS_TO_ACCEPT } from '@curbloop/domain/offers/limits.js';
 import { formatMoney } from '@curbloop/domain/rentals/money.js';
-import { toEpochMs } from '@curbloop/domain/time.js';
-import { formatAge, formatCount, formatDuration } from '../format.js';
+import { formatAge, formatCount } from '../format.js';
+import { describeLeaveTime } from '../offers/labels.js';
 
 function appendStreet(name, preposition, street) {
   return street ? `${name} ${preposition} ${street}` : name;
@@ -28,13 +28,12 @@ function describeReport({ spaces, street, evidenceAt }, nowMs) {
 }
 
 function describeOffer({ street, leaveAt, costPoints, hasEnoughPoints }, nowMs) {
-  const remainingMs = toEpochMs(leaveAt) - nowMs;
   return {
     icon: 'swap-horizontal-outline',
     tone: 'info',
     title: appendStreet('Switch Offer', 'near', street),
     cost: formatCount(costPoints, 'point'),
-    evidence: remainingMs > 0 ? `Leaving in ${formatDuration(remainingMs)}` : 'Leaving now',
+    evidence: describeLeaveTime({ leaveAt }, nowMs),
     actionLabel: hasEnoughPoints ? 'View' : `Need ${MIN_POINTS_TO_ACCEPT} points`,
   };
 }
