@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, spacing } from '../../theme.js';
-import { findPaintColor } from '../../utils/offers/paintColors.js';
+import { findPaintColor } from '../../utils/vehicles/paintColors.js';
 
 const BODY_PATH =
   'M3 21v-6q0-3 4-4l6-7q1.5-2 5-2h12q3 0 5 2l7 7 7 1.5q4 1 4 4.5v4q0 2-2 2H5q-2 0-2-2z';

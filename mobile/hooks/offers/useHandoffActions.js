@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { formatTime } from '../../utils/format.js';
+import { useRecentFix } from '../location/useRecentFix.js';
 import { useSpeedCheck } from '../location/useSpeedCheck.js';
 import { useOfferMutation } from './useOffers.js';
-import { useRecentFix } from './useRecentFix.js';
 
 function describeCancellationCost({ role, status, spotGoneAt, expiresAt }) {
   if (role === 'seeker' && spotGoneAt) {

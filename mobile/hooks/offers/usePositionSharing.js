@@ -4,8 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { usePosition } from '../../context/PositionContext.js';
+import { useRecentFix } from '../location/useRecentFix.js';
 import { useActiveOffer } from './useOffers.js';
-import { useRecentFix } from './useRecentFix.js';
 
 const UPDATE_INTERVAL_MS = 5 * SECOND_MS;
 

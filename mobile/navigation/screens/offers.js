@@ -1,4 +1,4 @@
-import { BlockedUsersScreen } from '../../screens/offers/BlockedUsersScreen.js';
+import { BlockedUsersScreen } from '../../screens/moderation/BlockedUsersScreen.js';
 import { CreateOfferScreen } from '../../screens/offers/CreateOfferScreen.js';
 import { OfferScreen } from '../../screens/offers/OfferScreen.js';
 import { VehicleEditorScreen } from '../../screens/vehicles/VehicleEditorScreen.js';

@@ -1,4 +1,4 @@
-import { TabStrip } from '../../components/hosting/TabStrip.js';
+import { TabStrip } from '../../components/controls/TabStrip.js';
 import { useHostListings } from '../../hooks/hosting/useHostListings.js';
 import { EarningsTab } from './EarningsTab.js';
 import { HostBookingsTab } from './HostBookingsTab.js';

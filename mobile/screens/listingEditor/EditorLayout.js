@@ -1,7 +1,7 @@
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
+import { TabStrip } from '../../components/controls/TabStrip.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
-import { TabStrip } from '../../components/hosting/TabStrip.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { STEPS } from './steps.js';

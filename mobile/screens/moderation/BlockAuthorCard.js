@@ -2,7 +2,7 @@ import { ListRow } from '../../components/content/ListRow.js';
 import { ErrorNotice } from '../../components/feedback/Notice.js';
 import { RowCard } from '../../components/layout/Card.js';
 import { useDialog } from '../../context/DialogContext.js';
-import { useBlockAuthor } from '../../hooks/offers/useBlocks.js';
+import { useBlockAuthor } from '../../hooks/moderation/useBlocks.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { FLAG_TARGETS } from '../../utils/moderation/flagTargets.js';
 

@@ -15,8 +15,8 @@ import { Field } from '../../components/controls/Field.js';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.js';
 import { useAcceptOffer } from '../../hooks/offers/useOffers.js';
-import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useVehiclesQuery } from '../../hooks/vehicles/useVehicles.js';
 import { formatCount, formatDuration } from '../../utils/format.js';
 import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 

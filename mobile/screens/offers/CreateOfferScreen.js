@@ -4,7 +4,7 @@ import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useActiveOffer } from '../../hooks/offers/useOffers.js';
-import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
+import { useVehiclesQuery } from '../../hooks/vehicles/useVehicles.js';
 import { OfferForm } from './OfferForm.js';
 
 export function CreateOfferScreen({ navigation, route }) {

@@ -13,10 +13,10 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { PinPicker } from '../../components/map/PinPicker.js';
 import { VehicleFields } from '../../components/vehicles/VehicleFields.js';
 import { useCreateOffer } from '../../hooks/offers/useOffers.js';
-import { useSaveVehicle, useVehicleForm } from '../../hooks/offers/useVehicles.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSaveVehicle, useVehicleForm } from '../../hooks/vehicles/useVehicles.js';
 import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 
 const PRESET_MINUTES = [0, 2, 5, 10, 15, 20, MAX_LEAVE_IN_MINUTES];

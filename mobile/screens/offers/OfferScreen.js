@@ -7,11 +7,11 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { useOfferQuery } from '../../hooks/offers/useOffers.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatDuration } from '../../utils/format.js';
+import { LeaverView } from '../handoffs/LeaverView.js';
+import { OfferOutcome } from '../handoffs/OfferOutcome.js';
+import { SeekerView } from '../handoffs/SeekerView.js';
 import { NextOption } from '../parking/NextOption.js';
-import { LeaverView } from './LeaverView.js';
 import { OfferDetailPage } from './OfferDetailPage.js';
-import { OfferOutcome } from './OfferOutcome.js';
-import { SeekerView } from './SeekerView.js';
 import { UnavailableOffer } from './UnavailableOffer.js';
 
 function getScreenTitle(offer, nowMs) {

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
-import { ButtonPair } from '../../components/parking/ButtonPair.js';
+import { ButtonPair } from '../../components/controls/ButtonPair.js';
 import { OptionSummary } from '../../components/parking/OptionSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useIsReportGone } from '../../hooks/map/useIsReportGone.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../components/content/ListRow.js';
 import { ChipGroup } from '../../components/controls/ChipGroup.js';
 import { Section } from '../../components/layout/Section.js';
-import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
+import { useVehiclesQuery } from '../../hooks/vehicles/useVehicles.js';
 import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 
 /** Without `value`, the default vehicle is selected, which is also what the server uses. */

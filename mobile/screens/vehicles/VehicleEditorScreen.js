@@ -6,13 +6,13 @@ import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js'
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { VehicleFields } from '../../components/vehicles/VehicleFields.js';
 import { useDialog } from '../../context/DialogContext.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import {
   useDeleteVehicle,
   useSaveVehicle,
   useVehicleForm,
-} from '../../hooks/offers/useVehicles.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
+} from '../../hooks/vehicles/useVehicles.js';
 
 export function VehicleEditorScreen({ navigation, route }) {
   const vehicle = route.params?.vehicle;

@@ -7,8 +7,8 @@ import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { CarPicture } from '../../components/vehicles/CarPicture.js';
-import { useVehiclesQuery } from '../../hooks/offers/useVehicles.js';
 import { useConfig } from '../../hooks/useConfig.js';
+import { useVehiclesQuery } from '../../hooks/vehicles/useVehicles.js';
 
 function describeVehicleDetails({ isDefault, plateLast3 }) {
   return [isDefault && 'Default', plateLast3 && `Plate …${plateLast3}`].filter(Boolean).join(' · ');

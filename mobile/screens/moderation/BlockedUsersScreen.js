@@ -7,7 +7,7 @@ import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
-import { useBlocksQuery, useRemoveBlock } from '../../hooks/offers/useBlocks.js';
+import { useBlocksQuery, useRemoveBlock } from '../../hooks/moderation/useBlocks.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { formatDate } from '../../utils/format.js';
 

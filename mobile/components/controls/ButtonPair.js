@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme.js';
-import { Button } from '../controls/Button.js';
+import { Button } from './Button.js';
 
 /** Two buttons side by side, or stacked when large text needs the room. Each prop is a `Button`'s. */
 export function ButtonPair({ first, second }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { BAR_FONT_SCALE_LIMIT, colors, sizes, spacing } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
-import { Touchable } from '../controls/Touchable.js';
+import { Touchable } from './Touchable.js';
 
 /** Tabs of equal width under a stack screen's header. */
 export function TabStrip({ labels, selectedIndex, onSelect }) {

@@ -1,5 +1,5 @@
 import { usePosition } from '../../context/PositionContext.js';
-import { isRecentFix } from '../location/useFreshFix.js';
+import { isRecentFix } from './useFreshFix.js';
 
 /** @returns {() => object | null} Gets the watched fix without waiting, or null if it is stale. */
 export function useRecentFix() {
