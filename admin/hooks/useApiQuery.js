@@ -15,7 +15,7 @@ export function useApiQuery(path, { parameters, ...options } = {}) {
 }
 
 /** `useApiQuery` for a list. `data` is the items of every page that is loaded. */
-export function useListQuery(path, { parameters, ...options } = {}) {
+export function usePagedQuery(path, { parameters, ...options } = {}) {
   return useInfiniteQuery({
     queryKey: [path, parameters],
     queryFn: ({ pageParam }) => getResource(path, { ...parameters, ...pageParam }),

@@ -36,7 +36,7 @@ export function DataTable({ label, columns, rows }) {
   );
 }
 
-/** A `DataTable` of a `useListQuery` result. `emptyState` holds the props of a `StateMessage`. */
+/** A `DataTable` of a `usePagedQuery` result. `emptyState` holds the props of a `StateMessage`. */
 export function QueryTable({ query, emptyState, ...tableProps }) {
   return (
     <QueryView query={query}>

@@ -1,6 +1,6 @@
 import { Button } from './Button.jsx';
 
-/** @param {object} props.query A result of `useListQuery`. */
+/** @param {object} props.query A result of `usePagedQuery`. */
 export function LoadMoreButton({ query }) {
   if (!query.hasNextPage) return null;
   return (

@@ -1,6 +1,6 @@
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { Link, useParams } from 'react-router';
-import { useListQuery } from '../../hooks/useApiQuery.js';
+import { usePagedQuery } from '../../hooks/useApiQuery.js';
 import { QUEUE_POLL_INTERVAL_MS } from '../../hooks/useQueueCounts.js';
 import { formatDateTime } from '../../utils/format.js';
 import { LoadMoreButton } from '../controls/LoadMoreButton.jsx';
@@ -39,7 +39,7 @@ function QueueEntry({ to, isSelected, summary: { title, detail, time } }) {
  */
 export function ReviewQueue({ apiPath, pagePath, emptyMessage, summarizeItem, children }) {
   const { itemId } = useParams();
-  const query = useListQuery(apiPath, QUERY_OPTIONS);
+  const query = usePagedQuery(apiPath, QUERY_OPTIONS);
 
   function renderItems(items) {
     const selectedItem = items.find((item) => item.id === itemId) ?? items[0];

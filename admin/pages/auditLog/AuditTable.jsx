@@ -2,7 +2,7 @@ import { IoListOutline } from 'react-icons/io5';
 import { QueryTable } from '../../components/content/DataTable.jsx';
 import { Tag } from '../../components/content/Tag.jsx';
 import { UserLink } from '../../components/content/UserLink.jsx';
-import { useListQuery } from '../../hooks/useApiQuery.js';
+import { usePagedQuery } from '../../hooks/useApiQuery.js';
 import { formatDateTime } from '../../utils/format.js';
 import { SUSPENDED_TAG, TARGET_LABELS } from '../../utils/labels.js';
 
@@ -51,7 +51,7 @@ const COLUMNS = [
 
 /** @param {object} [props.parameters] The query of `GET /moderation/audit-log`. */
 export function AuditTable({ parameters }) {
-  const query = useListQuery('/moderation/audit-log', { parameters });
+  const query = usePagedQuery('/moderation/audit-log', { parameters });
   return (
     <QueryTable
       label="Staff actions"

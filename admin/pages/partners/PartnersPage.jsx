@@ -3,7 +3,7 @@ import { QueryTable } from '../../components/content/DataTable.jsx';
 import { Tag } from '../../components/content/Tag.jsx';
 import { Card } from '../../components/layout/Card.jsx';
 import { Page } from '../../components/layout/Page.jsx';
-import { useListQuery } from '../../hooks/useApiQuery.js';
+import { usePagedQuery } from '../../hooks/useApiQuery.js';
 import { formatNumber } from '../../utils/format.js';
 import { AddPartnerButton, PartnerActions } from './PartnerActions.jsx';
 
@@ -41,7 +41,7 @@ const COLUMNS = [
 ];
 
 export function PartnersPage() {
-  const query = useListQuery('/moderation/partners');
+  const query = usePagedQuery('/moderation/partners');
   return (
     <Page
       title="Partners"

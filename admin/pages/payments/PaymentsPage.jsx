@@ -11,7 +11,7 @@ import { UserLink } from '../../components/content/UserLink.jsx';
 import { ActionButton } from '../../components/controls/ActionButton.jsx';
 import { Card } from '../../components/layout/Card.jsx';
 import { Page } from '../../components/layout/Page.jsx';
-import { useListQuery } from '../../hooks/useApiQuery.js';
+import { usePagedQuery } from '../../hooks/useApiQuery.js';
 import { formatCount, formatDateTime } from '../../utils/format.js';
 import { TARGET_LABELS } from '../../utils/labels.js';
 
@@ -94,11 +94,11 @@ const HELD_COLUMNS = [
 ];
 
 export function PaymentsPage() {
-  const failingQuery = useListQuery('/moderation/payments', {
+  const failingQuery = usePagedQuery('/moderation/payments', {
     parameters: { state: 'failing' },
     refetchInterval: RETRY_POLL_INTERVAL_MS,
   });
-  const heldQuery = useListQuery('/moderation/payments', {
+  const heldQuery = usePagedQuery('/moderation/payments', {
     parameters: { state: 'awaiting_approval' },
   });
   const discountLimit = formatCount(MAX_UNREVIEWED_DISCOUNT_POINTS, 'point');

@@ -2,12 +2,12 @@ import { IoHomeOutline, IoPeopleOutline } from 'react-icons/io5';
 import { QueryTable } from '../../components/content/DataTable.jsx';
 import { Card } from '../../components/layout/Card.jsx';
 import { Page } from '../../components/layout/Page.jsx';
-import { useListQuery } from '../../hooks/useApiQuery.js';
+import { usePagedQuery } from '../../hooks/useApiQuery.js';
 import { SUSPENDED_LISTING_COLUMNS, SUSPENDED_USER_COLUMNS } from './tableColumns.jsx';
 
 export function SuspensionsPage() {
-  const usersQuery = useListQuery('/moderation/users', { parameters: { isSuspended: true } });
-  const listingsQuery = useListQuery('/moderation/suspended-listings');
+  const usersQuery = usePagedQuery('/moderation/users', { parameters: { isSuspended: true } });
+  const listingsQuery = usePagedQuery('/moderation/suspended-listings');
   return (
     <Page title="Suspensions" description="A suspension lasts until staff lift it.">
       <Card title="Users">

@@ -5,14 +5,14 @@ import { QueryTable } from '../../components/content/DataTable.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { Card } from '../../components/layout/Card.jsx';
 import { Page } from '../../components/layout/Page.jsx';
-import { useListQuery } from '../../hooks/useApiQuery.js';
+import { usePagedQuery } from '../../hooks/useApiQuery.js';
 import { USER_COLUMNS } from './tableColumns.jsx';
 import './UsersPage.css';
 
 export function UsersPage() {
   const [searchParams, setSearchParams] = useSearchParams();
   const searchText = searchParams.get('query') ?? '';
-  const query = useListQuery('/moderation/users', { parameters: { query: searchText } });
+  const query = usePagedQuery('/moderation/users', { parameters: { query: searchText } });
 
   function submitSearch(event) {
     event.preventDefault();

@@ -3,13 +3,13 @@ import { useAdapters } from '../../context/AdaptersContext.js';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { listUpcomingReminders } from '../../utils/bookings/reminders.js';
 import { useStoredValue } from '../useStoredValue.js';
-import { useCurrentBookings } from './useBookings.js';
+import { useCurrentBookingsQuery } from './useBookings.js';
 
 /** Keeps the phone's scheduled reminders in step with the current bookings. */
 export function useBookingReminders() {
   const { localNotifications } = useAdapters();
   const httpClient = useHttpClient();
-  const { data: bookings } = useCurrentBookings();
+  const { data: bookings } = useCurrentBookingsQuery();
   // Stored, because a booking can be cancelled while the app is closed.
   const [scheduledIds, storeScheduledIds] = useStoredValue('bookingReminderIds');
 

@@ -8,7 +8,7 @@ export function getBookingQueryKey(bookingId) {
 }
 
 /** Unpaid, upcoming and active bookings, soonest first. They are stored for offline use. */
-export function useCurrentBookings() {
+export function useCurrentBookingsQuery() {
   return usePagedQuery({
     ...PERSISTED_QUERY,
     queryKey: ['bookings', 'current'],
@@ -17,7 +17,7 @@ export function useCurrentBookings() {
   });
 }
 
-export function usePastBookings() {
+export function usePastBookingsQuery() {
   return usePagedQuery({
     queryKey: ['bookings', 'past'],
     path: '/bookings',
@@ -26,9 +26,9 @@ export function usePastBookings() {
 }
 
 /** One booking. `data` is the stored list's copy whenever that is newer, so it opens offline. */
-export function useBooking(bookingId, { refetchInterval } = {}) {
+export function useBookingQuery(bookingId, { refetchInterval } = {}) {
   const httpClient = useHttpClient();
-  const listQuery = useCurrentBookings();
+  const listQuery = useCurrentBookingsQuery();
   const query = useQuery({
     queryKey: getBookingQueryKey(bookingId),
     queryFn: () => httpClient.get(`/bookings/${bookingId}`),
@@ -40,7 +40,7 @@ export function useBooking(bookingId, { refetchInterval } = {}) {
   return isListNewer ? { ...query, data: listedBooking } : query;
 }
 
-export function useExtensionOptions(bookingId) {
+export function useExtensionOptionsQuery(bookingId) {
   const httpClient = useHttpClient();
   return useQuery({
     queryKey: ['bookings', 'extensionOptions', bookingId],

@@ -5,7 +5,7 @@ import { useHttpClient } from '../../context/ApiContext.js';
 import { usePagedQuery } from '../usePagedQuery.js';
 
 /** Other hosts' listings in `bbox` that are free for the stay, nearest to its centre first. */
-export function useRentalSearch(bbox, { isNow, date, time, durationMinutes }) {
+export function useRentalSearchQuery(bbox, { isNow, date, time, durationMinutes }) {
   const query = {
     bbox: formatBbox(bbox),
     wallClockStart: isNow ? undefined : `${date}T${time}`,
@@ -24,7 +24,7 @@ export function useRentalSearch(bbox, { isNow, date, time, durationMinutes }) {
   return { ...result, data: isEmptyPlaceholder ? undefined : listings };
 }
 
-export function useRental(listingId) {
+export function useRentalQuery(listingId) {
   const httpClient = useHttpClient();
   return useQuery({
     queryKey: ['listings', 'detail', listingId],

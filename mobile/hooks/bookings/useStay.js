@@ -35,7 +35,7 @@ export function useStay(listingId, initialChoice) {
   return { freeTimesQuery, choice, stay, changeStay, nowMs };
 }
 
-export function useQuote(request, { isEnabled, nowMs }) {
+export function useQuoteQuery(request, { isEnabled, nowMs }) {
   const httpClient = useHttpClient();
   return useQuery({
     // "Park now" starts later with each 5-minute mark that passes.

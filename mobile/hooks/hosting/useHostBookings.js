@@ -3,7 +3,7 @@ import { useHttpClient } from '../../context/ApiContext.js';
 import { usePagedQuery } from '../usePagedQuery.js';
 
 /** @param {'current' | 'past'} period */
-export function useHostBookings(period) {
+export function useHostBookingsQuery(period) {
   return usePagedQuery({
     queryKey: ['hosting', 'bookings', period],
     path: '/host/bookings',

@@ -4,7 +4,7 @@ import { useHttpClient } from '../../context/ApiContext.js';
 
 const LISTINGS_QUERY_KEY = ['listings', 'own'];
 
-export function useHostListings() {
+export function useHostListingsQuery() {
   const httpClient = useHttpClient();
   return useQuery({
     ...PERSISTED_QUERY,
@@ -14,7 +14,7 @@ export function useHostListings() {
 }
 
 /** Never cached, because a form that starts from a stale copy would save old values back. */
-export function useEditableListing(listingId) {
+export function useEditableListingQuery(listingId) {
   const httpClient = useHttpClient();
   return useQuery({
     queryKey: ['listings', 'editable', listingId],

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { openHostedPage } from '../../api/hostedPage.js';
 import { useHttpClient } from '../../context/ApiContext.js';
 
-export function useEarnings() {
+export function useEarningsQuery() {
   const httpClient = useHttpClient();
   return useQuery({
     queryKey: ['hosting', 'earnings'],

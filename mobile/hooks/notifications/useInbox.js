@@ -20,7 +20,7 @@ export function useUnreadCount() {
 }
 
 /** The paged query of live notifications. It starts from the badge's page, which opens offline. */
-export function useInboxPages() {
+export function useInboxQuery() {
   const nowMs = useServerTime(EXPIRY_CHECK_INTERVAL_MS);
   const latestPage = useLatestPage();
   const query = usePagedQuery({

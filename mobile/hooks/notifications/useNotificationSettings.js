@@ -4,7 +4,7 @@ import { useHttpClient } from '../../context/ApiContext.js';
 
 const SETTINGS_TOPIC = 'notificationSettings';
 
-export function useNotificationSettings() {
+export function useNotificationSettingsQuery() {
   const httpClient = useHttpClient();
   return useQuery({
     ...PERSISTED_QUERY,

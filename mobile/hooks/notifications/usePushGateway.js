@@ -5,7 +5,7 @@ import { useAdapters } from '../../context/AdaptersContext.js';
 import { useEventSocket, useHttpClient } from '../../context/ApiContext.js';
 import { useCurrentUser } from '../account/useCurrentUser.js';
 import { useIsOnline } from '../useIsOnline.js';
-import { useNotificationSettings, useSavePushToken } from './useNotificationSettings.js';
+import { useNotificationSettingsQuery, useSavePushToken } from './useNotificationSettings.js';
 
 /** Keeps the user registered for push while the caller is mounted, and gives the server the token. */
 export function usePushGateway(onMessage) {
@@ -18,7 +18,7 @@ export function usePushGateway(onMessage) {
   const handleMessage = useLatestCallback(onMessage);
   const [pushToken, setPushToken] = useState(null);
   const { mutate: savePushToken } = useSavePushToken();
-  const { data: settings } = useNotificationSettings();
+  const { data: settings } = useNotificationSettingsQuery();
 
   useEffect(() => {
     const gateway = createPushGateway({ socket, httpClient, queryClient });

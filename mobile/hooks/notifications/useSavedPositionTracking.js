@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { usePosition } from '../../context/PositionContext.js';
 import { useIsOnline } from '../useIsOnline.js';
 import { useFocusedScreenName } from './useFocusedScreenName.js';
-import { useNotificationSettings, useSavePosition } from './useNotificationSettings.js';
+import { useNotificationSettingsQuery, useSavePosition } from './useNotificationSettings.js';
 
 const MIN_SAVED_MOVE_METERS = 100;
 const MIN_SAVE_INTERVAL_MS = 20 * SECOND_MS;
@@ -18,7 +18,7 @@ function isOutdated(savedPosition, fix) {
 /** Moves the saved position with the user while the Map is open, unless it is pinned. */
 export function useSavedPositionTracking() {
   const { fix } = usePosition();
-  const { data: settings } = useNotificationSettings();
+  const { data: settings } = useNotificationSettingsQuery();
   const { mutate: savePosition } = useSavePosition();
   const isMapOpen = useFocusedScreenName() === 'Map';
   const isOnline = useIsOnline();

@@ -17,7 +17,7 @@ const WALK_ORIGIN_PRECISION = 7;
 const WALK_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /** The query for the Parking Info around `car`, nearest first, each with `distanceMeters`. */
-export function useNearbyParkingInfo(car) {
+export function useNearbyParkingInfoQuery(car) {
   const httpClient = useHttpClient();
   const bbox = formatBbox(createBboxAround(car, NEARBY_INFO_RADIUS_METERS));
   return useQuery({
@@ -34,7 +34,7 @@ export function useNearbyParkingInfo(car) {
 }
 
 /** The query for the walking route from `fix` to `car`. Each refetch reads the latest fix. */
-export function useWalkToCar(car, fix) {
+export function useWalkToCarQuery(car, fix) {
   const httpClient = useHttpClient();
   const destination = formatCoordinates(car);
   return useQuery({

@@ -12,7 +12,7 @@ const MAX_ORIGIN_DRIFT_METERS = 500;
  * The ranked options for a search. `data` has `options` and the `destination` that was used.
  * Without a `destination` the search is around `fix`. Without a `fix` it starts at `destination`.
  */
-export function useParkingOptions({ destination, durationMinutes }, fix) {
+export function useParkingOptionsQuery({ destination, durationMinutes }, fix) {
   const httpClient = useHttpClient();
   const isFocused = useIsFocused();
   const origin = fix ?? destination;

@@ -17,7 +17,7 @@ function roundPosition({ lat, lng }) {
 }
 
 /** The suggestions for `text`. The previous ones stay in `data` until the next ones arrive. */
-export function useAddressSearch(text, biasPosition) {
+export function useAddressSearchQuery(text, biasPosition) {
   const httpClient = useHttpClient();
   const [query, setQuery] = useState('');
 

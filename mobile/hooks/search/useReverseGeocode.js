@@ -6,7 +6,7 @@ import { useHttpClient } from '../../context/ApiContext.js';
  * The query for the address or street at `position`. `data` is a `geocodeResultSchema` value, or
  * null outside the imported area. Nothing loads while `position` is null.
  */
-export function useReverseGeocode(position) {
+export function useReverseGeocodeQuery(position) {
   const httpClient = useHttpClient();
   const positionText = position && formatCoordinates(position);
   return useQuery({

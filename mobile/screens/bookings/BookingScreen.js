@@ -15,7 +15,7 @@ import { Notice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
-import { useBooking } from '../../hooks/bookings/useBookings.js';
+import { useBookingQuery } from '../../hooks/bookings/useBookings.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { getCurrentStatus } from '../../utils/bookings/status.js';
@@ -121,7 +121,7 @@ function BookingRecord({ booking, nowMs }) {
 /** Parameters: `bookingId`, and the `confirmation` text to show after a payment. */
 export function BookingScreen({ route }) {
   const { bookingId, confirmation } = route.params;
-  const bookingQuery = useBooking(bookingId);
+  const bookingQuery = useBookingQuery(bookingId);
   const nowMs = useServerTime(5 * SECOND_MS);
 
   function renderBooking(booking) {

@@ -8,7 +8,7 @@ import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ItemList } from '../../components/layout/ItemList.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
-import { useCurrentBookings, usePastBookings } from '../../hooks/bookings/useBookings.js';
+import { useCurrentBookingsQuery, usePastBookingsQuery } from '../../hooks/bookings/useBookings.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
 import { listBookingRows } from '../../utils/bookings/status.js';
@@ -17,8 +17,8 @@ import { CancelButton, ContinuePaymentButton, NavigateButton } from './BookingBu
 export function BookingsScreen({ navigation }) {
   const tabInsets = useTabInsets();
   const nowMs = useServerTime(10 * SECOND_MS);
-  const currentQuery = useCurrentBookings();
-  const pastQuery = usePastBookings();
+  const currentQuery = useCurrentBookingsQuery();
+  const pastQuery = usePastBookingsQuery();
   // Past bookings follow the last page of current ones.
   const pagingQuery = currentQuery.hasNextPage ? currentQuery : pastQuery;
   const rows = listBookingRows([...(currentQuery.data ?? []), ...(pagingQuery.data ?? [])], nowMs);

@@ -12,7 +12,7 @@ import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { Sheet } from '../../components/layout/Sheet.js';
 import { useCreateExtension } from '../../hooks/bookings/useBookingActions.js';
-import { useExtensionOptions } from '../../hooks/bookings/useBookings.js';
+import { useExtensionOptionsQuery } from '../../hooks/bookings/useBookings.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { getPayParams } from '../../utils/bookings/status.js';
 import { formatDuration } from '../../utils/format.js';
@@ -21,7 +21,7 @@ import { formatLocalDateTime, formatLocalTime } from '../../utils/localTime.js';
 export function ExtensionSheet({ booking, nowMs, onClose }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const optionsQuery = useExtensionOptions(booking.id);
+  const optionsQuery = useExtensionOptionsQuery(booking.id);
   const creation = useCreateExtension(booking.id);
   const [chosenMinutes, setChosenMinutes] = useState(BLOCK_MINUTES);
 

@@ -13,7 +13,7 @@ import { QueryView } from '../../components/feedback/QueryView.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
-import { useRentalSearch } from '../../hooks/bookings/useRentals.js';
+import { useRentalSearchQuery } from '../../hooks/bookings/useRentals.js';
 
 const SEARCH_RADIUS_METERS = 1500;
 const MAX_ALTERNATIVE_COUNT = 5;
@@ -24,7 +24,7 @@ export function NearbyAlternatives({ booking, position }) {
   const remainder = { start: roundUpToStartStep(booking.dispute.createdAt), end: booking.end };
   const durationMinutes = roundUpToDuration(calculateDurationMinutes(remainder));
   const bbox = createBboxAround(position, SEARCH_RADIUS_METERS);
-  const searchQuery = useRentalSearch(bbox, { isNow: true, durationMinutes });
+  const searchQuery = useRentalSearchQuery(bbox, { isNow: true, durationMinutes });
 
   function renderListings(listings) {
     const alternatives = listings.filter(({ id }) => id !== booking.listingId);

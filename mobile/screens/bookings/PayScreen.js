@@ -5,7 +5,7 @@ import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { useReleaseHold } from '../../hooks/bookings/useBookingActions.js';
-import { useBooking } from '../../hooks/bookings/useBookings.js';
+import { useBookingQuery } from '../../hooks/bookings/useBookings.js';
 import { PaymentForm } from './PaymentForm.js';
 
 // Each read makes the server ask the processor, which finds a payment whose webhook is late.
@@ -21,7 +21,7 @@ function describeLapsedHold({ confirmedAt, refund }) {
 /** Its parameters come from `getPayParams`. */
 export function PayScreen({ navigation, route }) {
   const { bookingId, paidEnd, isExtension } = route.params;
-  const bookingQuery = useBooking(bookingId, { refetchInterval: POLL_INTERVAL_MS });
+  const bookingQuery = useBookingQuery(bookingId, { refetchInterval: POLL_INTERVAL_MS });
   const release = useReleaseHold(bookingId, isExtension);
   const { status, end } = bookingQuery.data ?? {};
   const isPaid = ['confirmed', 'active'].includes(status) && toEpochMs(end) >= toEpochMs(paidEnd);

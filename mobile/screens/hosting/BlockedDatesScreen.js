@@ -8,7 +8,10 @@ import { QueryView } from '../../components/feedback/QueryView.js';
 import { MonthCalendar } from '../../components/hosting/MonthCalendar.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { useToast } from '../../context/ToastContext.js';
-import { useEditableListing, useSaveBlockedDates } from '../../hooks/hosting/useHostListings.js';
+import {
+  useEditableListingQuery,
+  useSaveBlockedDates,
+} from '../../hooks/hosting/useHostListings.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { formatCount } from '../../utils/format.js';
@@ -72,6 +75,6 @@ function BlockedDatesForm({ listing }) {
 }
 
 export function BlockedDatesScreen({ route }) {
-  const query = useEditableListing(route.params.listingId);
+  const query = useEditableListingQuery(route.params.listingId);
   return <QueryView query={query}>{(listing) => <BlockedDatesForm listing={listing} />}</QueryView>;
 }

@@ -13,7 +13,7 @@ import {
 import { Card, RowCard } from '../../components/layout/Card.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
-import { useEarnings } from '../../hooks/hosting/usePayouts.js';
+import { useEarningsQuery } from '../../hooks/hosting/usePayouts.js';
 import { colors, radii, spacing } from '../../theme.js';
 import { PayoutCard } from './PayoutCard.js';
 
@@ -102,7 +102,7 @@ function renderEarnings(earnings) {
 }
 
 export function EarningsTab() {
-  return <QueryView query={useEarnings()}>{renderEarnings}</QueryView>;
+  return <QueryView query={useEarningsQuery()}>{renderEarnings}</QueryView>;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { ChipGroup } from '../../components/controls/ChipGroup.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ItemList } from '../../components/layout/ItemList.js';
-import { useHostBookings } from '../../hooks/hosting/useHostBookings.js';
+import { useHostBookingsQuery } from '../../hooks/hosting/useHostBookings.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
 import { HostBookingCard } from './HostBookingCard.js';
@@ -28,7 +28,7 @@ export function HostBookingsTab() {
   const insets = useSafeAreaInsets();
   const nowMs = useServerTime(MINUTE_MS);
   const [period, setPeriod] = useState('current');
-  const query = useHostBookings(period);
+  const query = useHostBookingsQuery(period);
 
   function renderBookings(bookings) {
     if (bookings.length === 0)

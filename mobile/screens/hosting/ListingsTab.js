@@ -4,7 +4,7 @@ import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
-import { useHostListings } from '../../hooks/hosting/useHostListings.js';
+import { useHostListingsQuery } from '../../hooks/hosting/useHostListings.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ListingCard } from './ListingCard.js';
 import { PayoutCard } from './PayoutCard.js';
@@ -12,7 +12,7 @@ import { PayoutCard } from './PayoutCard.js';
 export function ListingsTab() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const query = useHostListings();
+  const query = useHostListingsQuery();
 
   function openEditor() {
     navigation.navigate('ListingEditor');

@@ -1,10 +1,10 @@
 import { QueryView } from '../../components/feedback/QueryView.js';
-import { useEditableListing } from '../../hooks/hosting/useHostListings.js';
+import { useEditableListingQuery } from '../../hooks/hosting/useHostListings.js';
 import { ExistingListingForm } from './ExistingListingForm.js';
 import { NewListingEditor } from './NewListingEditor.js';
 
 function ExistingListingEditor({ listingId }) {
-  const query = useEditableListing(listingId);
+  const query = useEditableListingQuery(listingId);
   return (
     <QueryView query={query}>{(listing) => <ExistingListingForm listing={listing} />}</QueryView>
   );

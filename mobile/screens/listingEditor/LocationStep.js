@@ -3,14 +3,14 @@ import { Button } from '../../components/controls/Button.js';
 import { HostingBenefits } from '../../components/hosting/HostingBenefits.js';
 import { PinPicker } from '../../components/map/PinPicker.js';
 import { usePosition } from '../../context/PositionContext.js';
-import { useReverseGeocode } from '../../hooks/search/useReverseGeocode.js';
+import { useReverseGeocodeQuery } from '../../hooks/search/useReverseGeocode.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { splitAddressLabel } from '../../utils/search/labels.js';
 import { AddressSearchField } from '../search/AddressSearchField.js';
 
 /** Offers the mapped address under the pin when the typed one differs from it. */
 function PinAddressButton({ position, typedAddress, onPress }) {
-  const { data: result } = useReverseGeocode(position);
+  const { data: result } = useReverseGeocodeQuery(position);
   if (result?.type !== 'address') return null;
   const { title } = splitAddressLabel(result.label);
   if (typedAddress.startsWith(title)) return null;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Icon } from '../../components/content/Icon.js';
-import { useReverseGeocode } from '../../hooks/search/useReverseGeocode.js';
+import { useReverseGeocodeQuery } from '../../hooks/search/useReverseGeocode.js';
 import { colors, spacing } from '../../theme.js';
 import { splitAddressLabel } from '../../utils/search/labels.js';
 
@@ -18,7 +18,7 @@ function describeLocation(pin, address) {
 }
 
 export function PinAddress({ pin }) {
-  const { data: address } = useReverseGeocode(pin.streetName ? null : pin);
+  const { data: address } = useReverseGeocodeQuery(pin.streetName ? null : pin);
   const text = describeLocation(pin, address);
   if (!text) return null;
 

@@ -9,7 +9,7 @@ import { MapThumbnail } from '../../components/map/MapThumbnail.js';
 import { PinMarker } from '../../components/map/PinMarker.js';
 import { UserMarker } from '../../components/map/UserMarker.js';
 import { useSavePosition } from '../../hooks/notifications/useNotificationSettings.js';
-import { useReverseGeocode } from '../../hooks/search/useReverseGeocode.js';
+import { useReverseGeocodeQuery } from '../../hooks/search/useReverseGeocode.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 
 const THUMBNAIL_RADIUS_METERS = 1.1 * NOTIFICATION_RADIUS_METERS.offer;
@@ -61,7 +61,7 @@ export function AlertAreaSection({ savedPosition, types }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isPinned = Boolean(savedPosition?.isPinned);
-  const { data: address } = useReverseGeocode(isPinned ? savedPosition : null);
+  const { data: address } = useReverseGeocodeQuery(isPinned ? savedPosition : null);
   const unpinMutation = useSavePosition();
 
   return (

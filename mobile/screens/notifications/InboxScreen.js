@@ -11,7 +11,7 @@ import { Hairline } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { NotificationRow } from '../../components/notifications/NotificationRow.js';
 import { usePosition } from '../../context/PositionContext.js';
-import { useInboxPages, useMarkRead } from '../../hooks/notifications/useInbox.js';
+import { useInboxQuery, useMarkRead } from '../../hooks/notifications/useInbox.js';
 import { useOpenSubject } from '../../hooks/notifications/useOpenSubject.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { spacing } from '../../theme.js';
@@ -79,7 +79,7 @@ function NotificationList({ notifications, nowMs, pagedQuery }) {
 }
 
 export function InboxScreen({ navigation }) {
-  const query = useInboxPages();
+  const query = useInboxQuery();
 
   return (
     <QueryView query={query}>

@@ -8,7 +8,7 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
 import { useErrorToast } from '../../context/ToastContext.js';
 import {
-  useNotificationSettings,
+  useNotificationSettingsQuery,
   useSetTypeEnabled,
 } from '../../hooks/notifications/useNotificationSettings.js';
 import { useConfig } from '../../hooks/useConfig.js';
@@ -57,7 +57,7 @@ function TypeSection({ title, types, enabledTypes }) {
 }
 
 export function NotificationSettingsScreen() {
-  const query = useNotificationSettings();
+  const query = useNotificationSettingsQuery();
   const isOnline = useIsOnline();
   const { switchOffersEnabled } = useConfig();
   const types = NOTIFICATION_TYPES.filter(

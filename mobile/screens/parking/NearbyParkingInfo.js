@@ -7,14 +7,14 @@ import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { Section } from '../../components/layout/Section.js';
-import { useNearbyParkingInfo } from '../../hooks/parking/useCarSurroundings.js';
+import { useNearbyParkingInfoQuery } from '../../hooks/parking/useCarSurroundings.js';
 import { formatDistance } from '../../utils/format.js';
 import { SelectionSheet } from '../map/SelectionSheet.js';
 import { parkingInfoLayer } from '../parkingInfo/parkingInfoLayer.js';
 
 export function NearbyParkingInfo({ position }) {
   const navigation = useNavigation();
-  const query = useNearbyParkingInfo(position);
+  const query = useNearbyParkingInfoQuery(position);
   const [selection, setSelection] = useState(null);
 
   function renderItems(items) {

@@ -9,7 +9,7 @@ import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js'
 import { Spinner } from '../../components/feedback/Spinner.js';
 import { OptionSummary } from '../../components/parking/OptionSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
-import { useParkingOptions } from '../../hooks/parking/useParkingOptions.js';
+import { useParkingOptionsQuery } from '../../hooks/parking/useParkingOptions.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
 import { formatDuration } from '../../utils/format.js';
@@ -34,7 +34,7 @@ export function NextOption({ lostOption: { id, lat, lng }, trip }) {
   const nowMs = useServerTime(10 * SECOND_MS);
   const search = trip?.search ?? { destination: { lat, lng } };
   const skippedIds = [...(trip?.skippedIds ?? []), id];
-  const query = useParkingOptions(search, fix);
+  const query = useParkingOptionsQuery(search, fix);
   const remainingOptions = (query.data?.options ?? []).filter(
     (option) => !skippedIds.includes(option.id) && !isExpired(option, nowMs),
   );

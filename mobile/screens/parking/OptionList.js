@@ -11,7 +11,7 @@ import { MapDataCredit } from '../../components/map/MapDataCredit.js';
 import { OptionCard } from '../../components/parking/OptionCard.js';
 import { OptionsMap } from '../../components/parking/OptionsMap.js';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
-import { useParkingOptions } from '../../hooks/parking/useParkingOptions.js';
+import { useParkingOptionsQuery } from '../../hooks/parking/useParkingOptions.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { isExpired } from '../../utils/map/liveLayers.js';
@@ -38,7 +38,7 @@ export function OptionList({ search, fix, onSearch }) {
   const isOnline = useIsOnline();
   const isShortScreen = useIsShortScreen();
   const nowMs = useServerTime(10 * SECOND_MS);
-  const query = useParkingOptions(search, fix);
+  const query = useParkingOptionsQuery(search, fix);
   if (!query.data) return <QueryView query={query} />;
 
   const { destination } = query.data;

@@ -11,9 +11,9 @@ import { PinMarker } from '../../components/map/PinMarker.js';
 import { UserMarker } from '../../components/map/UserMarker.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { usePosition } from '../../context/PositionContext.js';
-import { useWalkToCar } from '../../hooks/parking/useCarSurroundings.js';
+import { useWalkToCarQuery } from '../../hooks/parking/useCarSurroundings.js';
 import { useParkedCar } from '../../hooks/parking/useParkedCar.js';
-import { useReverseGeocode } from '../../hooks/search/useReverseGeocode.js';
+import { useReverseGeocodeQuery } from '../../hooks/search/useReverseGeocode.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
@@ -54,8 +54,8 @@ export function ParkedCarDetails({ car }) {
   const nowMs = useServerTime(MINUTE_MS);
   const { saveNote, clearParkedCar } = useParkedCar();
   const position = { lat: car.lat, lng: car.lng };
-  const { data: address } = useReverseGeocode(position);
-  const { data: walk, isLoading: isWalkLoading } = useWalkToCar(position, fix);
+  const { data: address } = useReverseGeocodeQuery(position);
+  const { data: walk, isLoading: isWalkLoading } = useWalkToCarQuery(position, fix);
   const walkMs = walk && walk.durationSeconds * SECOND_MS;
 
   async function forgetCar() {

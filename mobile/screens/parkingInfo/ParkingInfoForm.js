@@ -14,7 +14,7 @@ import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js'
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { PinPicker } from '../../components/map/PinPicker.js';
 import { usePhotoQueue } from '../../hooks/photos/usePhotoQueue.js';
-import { useReverseGeocode } from '../../hooks/search/useReverseGeocode.js';
+import { useReverseGeocodeQuery } from '../../hooks/search/useReverseGeocode.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -47,7 +47,7 @@ export function ParkingInfoForm({
     defaultValues,
   );
   const { lat, lng, category, text } = useWatch({ control });
-  const { data: address } = useReverseGeocode({ lat, lng });
+  const { data: address } = useReverseGeocodeQuery({ lat, lng });
   const photoQueue = usePhotoQueue({
     maxCount: MAX_PARKING_INFO_PHOTOS,
     initialPhotos: initialPhotoIds.map((photoId) => ({ key: photoId, photoId })),

@@ -6,7 +6,7 @@ import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { useCreateBooking } from '../../hooks/bookings/useBookingActions.js';
-import { useCurrentBookings } from '../../hooks/bookings/useBookings.js';
+import { useCurrentBookingsQuery } from '../../hooks/bookings/useBookings.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { getPayParams } from '../../utils/bookings/status.js';
 import { formatLocalPeriod } from '../../utils/localTime.js';
@@ -17,7 +17,7 @@ export function BookingFooter({ request, stay, quote, quoteQuery, isQuotable, no
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const creation = useCreateBooking();
-  const ownHold = useCurrentBookings().data?.find(
+  const ownHold = useCurrentBookingsQuery().data?.find(
     ({ listingId, status }) => listingId === request.listingId && status === 'pending_payment',
   );
 

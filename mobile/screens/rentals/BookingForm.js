@@ -5,7 +5,7 @@ import { StayFields } from '../../components/bookings/StayFields.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { Section } from '../../components/layout/Section.js';
-import { useQuote, useStay } from '../../hooks/bookings/useStay.js';
+import { useQuoteQuery, useStay } from '../../hooks/bookings/useStay.js';
 import { BookingFooter } from './BookingFooter.js';
 import { PointsSwitch } from './PointsSwitch.js';
 import { RentalLayout } from './RentalLayout.js';
@@ -23,7 +23,7 @@ export function BookingForm({ listing, initialChoice }) {
   };
   // While new free times load, `stay` is resolved against those of the previous date or duration.
   const isQuotable = Boolean(stay?.isFree) && !freeTimesQuery.isPlaceholderData;
-  const quoteQuery = useQuote(request, { isEnabled: isQuotable, nowMs });
+  const quoteQuery = useQuoteQuery(request, { isEnabled: isQuotable, nowMs });
 
   function renderForm(freeTimes) {
     const quote = stay.isFree ? quoteQuery.data : undefined;

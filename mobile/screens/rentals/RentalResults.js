@@ -50,7 +50,7 @@ function SearchStatus({ query }) {
   );
 }
 
-/** @param {object} props.query The result of `useRentalSearch`. */
+/** @param {object} props.query The result of `useRentalSearchQuery`. */
 export function RentalResults({ query, onSelect }) {
   const insets = useSafeAreaInsets();
   const listings = query.data ?? [];

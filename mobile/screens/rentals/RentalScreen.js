@@ -2,7 +2,7 @@ import { roundUpToDuration } from '@curbloop/domain/rentals/bookingRules.js';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
-import { useRental } from '../../hooks/bookings/useRentals.js';
+import { useRentalQuery } from '../../hooks/bookings/useRentals.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { DEFAULT_DURATION_MINUTES } from '../../utils/bookings/stay.js';
 import { BookingForm } from './BookingForm.js';
@@ -12,7 +12,7 @@ import { RentalLayout } from './RentalLayout.js';
 export function RentalScreen({ navigation, route }) {
   const { listingId, durationMinutes = DEFAULT_DURATION_MINUTES, ...arrival } = route.params;
   const { paymentsEnabled } = useConfig();
-  const listingQuery = useRental(listingId);
+  const listingQuery = useRentalQuery(listingId);
 
   function renderListing(listing) {
     if (listing.isOwn) {

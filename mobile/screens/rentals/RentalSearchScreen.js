@@ -5,7 +5,7 @@ import { BaseMap } from '../../components/map/BaseMap.js';
 import { PinMarker } from '../../components/map/PinMarker.js';
 import { UserMarker } from '../../components/map/UserMarker.js';
 import { usePosition } from '../../context/PositionContext.js';
-import { useRentalSearch } from '../../hooks/bookings/useRentals.js';
+import { useRentalSearchQuery } from '../../hooks/bookings/useRentals.js';
 import { useMapCamera } from '../../hooks/map/useMapCamera.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
@@ -32,7 +32,7 @@ export function RentalSearchScreen({ navigation, route }) {
   const [stay, setStay] = useState(() => createInitialStay(nowMs));
   const [destination, setDestination] = useState(null);
   const camera = useMapCamera(initialCenter, null);
-  const searchQuery = useRentalSearch(camera.bbox, stay);
+  const searchQuery = useRentalSearchQuery(camera.bbox, stay);
   const pins = (searchQuery.data ?? []).map((listing) => ({ ...listing, layer: 'listings' }));
 
   function openListing({ id }) {

@@ -7,12 +7,12 @@ import { Rows } from '../../components/layout/Rows.js';
 import { MapDataCredit } from '../../components/map/MapDataCredit.js';
 import { AddressRow } from '../../components/search/AddressRow.js';
 import { usePosition } from '../../context/PositionContext.js';
-import { useAddressSearch } from '../../hooks/search/useAddressSearch.js';
+import { useAddressSearchQuery } from '../../hooks/search/useAddressSearch.js';
 import { sizes, spacing } from '../../theme.js';
 
 export function AddressSuggestions({ text, biasPosition, maxCount, onSelect }) {
   const { fix } = usePosition();
-  const { data: results, error, isPaused, refetch } = useAddressSearch(text, biasPosition);
+  const { data: results, error, isPaused, refetch } = useAddressSearchQuery(text, biasPosition);
 
   if (isPaused) return <OfflineNotice action="search" />;
   if (error) {
