@@ -1,11 +1,16 @@
 import { bookListing, holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setAirplaneMode } from '../native/device.js';
-import { createVerifiedListing, resetClock, setPaymentAttempt } from '../support/bookings.js';
+import {
+  createVerifiedListing,
+  openRentalSearch,
+  resetClock,
+  setPaymentAttempt,
+} from '../support/bookings.js';
 import { pickDateTime } from '../support/dateTimePicker.js';
-import { closeApp, pressControl, pressMarker, renderApp } from '../support/renderApp.js';
+import { closeApp, pressControl, pressMarker, renderApp, setSwitch } from '../support/renderApp.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
@@ -20,12 +25,6 @@ async function openRental(listing) {
   await pressMarker(listing.title);
   await pressControl('See times and book');
   return driver;
-}
-
-async function openSearch({ lat, lng }) {
-  await renderApp({ user: await createTestUser(), position: { lat, lng } });
-  await pressControl('Bookings', 'tab');
-  await pressControl('Find a driveway');
 }
 
 /** Resumes an unpaid hold of 4.00 and 200 points from the Bookings tab. */
@@ -70,7 +69,7 @@ function waitForReminderTitles({ reminders }, expectedTitles) {
 describe('acceptance check 9', () => {
   it('charges 4.00 for 2 h at 3.00 and deducts the 200 points', async () => {
     const driver = await openRental((await createVerifiedListing()).listing);
-    fireEvent(await screen.findByLabelText('Use points'), 'valueChange', true);
+    await setSwitch('Use points', true);
 
     await pressControl('Park now for $4.00');
     await submitPayment({ outcome: 'succeeded' });
@@ -128,7 +127,7 @@ describe('acceptance check 11', () => {
 
 describe('a listing', () => {
   it('shows its verified badge and rules', async () => {
-    await openSearch((await createVerifiedListing({ rules: 'No vans.' })).listing);
+    await openRentalSearch((await createVerifiedListing({ rules: 'No vans.' })).listing);
 
     await pressControl(/^Test driveway, \$6.00 total/);
 
@@ -140,7 +139,7 @@ describe('a listing', () => {
     const { listing } = await createVerifiedListing({
       availability: { sun: [['13:00', '18:00']] },
     });
-    await openSearch(listing);
+    await openRentalSearch(listing);
     await screen.findByText('No driveways available');
 
     await pressControl(/^Change time/);

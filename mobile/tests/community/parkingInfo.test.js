@@ -2,9 +2,9 @@ import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { findOpenCase } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
-import { pressControl, pressMarker, renderApp, typeText } from '../support/renderApp.js';
+import { dragPin, pressControl, pressMarker, renderApp, typeText } from '../support/renderApp.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
@@ -65,13 +65,11 @@ describe('Parking Info editor', () => {
 
   it('posts at the position that the user picks', async () => {
     const { user, position } = await openEditor();
-    const region = { latitude: position.lat + 0.001, longitude: position.lng };
+    const pickedPosition = { ...position, lat: position.lat + 0.001 };
 
-    fireEvent(await screen.findByTestId('pin-picker'), 'regionChangeComplete', {
-      nativeEvent: { region },
-    });
+    await dragPin(pickedPosition);
 
-    expect((await submitNewItem(user)).lat).toBeCloseTo(region.latitude, 6);
+    expect((await submitNewItem(user)).lat).toBeCloseTo(pickedPosition.lat, 6);
   });
 
   it('attaches a photo', async () => {

@@ -1,14 +1,13 @@
-import { bookListing, submitHostedPage } from '@curbloop/dev/fixtures/bookings.js';
+import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
-import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
-import { PAYMENT_RETURN_URL } from '@curbloop/domain/rentals/payments.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
+import { createVerifiedListing, setPaymentAttempt } from '../support/bookings.js';
 import { pressControl, renderApp, typeText } from '../support/renderApp.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 
@@ -237,12 +236,8 @@ describe('Delete account screen', () => {
   }
 
   async function createHostWithEarnings() {
-    const host = await createTestUser();
-    const admin = await createTestUser({ role: 'admin' });
-    await bookListing(
-      admin,
-      await verifyListing(admin, await submitListing(host, createUniquePosition())),
-    );
+    const { host, admin, listing } = await createVerifiedListing();
+    await bookListing(admin, listing);
     await advanceClock(5 * MINUTE_MS);
     return host;
   }
@@ -284,10 +279,7 @@ describe('Delete account screen', () => {
 
   it('lets a host who is owed money set up payouts first', async () => {
     await openDeleteAccountScreen(await createHostWithEarnings());
-    device.handleBrowserPage = async (pageUrl) => {
-      await submitHostedPage(pageUrl, { webhookCount: 0 });
-      return PAYMENT_RETURN_URL;
-    };
+    setPaymentAttempt({ webhookCount: 0 });
 
     await pressControl('Set up payouts');
 

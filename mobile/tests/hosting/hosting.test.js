@@ -4,13 +4,25 @@ import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS, HOUR_MS } from '@curbloop/domain/time.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { convertPhoto, takePhoto } from '../../utils/photoPicker.js';
 import { device } from '../native/device.js';
 import { camera, resetCamera } from '../native/photos.js';
-import { createVerifiedListing, resetClock, setPaymentAttempt } from '../support/bookings.js';
+import {
+  createVerifiedListing,
+  openRentalSearch,
+  resetClock,
+  setPaymentAttempt,
+} from '../support/bookings.js';
 import { pickDateTime } from '../support/dateTimePicker.js';
-import { closeApp, pressControl, renderApp, typeText } from '../support/renderApp.js';
+import {
+  closeApp,
+  dragPin,
+  pressControl,
+  renderApp,
+  setSwitch,
+  typeText,
+} from '../support/renderApp.js';
 import {
   advanceClock,
   createTestUser,
@@ -50,12 +62,6 @@ async function submitForm(host) {
   return (await host.get('/me/listings')).body.items[0];
 }
 
-async function searchAsDriver({ lat, lng }) {
-  await renderApp({ user: await createTestUser(), position: { lat, lng } });
-  await pressControl('Bookings', 'tab');
-  await pressControl('Find a driveway');
-}
-
 async function openDashboard(host, tabLabel = 'Listings') {
   await renderApp({ user: host });
   await pressControl('Profile', 'tab');
@@ -73,13 +79,13 @@ describe('acceptance check 8', () => {
     await closeApp();
     await AsyncStorage.clear();
 
-    await searchAsDriver(listing);
+    await openRentalSearch(listing);
 
     expect(await screen.findByText('No driveways available')).toBeOnTheScreen();
   });
 
   it('shows the listing in search after an admin verifies it', async () => {
-    await searchAsDriver((await createVerifiedListing()).listing);
+    await openRentalSearch((await createVerifiedListing()).listing);
 
     expect(await screen.findByText('Test driveway')).toBeOnTheScreen();
   });
@@ -101,9 +107,7 @@ describe('listing editor', () => {
 
     await typeText('Address', '12 maple st');
     await pressControl(/^12 Maple Street/);
-    fireEvent(await screen.findByTestId('pin-picker'), 'regionChangeComplete', {
-      nativeEvent: { region: { latitude: 36.5001, longitude: -82.0001 } },
-    });
+    await dragPin({ lat: 36.5001, lng: -82.0001 });
     await fillPhotoAndPrice();
     await pressControl('Weekends', 'radio');
     await pressControl('Friday, Closed');
@@ -218,7 +222,7 @@ describe('host dashboard', () => {
   it('pauses a listing', async () => {
     await openDashboard((await createVerifiedListing()).host);
 
-    fireEvent(await screen.findByLabelText('Take new bookings'), 'valueChange', false);
+    await setSwitch('Take new bookings', false);
 
     expect(await screen.findByText('Paused')).toBeOnTheScreen();
   });

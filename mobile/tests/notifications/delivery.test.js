@@ -15,7 +15,7 @@ import {
   tapNotification,
 } from '../native/notifications.js';
 import { createVerifiedListing } from '../support/bookings.js';
-import { closeApp, pressControl, renderApp } from '../support/renderApp.js';
+import { closeApp, pressControl, renderApp, setSwitch } from '../support/renderApp.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
@@ -214,7 +214,7 @@ describe('settings', () => {
   it('turn one type off', async () => {
     const { user } = await openSettings();
 
-    fireEvent(await screen.findByLabelText('Parking reports'), 'valueChange', false);
+    await setSwitch('Parking reports', false);
 
     await waitForSettings(user, { enabledTypes: { report: false, offer: true } });
   });
@@ -223,7 +223,7 @@ describe('settings', () => {
     await openSettings();
     device.getNetworkFault = ({ method }) => (method === 'PATCH' ? 'unreachable' : null);
 
-    fireEvent(await screen.findByLabelText('Parking reports'), 'valueChange', false);
+    await setSwitch('Parking reports', false);
 
     await screen.findByText(/can't reach Curbloop/);
     const valuePropName = Platform.OS === 'android' ? 'on' : 'value';

@@ -6,10 +6,9 @@ import {
 } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createRegion } from '../../utils/map/regions.js';
+import { screen, waitFor } from '@testing-library/react-native';
 import { device } from '../native/device.js';
-import { pressControl, renderApp, typeText } from '../support/renderApp.js';
+import { dragPin, pressControl, renderApp, setSwitch, typeText } from '../support/renderApp.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
@@ -62,9 +61,7 @@ describe('Create Switch Offer', () => {
     const user = await createDriver();
     const spot = offsetPosition((await openOfferForm(user)).position, 40, 90);
 
-    fireEvent(await screen.findByTestId('pin-picker'), 'regionChangeComplete', {
-      nativeEvent: { region: createRegion(spot, 90) },
-    });
+    await dragPin(spot);
 
     expect(await submitOffer(user)).toMatchObject(spot);
   });
@@ -181,7 +178,7 @@ describe('from the Profile', () => {
     await pressControl(/^Blue Toyota Yaris/);
 
     await typeText('Colour', 'Red');
-    fireEvent(screen.getByLabelText('Make this my default'), 'valueChange', true);
+    await setSwitch('Make this my default', true);
     await pressControl('Save vehicle');
 
     expect(await screen.findByLabelText(/^Red Toyota Yaris, Default/)).toBeOnTheScreen();

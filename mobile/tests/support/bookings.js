@@ -4,6 +4,7 @@ import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { PAYMENT_RETURN_URL } from '@curbloop/domain/rentals/payments.js';
 import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
 import { device } from '../native/device.js';
+import { pressControl, renderApp } from './renderApp.js';
 import { createTestUser, testServer } from './testServer.js';
 
 /** Sets the server's clock to 12:01 on Wednesday 10 March 2027 in the test listings' zone. */
@@ -25,4 +26,10 @@ export function setPaymentAttempt(attempt) {
     await submitHostedPage(checkoutUrl, attempt);
     return PAYMENT_RETURN_URL;
   };
+}
+
+export async function openRentalSearch({ lat, lng }) {
+  await renderApp({ user: await createTestUser(), position: { lat, lng } });
+  await pressControl('Bookings', 'tab');
+  await pressControl('Find a driveway');
 }

@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { deviceAdapters } from '../../adapters/deviceAdapters.js';
 import { App } from '../../App.js';
+import { toLatLng } from '../../utils/map/regions.js';
 import { testServer } from './testServer.js';
 
 /**
@@ -54,4 +55,14 @@ export async function pressMarker(label) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function setSwitch(label, isOn) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+}
+
+export async function dragPin(position) {
+  fireEvent(await screen.findByTestId('pin-picker'), 'regionChangeComplete', {
+    nativeEvent: { region: toLatLng(position) },
+  });
 }
