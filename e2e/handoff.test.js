@@ -4,15 +4,21 @@ import { createApiUser, requireSuccess, sendRequest } from '@curbloop/dev/apiCli
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { launchBrowser } from './support/browser.js';
 import { startDevCommand } from './support/devCommand.js';
-import { pressOfferPin } from './support/offers.js';
-import { movePhone, openPhone, pressControl, waitForText } from './support/phone.js';
+import {
+  movePhone,
+  openPhone,
+  openPopup,
+  pressControl,
+  pressOfferPin,
+  waitForText,
+} from './support/phone.js';
 
 // Beyond the simulator's offers, so that the leaver's is the only one on the seeker's screen.
 const SPOT_DISTANCE_METERS = 1400;
 
 async function signIn(browser, { displayName, ...phoneOptions }) {
   const page = await openPhone(browser, phoneOptions);
-  const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(page, 'Sign in')]);
+  const popup = await openPopup(page, 'Sign in');
   await pressControl(popup, new RegExp(displayName));
   return page;
 }

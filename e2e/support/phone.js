@@ -36,7 +36,7 @@ export async function openPhone(
       previewOptions: {
         apiUrl,
         hasControls: false,
-        initialLocation: { position, permission, deviceScaleFactor },
+        initialLocation: { position, permission },
       },
       tokens: user && { accessToken, refreshToken },
     },
@@ -72,4 +72,39 @@ export async function scrollToEnd(page) {
   // In the gutter the wheel reaches the screen, not a map inside it.
   await page.mouse.move(5, page.viewportSize().height / 2);
   await page.mouse.wheel(0, 10_000);
+}
+
+export async function pressBack(page) {
+  await page.getByLabel(/back$/i).last().click();
+}
+
+/** Presses the control `name`, and returns the window that it opens. */
+export async function openPopup(page, name) {
+  const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(page, name)]);
+  return popup;
+}
+
+/** Hides the other layers first, because a nearby pin would merge with the offer's into a cluster. */
+export async function pressOfferPin(page) {
+  const otherChips = page.getByRole('checkbox', { name: /^(?!Switch Offers)/ });
+  await otherChips.first().waitFor();
+  for (const chip of await otherChips.all()) {
+    if (await chip.isChecked()) await chip.click();
+  }
+  await pressControl(page, 'Switch Offer');
+}
+
+/** Presses "Choose photos" and picks `jpegBuffers` in the browser's file dialog. */
+export async function choosePhotos(page, jpegBuffers) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, 'Choose photos'),
+  ]);
+  await fileChooser.setFiles(
+    jpegBuffers.map((buffer, index) => ({
+      name: `photo-${index}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer,
+    })),
+  );
 }

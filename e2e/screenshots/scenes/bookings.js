@@ -2,9 +2,14 @@ import { bookListing, holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { drawDrivewayPictures } from '@curbloop/dev/server/demo/drivewayPictures.js';
 import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { stallRequests } from '../../support/loading.js';
-import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
-import { choosePhotos } from '../../support/photos.js';
+import {
+  choosePhotos,
+  openPopup,
+  pressControl,
+  setAirplaneMode,
+  waitForText,
+} from '../../support/phone.js';
+import { stallRequests } from '../../support/queryStates.js';
 
 async function seedBookings(driver, mapCenter) {
   const bbox = formatBbox(createBboxAround(mapCenter, 1000));
@@ -24,7 +29,7 @@ async function captureExtension(page, savePhoneScreen) {
   await savePhoneScreen(page, '04-extend');
   await pressControl(page, /^Extend for/);
   await savePhoneScreen(page, '05-extension-pay');
-  const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(page, /^Pay \$/)]);
+  const popup = await openPopup(page, /^Pay \$/);
   await pressControl(popup, 'Pay with the test card');
   await waitForText(page, 'Payment received');
   await popup.close();

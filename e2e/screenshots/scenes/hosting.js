@@ -5,9 +5,14 @@ import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { drawDrivewayPictures } from '@curbloop/dev/server/demo/drivewayPictures.js';
 import { submitDemoDriveway } from '@curbloop/dev/server/demo/listings.js';
 import { addMilliseconds, DAY_MS } from '@curbloop/domain/time.js';
-import { stallRequests } from '../../support/loading.js';
-import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
-import { choosePhotos } from '../../support/photos.js';
+import {
+  choosePhotos,
+  pressBack,
+  pressControl,
+  setAirplaneMode,
+  waitForText,
+} from '../../support/phone.js';
+import { stallRequests } from '../../support/queryStates.js';
 
 const WEEKLY_BOOKED_HOURS = [4, 9, 6, 14, 11, 19];
 
@@ -119,7 +124,7 @@ async function captureDashboard(scene) {
   await setAirplaneMode(page, false);
   await pressControl(page, 'Edit');
   await savePhoneScreen(page, 'editor-rejected');
-  await page.getByLabel(/back$/i).last().click();
+  await pressBack(page);
   await pressControl(page, 'Block dates');
   await pressControl(page, 'Next month');
   for (const day of [12, 13, 14]) await pressControl(page, new RegExp(` ${day}$`), 'checkbox');

@@ -5,8 +5,14 @@ import {
   putSeekerPosition,
 } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
-import { pressOfferPin } from '../../support/offers.js';
-import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import {
+  movePhone,
+  pressBack,
+  pressControl,
+  pressOfferPin,
+  setAirplaneMode,
+  waitForText,
+} from '../../support/phone.js';
 import { saveQueryStates } from '../../support/queryStates.js';
 
 const NOTE = 'Outside the pharmacy, behind the white van';
@@ -112,7 +118,7 @@ async function captureLeaver({ mapCenter, createUser, openPhone, savePhoneScreen
   await putSeekerPosition(seeker, offer, offsetPosition(mapCenter, 330, 270));
   await waitForText(page, 'Arriving in');
   await savePhoneScreen(page, 'leaver-handoff');
-  await page.getByLabel(/back$/).last().click();
+  await pressBack(page);
   await savePhoneScreen(page, 'map-banner');
   await pressControl(page, 'Return');
   await setAirplaneMode(page, true);
@@ -145,7 +151,7 @@ async function captureProfileLists({ mapCenter, createUser, openPhone, savePhone
   await addTestVehicle(user, LONG_NAMED_VEHICLE);
   await savePhoneScreen(page, 'vehicles');
 
-  await page.getByLabel(/back$/).last().click();
+  await pressBack(page);
   await pressControl(page, 'Settings');
   await pressControl(page, 'Blocked users');
   await savePhoneScreen(page, 'blocked-users-empty');

@@ -1,4 +1,4 @@
-import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { openPopup, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 
 export async function captureScene({ openPhone, savePhoneScreen }) {
   const page = await openPhone();
@@ -10,7 +10,7 @@ export async function captureScene({ openPhone, savePhoneScreen }) {
   await savePhoneScreen(page, 'sign-in-unreachable');
 
   await setAirplaneMode(page, false);
-  const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(page, 'Retry')]);
+  const popup = await openPopup(page, 'Retry');
   await pressControl(popup, /Demo New Driver/);
   await waitForText(page, 'Skip');
   for (const pageName of ['reports', 'offers', 'rentals']) {

@@ -1,6 +1,12 @@
 import { postOffer } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
-import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import {
+  movePhone,
+  pressBack,
+  pressControl,
+  setAirplaneMode,
+  waitForText,
+} from '../../support/phone.js';
 import { seedStreetActivity } from '../../support/streetActivity.js';
 
 const OPTIONS_URL = '**/parking-options?*';
@@ -56,7 +62,7 @@ async function captureMyCar({ mapCenter, savePhoneScreen }, page) {
   await savePhoneScreen(page, 'my-car-reminder');
   await pressControl(page, 'I parked somewhere else');
   await savePhoneScreen(page, 'my-car-save');
-  await page.getByLabel(/back$/i).last().click();
+  await pressBack(page);
   await savePhoneScreen(page, 'map-with-car');
 }
 

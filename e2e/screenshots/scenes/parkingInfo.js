@@ -1,8 +1,14 @@
 import { postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { drawSignPicture } from '@curbloop/dev/server/demo/signPictures.js';
 import { FLAGS_TO_HIDE } from '@curbloop/domain/moderation/flags.js';
-import { pressControl, scrollToEnd, setAirplaneMode, waitForText } from '../../support/phone.js';
-import { choosePhotos } from '../../support/photos.js';
+import {
+  choosePhotos,
+  pressBack,
+  pressControl,
+  scrollToEnd,
+  setAirplaneMode,
+  waitForText,
+} from '../../support/phone.js';
 import { saveQueryStates } from '../../support/queryStates.js';
 
 const SIGNS = [
@@ -60,6 +66,6 @@ export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
   await setAirplaneMode(page, false);
   await waitForText(page, 'This was flagged');
   await savePhoneScreen(page, 'editor-hidden');
-  await page.getByLabel(/back$/).last().click();
+  await pressBack(page);
   await savePhoneScreen(page, 'list-hidden');
 }

@@ -1,5 +1,11 @@
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
-import { pressControl, scrollToEnd, setAirplaneMode, waitForText } from '../../support/phone.js';
+import {
+  pressBack,
+  pressControl,
+  scrollToEnd,
+  setAirplaneMode,
+  waitForText,
+} from '../../support/phone.js';
 import { saveQueryStates } from '../../support/queryStates.js';
 
 async function seedRankedUsers({ context }) {
@@ -62,7 +68,7 @@ export async function captureScene(scene) {
   ]) {
     await pressControl(page, label);
     await savePhoneScreen(page, name);
-    await page.getByLabel(/back$/).click();
+    await pressBack(page);
   }
   await pressControl(page, /^First Find badge/);
   await savePhoneScreen(page, 'badge');

@@ -4,14 +4,14 @@ import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { submitDemoDriveway } from '@curbloop/dev/server/demo/listings.js';
 import { createWeeklyAvailability, WEEKDAYS } from '@curbloop/domain/rentals/availability.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { stallRequests } from '../../support/loading.js';
-import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { openPopup, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { stallRequests } from '../../support/queryStates.js';
 
 const LONG_TITLE = 'Demo: covered carport behind the old brick schoolhouse';
 const WEEKDAY_HOURS = createWeeklyAvailability(WEEKDAYS.slice(0, 5), ['07:00', '22:30']);
 
 async function openHostedPage(page, buttonLabel) {
-  const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(page, buttonLabel)]);
+  const popup = await openPopup(page, buttonLabel);
   await popup.setViewportSize(page.viewportSize());
   return popup;
 }
