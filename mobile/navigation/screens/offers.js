@@ -1,4 +1,3 @@
-import { BlockedUsersScreen } from '../../screens/moderation/BlockedUsersScreen.js';
 import { CreateOfferScreen } from '../../screens/offers/CreateOfferScreen.js';
 import { OfferScreen } from '../../screens/offers/OfferScreen.js';
 import { VehicleEditorScreen } from '../../screens/vehicles/VehicleEditorScreen.js';
@@ -13,5 +12,4 @@ export const offerScreens = [
     component: VehicleEditorScreen,
     options: ({ route }) => ({ title: route.params?.vehicle ? 'Edit vehicle' : 'Add a vehicle' }),
   },
-  { name: 'BlockedUsers', component: BlockedUsersScreen, options: { title: 'Blocked users' } },
 ];
