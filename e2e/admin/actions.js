@@ -25,8 +25,9 @@ async function openNewListing() {
 async function openHiddenParkingInfo() {
   const author = await createUser();
   const item = await postParkingInfo(author, createUniquePosition());
-  for (const user of [admin, seededUsers.host, seededUsers.driver])
+  for (const user of [admin, seededUsers.host, seededUsers.driver]) {
     await postFlag(user, 'parking_info', item);
+  }
   await openPath(`/flags/${(await findOpenCase(admin, item)).id}`);
   return { author, item };
 }

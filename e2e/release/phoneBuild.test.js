@@ -56,8 +56,9 @@ async function readAndroidManifests() {
 function listMergedPermissions(manifests) {
   const matches = [...manifests.join().matchAll(/<uses-permission[^>]*?\.(\w+)"[^>]*>/g)];
   const names = new Set(matches.map(([, name]) => name));
-  for (const [element, name] of matches)
+  for (const [element, name] of matches) {
     if (element.includes('tools:node="remove"')) names.delete(name);
+  }
   return [...names].sort();
 }
 

@@ -29,8 +29,9 @@ export async function openPhone(
   await context.addInitScript(
     ({ previewOptions, tokens }) => {
       window.previewOptions = previewOptions;
-      if (tokens && localStorage.length === 0)
+      if (tokens && localStorage.length === 0) {
         localStorage.setItem('tokens', JSON.stringify(tokens));
+      }
     },
     {
       previewOptions: {

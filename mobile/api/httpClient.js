@@ -31,8 +31,9 @@ export function createHttpClient({ apiUrl, tokenStore }) {
   async function sendPublicRequest(method, path, body, headers) {
     const response = await fetchJson(`${apiUrl}${path}`, { method, body, headers });
     if (response.serverTimeMs) clockOffsetMs = response.serverTimeMs - Date.now();
-    if (response.status >= 400)
+    if (response.status >= 400) {
       throw new AppError({ ...response.body.error, status: response.status });
+    }
     return response.body;
   }
 
@@ -58,8 +59,9 @@ export function createHttpClient({ apiUrl, tokenStore }) {
 
   /** A usable access token other than `refusedToken`. Concurrent callers share one refresh. */
   async function getAccessToken(refusedToken) {
-    if (!tokens)
+    if (!tokens) {
       throw new AppError({ code: 'signed_out', message: 'no tokens are stored', status: 401 });
+    }
     const { accessToken } = tokens;
     const remainingMs = jwtDecode(accessToken).exp * SECOND_MS - getServerTimeMs();
     if (accessToken !== refusedToken && remainingMs > REFRESH_MARGIN_MS) return accessToken;

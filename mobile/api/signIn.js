@@ -40,8 +40,9 @@ export async function requestSession(httpClient, redirectUrl) {
   if (!request || request.state !== state) return null;
 
   await AsyncStorage.removeItem(SIGN_IN_REQUEST_KEY);
-  if (!code)
+  if (!code) {
     throw new AppError({ code: 'sign_in_refused', message: `the redirect's error is ${error}` });
+  }
   const { codeVerifier, redirectUri, nonce } = request;
   return httpClient.sendPublicRequest('POST', '/auth/session', {
     code,

@@ -30,8 +30,9 @@ export function toLocalDistance(meters) {
       : { value: meters / 1000, unit: 'km' };
   }
   if (meters >= 1000 * METERS_PER_FOOT) return { value: meters / METERS_PER_MILE, unit: 'mi' };
-  if (measurementSystem === 'uk')
+  if (measurementSystem === 'uk') {
     return { value: roundToTen(meters / METERS_PER_YARD), unit: 'yd' };
+  }
   return { value: roundToTen(meters / METERS_PER_FOOT), unit: 'ft' };
 }
 

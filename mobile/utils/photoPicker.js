@@ -16,8 +16,9 @@ function listAssetUris({ canceled, assets }) {
 /** @returns {Promise<string[]>} The URI of the photo, or none if the user cancels. */
 export async function takePhoto() {
   const { granted } = await requestCameraPermissionsAsync();
-  if (!granted)
+  if (!granted) {
     throw new AppError({ code: 'camera_denied', message: 'the camera permission is not granted' });
+  }
   return listAssetUris(await launchCameraAsync());
 }
 

@@ -41,8 +41,9 @@ function AddressCheck({ geocodedAddress }) {
 
 function DuplicateCheck({ nearbyListings }) {
   const radius = formatMeters(DUPLICATE_RADIUS_METERS);
-  if (nearbyListings.length === 0)
+  if (nearbyListings.length === 0) {
     return <Notice tone="success">No other listing within {radius}.</Notice>;
+  }
   return (
     <>
       <Notice tone="warning">

@@ -39,8 +39,9 @@ async function captureTrip({ createUser, savePhoneScreen }, page, [firstReport, 
   await waitForText(page, 'End');
   await savePhoneScreen(page, 'trip');
 
-  for (const driver of [await createUser(), await createUser()])
+  for (const driver of [await createUser(), await createUser()]) {
     await driver.post(`/reports/${firstReport.id}/outcomes`, firstReport);
+  }
   await page.getByRole('button', { name: /^Next option/ }).waitFor();
   await savePhoneScreen(page, 'trip-spot-gone');
 

@@ -9,8 +9,9 @@ const DISPUTE_MESSAGES = {
 };
 
 function describeEnding({ status, confirmedAt, cancelledBy, isRefunded, dispute }) {
-  if (status === 'failed')
+  if (status === 'failed') {
     return 'The time to pay ran out, so the spot was released. No points were deducted.';
+  }
   if (cancelledBy === 'host') return 'The host cancelled this booking.';
   if (cancelledBy === 'staff' && !dispute) return 'We had to cancel this booking.';
   if (cancelledBy === 'driver' && confirmedAt && !isRefunded) {

@@ -4,8 +4,9 @@ import { colors, withAlpha } from '../../theme.js';
 
 export function FrostedBackground() {
   // expo-blur cannot blur the native map on Android.
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     return <View style={[StyleSheet.absoluteFill, styles.nearOpaque]} />;
+  }
   return <BlurView intensity={80} tint="light" style={StyleSheet.absoluteFill} />;
 }
 

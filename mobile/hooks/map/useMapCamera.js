@@ -33,8 +33,9 @@ export function useMapCamera(initialCenter, fix, mapPadding) {
   const { top = 0, bottom = 0 } = mapPadding ?? {};
 
   const centerOnPosition = useLatestCallback((position) => {
-    if (calculateDistanceMeters(center, position) >= MIN_FOLLOW_DISTANCE_METERS)
+    if (calculateDistanceMeters(center, position) >= MIN_FOLLOW_DISTANCE_METERS) {
       mapRef.current.animateCamera({ center: toLatLng(position) });
+    }
   });
 
   // The native map ignores a command until it is ready.

@@ -55,8 +55,9 @@ export function useCompleteOffer(offer) {
 
   return useOfferMutation(async (httpClient) => {
     const isSeeker = offer.role === 'seeker';
-    if (isSeeker && offer.spotGoneAt)
+    if (isSeeker && offer.spotGoneAt) {
       return completeIfConfirmed(httpClient, 'You said the spot was gone.');
+    }
     try {
       return await httpClient.post(path, { position: isSeeker ? getRecentFix() : null }, {});
     } catch (error) {

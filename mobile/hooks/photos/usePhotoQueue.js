@@ -34,8 +34,9 @@ export function usePhotoQueue({ maxCount, initialPhotos = [] }) {
   async function postPhoto(uri) {
     const file = uri && (await createPhotoFile(uri));
     // The system can clear the cache under a stored draft.
-    if (!file?.size)
+    if (!file?.size) {
       throw new AppError({ code: 'photo_missing', message: `the file ${uri} is missing or empty` });
+    }
     const form = new FormData();
     form.append('photo', file);
     return httpClient.post('/media', form);

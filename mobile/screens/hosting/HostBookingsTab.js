@@ -31,8 +31,9 @@ export function HostBookingsTab() {
   const query = useHostBookingsQuery(period);
 
   function renderBookings(bookings) {
-    if (bookings.length === 0)
+    if (bookings.length === 0) {
       return <StateMessage icon="calendar-outline" {...EMPTY_STATES[period]} />;
+    }
     return (
       <ItemList
         key={period}

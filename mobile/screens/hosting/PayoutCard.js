@@ -15,8 +15,9 @@ export function PayoutCard({ isHiddenWhenReady = false }) {
   const status = usePayoutStatus();
   const onboarding = usePayoutOnboarding();
 
-  if (!paymentsEnabled)
+  if (!paymentsEnabled) {
     return <Notice tone="neutral" message={getErrorMessage({ code: 'payments_disabled' })} />;
+  }
   if (!status || (status === 'ready' && isHiddenWhenReady)) return null;
   if (status === 'ready') {
     return (

@@ -40,8 +40,9 @@ function renderGroup({ id, lat, lng, count, pins, priceText }, onPress) {
   }
   const [pin] = pins;
   const { getMarker, getTitle, approximateRadiusMeters } = MAP_LAYERS[pin.layer];
-  if (priceText)
+  if (priceText) {
     return <LabelMarker {...markerProps} variant="price" text={priceText} label={getTitle(pin)} />;
+  }
   return (
     <>
       {approximateRadiusMeters && (

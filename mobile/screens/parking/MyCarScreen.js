@@ -13,8 +13,9 @@ export function MyCarScreen({ navigation, route }) {
   }
 
   if (parkedCar === undefined) return null;
-  if (parkedCar && !parkedPosition)
+  if (parkedCar && !parkedPosition) {
     return <ParkedCarDetails key={parkedCar.parkedAtMs} car={parkedCar} />;
+  }
   return (
     <SaveCarForm
       suggestedPosition={parkedPosition}

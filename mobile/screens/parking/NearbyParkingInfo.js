@@ -18,10 +18,11 @@ export function NearbyParkingInfo({ position }) {
   const [selection, setSelection] = useState(null);
 
   function renderItems(items) {
-    if (items.length === 0)
+    if (items.length === 0) {
       return (
         <AppText variant="secondary">Nobody has added the rules here yet. Check the signs.</AppText>
       );
+    }
     return (
       <Rows>
         {items.map((item) => (

@@ -70,8 +70,9 @@ export function ParkingTripScreen({ navigation, route }) {
   }
 
   function renderPanel() {
-    if (isAtSpot && !isTaken)
+    if (isAtSpot && !isTaken) {
       return <ArrivalPrompt isReport={isReport} onParked={handleParked} onTaken={handleTaken} />;
+    }
     if (isTaken || isGone) {
       return (
         <>

@@ -31,8 +31,9 @@ export function PhotoField({ queue, label, hint, error, hasCover = false }) {
   const navigation = useNavigation();
   const picking = useMutation({
     async mutationFn({ pickUris }) {
-      for (const uri of await pickUris(queue.remainingCount))
+      for (const uri of await pickUris(queue.remainingCount)) {
         queue.addPhoto(await convertPhoto(uri));
+      }
     },
   });
 

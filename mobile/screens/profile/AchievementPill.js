@@ -17,8 +17,9 @@ const DISPLAY_DURATION_MS = 10 * SECOND_MS;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT };
 
 function describeAchievement({ badge, level }) {
-  if (badge)
+  if (badge) {
     return { kind: 'New badge', name: badge.name, message: `You did it! ${badge.description}.` };
+  }
   return {
     kind: 'Level up',
     name: `Level ${level}`,

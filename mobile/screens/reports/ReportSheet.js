@@ -19,8 +19,9 @@ import { formatDuration } from '../../utils/format.js';
 
 function describeReward({ pointsEarned, dailyLimitReached }) {
   if (pointsEarned > 0) return `Report posted. +${pointsEarned} points`;
-  if (dailyLimitReached)
+  if (dailyLimitReached) {
     return `Report posted. Only your first ${MAX_REWARDED_REPORTS_PER_DAY} empty spots each day earn points.`;
+  }
   return 'Report posted. Thanks for helping other drivers!';
 }
 

@@ -13,8 +13,9 @@ import { AddressSuggestions } from './AddressSuggestions.js';
 
 function RecentSearches({ onSelect }) {
   const { recentSearches, clearRecentSearches } = useRecentSearches();
-  if (recentSearches.length === 0)
+  if (recentSearches.length === 0) {
     return <AppText variant="secondary">Places you search for will be listed here.</AppText>;
+  }
 
   return (
     <Section title="Recent">

@@ -100,8 +100,9 @@ describe('Report sheet', () => {
 
   it('says why the 11th empty-spot report of a day earns nothing', async () => {
     const user = await createTestUser();
-    for (let count = 0; count < 10; count += 1)
+    for (let count = 0; count < 10; count += 1) {
       await user.post('/reports', { ...createUniquePosition(), type: 'empty' });
+    }
     await renderApp({ user });
 
     await submitReport('Empty spot');
@@ -166,8 +167,9 @@ describe('Map', () => {
     device.requests = [];
     const startMs = Date.now();
 
-    for (let count = 0; count < 19; count += 1)
+    for (let count = 0; count < 19; count += 1) {
       await author.post('/reports', { ...position, type: 'busy' });
+    }
     await screen.findByLabelText('20 pins');
 
     const refetchCount = device.requests.filter(({ path }) => path === '/map').length;

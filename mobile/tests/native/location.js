@@ -21,8 +21,9 @@ function readLocation() {
 
 export function emitLocation(coords) {
   Object.assign(locationService.coords, coords);
-  for (const watchId of locationService.watchIds)
+  for (const watchId of locationService.watchIds) {
     device.events.emit('Expo.locationChanged', { watchId, location: readLocation() });
+  }
 }
 
 async function showSettingsDialog() {

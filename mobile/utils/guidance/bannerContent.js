@@ -37,8 +37,9 @@ function describeNextStep({ course, offsetMeters }) {
 /** The props of `TurnBanner`. `remainder` is null while there is no fix. */
 export function getBannerContent({ progress, remainder, permission, title }) {
   const { course } = progress;
-  if (progress.hasArrived)
+  if (progress.hasArrived) {
     return { maneuver: 'arrive', headline: "You've arrived", instruction: title };
+  }
   if (permission === 'approximate') {
     return {
       icon: 'location-outline',
