@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { SECOND_MS } from '@curbloop/domain/time.js';
 import { Logger, runTaskList } from 'graphile-worker';
 import { enqueueJob, recordWorkerHeartbeat, recoverAbandonedJobs } from '../services/jobQueue.js';
-import { tasks } from './index.js';
+import { tasks } from './tasks.js';
 
 export const JOB_CONCURRENCY = 4;
 // One connection listens, and the others lock and complete jobs. Tasks use the request pool.

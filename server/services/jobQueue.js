@@ -11,7 +11,7 @@ export const WORKER_TIMEOUT_MS = 40 * SECOND_MS;
 /**
  * Adds a job in the caller's transaction. A job can run more than once, so it must be idempotent.
  *
- * @param {string} name A key of the task list in `jobs/index.js`.
+ * @param {string} name A key of `tasks` in `jobs/tasks.js`.
  * @param {object} payload Ids only.
  * @param {Date} [options.runAt] A time on `context.clock`. The default is at once.
  * @param {string} [options.jobKey] Replaces a waiting job that has the same key.

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { offerTasks } from '../../jobs/offers.js';
+import { tasks } from '../../jobs/tasks.js';
 import { getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import {
   createAcceptedOffer,
@@ -212,7 +212,7 @@ describe('races', () => {
       ]);
       // The job skips the HTTP stack, so without this round trip it would always be first.
       await leaver.get('/me');
-      await offerTasks.expireOffer(contextAtDeadline, { offerId: offer.id });
+      await tasks.expireOffer(contextAtDeadline, { offerId: offer.id });
 
       await assertSettledOnce(fixture, await requests);
     });

@@ -1,5 +1,0 @@
-import { deletePhotoIfUnattached } from '../services/photos/photos.js';
-
-export const listingTasks = {
-  deletePhotoIfUnattached: (context, { photoId }) => deletePhotoIfUnattached(context, photoId),
-};

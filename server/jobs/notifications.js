@@ -1,3 +1,0 @@
-import { fanOutNotification } from '../services/notifications/fanOut.js';
-
-export const notificationTasks = { fanOutNotification };

@@ -1,5 +1,0 @@
-import { loadSettledOffer } from '../services/offers/settlement.js';
-
-export const offerTasks = {
-  expireOffer: (context, { offerId }) => loadSettledOffer(context, offerId),
-};

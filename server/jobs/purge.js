@@ -1,3 +1,0 @@
-import { purgeOldRecords } from '../services/purge.js';
-
-export const purgeTasks = { purgeOldRecords };
