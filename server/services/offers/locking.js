@@ -2,10 +2,8 @@ import { NotFoundError } from '@curbloop/domain/errors.js';
 import { getOfferRole, isOfferActive, listPartyIds } from '@curbloop/domain/offers/lifecycle.js';
 import { selectInvolvedOffers } from '../../db/offers/offers.js';
 import { lockRequestingUser } from '../accounts/users.js';
-import { runInTransaction } from '../transaction.js';
+import { assertUsersLocked, runWithLockRetry } from '../userLocks.js';
 import { expireIfOverdue } from './settlement.js';
-
-class UnlockedPartyError extends Error {}
 
 // Every write to an offer locks its leaver's user row, so that lock also protects the offer's row.
 async function lockInvolvedOffers(transaction, userId, offerId) {
@@ -15,7 +13,7 @@ async function lockInvolvedOffers(transaction, userId, offerId) {
 
   const offers = [];
   for (const offer of await selectInvolvedOffers(transaction.db, userId, offerId)) {
-    if (!listPartyIds(offer).every((id) => lockedIds.includes(id))) throw new UnlockedPartyError();
+    assertUsersLocked(listPartyIds(offer), lockedIds);
     offers.push(await expireIfOverdue(transaction, offer));
   }
   return {
@@ -30,16 +28,10 @@ async function lockInvolvedOffers(transaction, userId, offerId) {
  * `activeOffer` is the user's own. Either can be undefined. All of their parties are locked, and an
  * overdue offer has been expired.
  */
-export async function runOfferTransaction(context, { userId, offerId }, callback) {
-  try {
-    return await runInTransaction(context, async (transaction) =>
-      callback(transaction, await lockInvolvedOffers(transaction, userId, offerId)),
-    );
-  } catch (error) {
-    if (!(error instanceof UnlockedPartyError)) throw error;
-    // A party joined while this waited for its locks. Locking them now could break the lock order.
-    return runOfferTransaction(context, { userId, offerId }, callback);
-  }
+export function runOfferTransaction(context, { userId, offerId }, callback) {
+  return runWithLockRetry(context, async (transaction) =>
+    callback(transaction, await lockInvolvedOffers(transaction, userId, offerId)),
+  );
 }
 
 /** @throws {NotFoundError} When `offer` is undefined, or `user` is not one of its parties. */
