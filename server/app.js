@@ -60,7 +60,7 @@ export async function createApp({ config, adapters }) {
     db,
     io,
     mapCache: createMapCache(db, adapters.clock),
-    routePlanner: createRoutePlanner({ config, db, logger }),
+    routePlanner: createRoutePlanner({ config, db }),
   };
   registerSocketHandlers(context);
   const mapListener = await listenForMapChanges(context);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { POINTS_AWARDS } from '../points.js';
 
+const ISSUING_REASONS = [...Object.keys(POINTS_AWARDS), 'adjustment'];
 const ESCROW_REASONS = ['accept_escrow', 'escrow_release', 'escrow_refund', 'escrow_forfeit'];
 
 export const queueCountsSchema = z.object({
@@ -15,7 +16,7 @@ function createBreakdownSchema(parts) {
 }
 
 export const pointsSummarySchema = z.object({
-  issued: createBreakdownSchema([...Object.keys(POINTS_AWARDS), 'adjustment']),
+  issued: createBreakdownSchema(ISSUING_REASONS),
   outstanding: createBreakdownSchema(['balances', 'escrow']),
   redeemed: createBreakdownSchema(['rentals', 'vouchers']),
   cancelled: createBreakdownSchema(['reversals', 'deletedAccounts']),
@@ -44,11 +45,10 @@ export function summarizePoints({ ledgerTotals, deletedBalance }) {
     return sumValues(reasons.map(getTotals).map(({ credited, debited }) => debited - credited));
   }
 
-  const issuingReasons = [...Object.keys(POINTS_AWARDS), 'adjustment'];
   const netCredits = Object.values(ledgerTotals).map(({ credited, debited }) => credited - debited);
   return {
     issued: addTotal(
-      Object.fromEntries(issuingReasons.map((reason) => [reason, getTotals(reason).credited])),
+      Object.fromEntries(ISSUING_REASONS.map((reason) => [reason, getTotals(reason).credited])),
     ),
     outstanding: addTotal({
       balances: sumValues(netCredits) - deletedBalance,

@@ -6,6 +6,7 @@ import {
 } from '@curbloop/domain/points.js';
 import { lockUsers } from '../db/accounts/users.js';
 import {
+  countEntriesSince,
   insertPointsEntry,
   selectEntriesByRefId,
   selectLedgerPage,
@@ -13,6 +14,7 @@ import {
 } from '../db/points.js';
 import { publishUserChange } from './events.js';
 import { createPage } from './pagination.js';
+import { getServiceDayStart } from './serviceDay.js';
 
 async function changeBalance(transaction, userId, change) {
   if (!(await updateBalance(transaction.db, userId, change))) {
@@ -45,6 +47,11 @@ export async function awardPoints(transaction, { userId, reason, refId }) {
   const delta = POINTS_AWARDS[reason];
   await recordPoints(transaction, { userId, delta, reason, refId });
   return delta;
+}
+
+/** Counts ledger entries, which outlast their items, so deleting an item restores no quota. */
+export function countAwardsToday(context, userId, reason) {
+  return countEntriesSince(context.db, { userId, reason, since: getServiceDayStart(context) });
 }
 
 /**

@@ -14,9 +14,8 @@ import { publishUserChange } from '../events.js';
 import { removeMapPin, saveMapPin } from '../map/mapPins.js';
 import { createPage } from '../pagination.js';
 import { attachPhotos, releasePhotos } from '../photos/photos.js';
-import { awardPoints, reverseAward } from '../points.js';
+import { awardPoints, countAwardsToday, reverseAward } from '../points.js';
 import { runInTransaction } from '../transaction.js';
-import { getDailyQuotas } from './quotas.js';
 
 /** Brings the map and the author's phones up to date with a row that the caller changed. */
 export async function syncParkingInfoPin(transaction, item) {
@@ -42,8 +41,8 @@ export function createParkingInfo(context, user, input) {
   const userId = user.id;
   return runInTransaction(context, async (transaction) => {
     await lockRequestingUser(transaction, userId);
-    const { remainingParkingInfo } = await getDailyQuotas(transaction, userId);
-    if (remainingParkingInfo === 0) {
+    const itemCount = await countAwardsToday(transaction, userId, 'parking_info');
+    if (itemCount >= MAX_PARKING_INFO_PER_DAY) {
       throw new RuleError(
         'parking_info_limit_reached',
         `a user may add at most ${MAX_PARKING_INFO_PER_DAY} Parking Info items per day`,

@@ -5,20 +5,17 @@ import { countRemainingSpaces } from '@curbloop/domain/parking/outcomes.js';
 import { assertSafeSpeed } from '@curbloop/domain/speedCheck.js';
 import { addMilliseconds } from '@curbloop/domain/time.js';
 import { insertReport, selectLiveReport } from '../../db/map/reports.js';
-import { countEntriesSince } from '../../db/points.js';
 import { serializeReport } from '../../serializers/reports.js';
 import { lockRequestingUser } from '../accounts/users.js';
 import { notifyNearbyUsers } from '../notifications/notify.js';
-import { awardPoints } from '../points.js';
-import { getServiceDayStart } from '../serviceDay.js';
+import { awardPoints, countAwardsToday } from '../points.js';
 import { runInTransaction } from '../transaction.js';
 import { removeMapPin, saveMapPin } from './mapPins.js';
 
 async function rewardReport(transaction, { id, userId, type }) {
   if (type !== 'empty') return { pointsEarned: 0, dailyLimitReached: false };
 
-  const since = getServiceDayStart(transaction);
-  const rewardCount = await countEntriesSince(transaction.db, { userId, reason: 'report', since });
+  const rewardCount = await countAwardsToday(transaction, userId, 'report');
   if (rewardCount >= MAX_REWARDED_REPORTS_PER_DAY)
     return { pointsEarned: 0, dailyLimitReached: true };
 
@@ -46,11 +43,7 @@ export function createReport(context, user, input) {
       expiresAt: addMilliseconds(createdAt, REPORT_LIFETIME_MS),
     });
     await syncReportPin(transaction, report);
-    await notifyNearbyUsers(transaction, {
-      type: 'report',
-      authorId: user.id,
-      pin: serializeReport(report),
-    });
+    await notifyNearbyUsers(transaction, { type: 'report', authorId: user.id, pinId: report.id });
     return { report, reward: await rewardReport(transaction, report) };
   });
 }

@@ -10,10 +10,10 @@ import { pushToUser } from './push.js';
  *
  * @param {'report' | 'offer'} event.type
  * @param {string} event.authorId
- * @param {object} event.pin The content given to `saveMapPin`.
+ * @param {string} event.pinId
  */
-export async function notifyNearbyUsers(transaction, { type, authorId, pin }) {
-  await enqueueJob(transaction, 'fanOutNotification', { type, authorId, pinId: pin.id });
+export async function notifyNearbyUsers(transaction, { type, authorId, pinId }) {
+  await enqueueJob(transaction, 'fanOutNotification', { type, authorId, pinId });
 }
 
 /**

@@ -2,7 +2,6 @@ import { OPEN_GRACE_PERIOD_MS } from '@curbloop/domain/offers/limits.js';
 import { copyVehicleDescription } from '@curbloop/domain/offers/vehicles.js';
 import { addMilliseconds, MINUTE_MS } from '@curbloop/domain/time.js';
 import { insertActiveParty, insertOffer } from '../../db/offers/offers.js';
-import { serializeOfferPin } from '../../serializers/offers.js';
 import { notifyNearbyUsers } from '../notifications/notify.js';
 import { createApproximatePosition } from './approximatePosition.js';
 import { assertCanCreate, assertOffersEnabled } from './eligibility.js';
@@ -32,11 +31,7 @@ export function createOffer(context, user, input) {
     await insertActiveParty(transaction.db, user.id, offer.id);
     await scheduleExpiry(transaction, offer);
     await saveOfferPin(transaction, offer);
-    await notifyNearbyUsers(transaction, {
-      type: 'offer',
-      authorId: user.id,
-      pin: serializeOfferPin(offer),
-    });
+    await notifyNearbyUsers(transaction, { type: 'offer', authorId: user.id, pinId: offer.id });
     publishOfferChange(transaction, offer);
     return loadOfferView(transaction, user, offer);
   });
