@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { before, describe, it } from 'node:test';
 import { bookListing, setUpPayouts } from '@curbloop/dev/fixtures/bookings.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
+import { postFlag } from '@curbloop/dev/fixtures/moderation.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
 import {
   assertPaymentRecords,
@@ -16,14 +18,12 @@ import {
   PERSONAL_DATA,
 } from '../support/deletion.js';
 import {
-  createUniquePosition,
   getMapAround,
   getPointsBalance,
   postReport,
   runConcurrently,
 } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
-import { postFlag } from '../support/moderation.js';
 import { createAcceptedOffer, createOpenOffer, createSeeker } from '../support/offers.js';
 import { connectSocket } from '../support/sockets.js';
 import {

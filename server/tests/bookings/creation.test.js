@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { bookListing, holdListing } from '@curbloop/dev/fixtures/bookings.js';
+import { addTestVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
 import {
   createConfirmedBooking,
@@ -10,7 +11,6 @@ import {
 } from '../support/bookings.js';
 import { runConcurrently } from '../support/fixtures.js';
 import { createPendingListing, createVerifiedListing } from '../support/listings.js';
-import { addTestVehicle } from '../support/offers.js';
 import { createTestUser, setClock, startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer({ WRITES_PER_MINUTE: '1000' });

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
+import { decideOpenCase, postFlag } from '@curbloop/dev/fixtures/moderation.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS } from '@curbloop/domain/time.js';
 import { listBadges } from '../../services/community/badges.js';
 import { recordPoints } from '../../services/points.js';
 import { createConfirmedBooking } from '../support/bookings.js';
-import { createUniquePosition, postReport, runConcurrently } from '../support/fixtures.js';
+import { postReport, runConcurrently } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
-import { decideOpenCase, postFlag } from '../support/moderation.js';
 import { createCompletedOffer } from '../support/offers.js';
 import { advanceClock, createTestUser, setClock, startTestServer } from '../support/testServer.js';
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
-import { createUniquePosition, getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, drainJobs, setClock, startTestServer } from '../support/testServer.js';
 
 await startTestServer({ SERVICE_TIME_ZONE: 'America/New_York' });
@@ -69,7 +70,10 @@ describe('POST /parking-info', () => {
     });
   }
 
-  for (const [photoCount, expectedStatus] of [[4, 201], [5, 400]]) {
+  for (const [photoCount, expectedStatus] of [
+    [4, 201],
+    [5, 400],
+  ]) {
     it(`returns ${expectedStatus} for ${photoCount} photos`, async () => {
       const user = await createTestUser();
       const photoIds = await runConcurrently(photoCount, () => uploadTestPhoto(user));
@@ -155,7 +159,10 @@ describe('GET /me/parking-info', () => {
 
     const { items } = (await author.get('/me/parking-info')).body;
 
-    assert.deepEqual(items.map((item) => item.id), [newerItem.id, olderItem.id]);
+    assert.deepEqual(
+      items.map((item) => item.id),
+      [newerItem.id, olderItem.id],
+    );
   });
 });
 

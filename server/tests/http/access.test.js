@@ -4,12 +4,13 @@ import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
+import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
+import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { routes } from '../../routes/index.js';
 import { createConfirmedBooking } from '../support/bookings.js';
-import { createUniquePosition } from '../support/fixtures.js';
 import { createPendingListing } from '../support/listings.js';
-import { postSuspension } from '../support/moderation.js';
-import { createAcceptedOffer, createOpenOffer, ensureVehicle } from '../support/offers.js';
+import { createAcceptedOffer, createOpenOffer } from '../support/offers.js';
 import { createTestUser, sendAnonymousRequest, startTestServer } from '../support/testServer.js';
 
 await startTestServer();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { createUniquePosition, getPointsBalance, runConcurrently } from '../support/fixtures.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 await startTestServer();

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, describe, it } from 'node:test';
 import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { startDevServer } from '@curbloop/dev/server/devServer.js';
 import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
 import { removeMapPin, saveMapPin } from '../../services/map/mapPins.js';
 import { runInTransaction } from '../../services/transaction.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
-import { createUniquePosition, postReport } from '../support/fixtures.js';
+import { postReport } from '../support/fixtures.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 

@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import {
-  createUniquePosition,
-  getPointsBalance,
-  postReport,
-  runConcurrently,
-} from '../support/fixtures.js';
+import { getPointsBalance, postReport, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, setClock, startTestServer } from '../support/testServer.js';
 
 await startTestServer({ SERVICE_TIME_ZONE: 'America/New_York' });

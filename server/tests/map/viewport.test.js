@@ -3,6 +3,7 @@ import { before, describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { createBboxAround, formatBbox, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
 import { calculateZone } from '@curbloop/domain/map/zones.js';
@@ -10,12 +11,7 @@ import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { serializeViewport } from '../../serializers/map.js';
 import { clusterPins, MAX_CLUSTERS, MAX_PIN_BYTES } from '../../services/map/clusters.js';
 import { MAX_DETAILED_CELLS } from '../../services/map/viewport.js';
-import {
-  createUniquePosition,
-  getMapAround,
-  postReport,
-  runConcurrently,
-} from '../support/fixtures.js';
+import { getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 

@@ -3,23 +3,18 @@ import { describe, it } from 'node:test';
 import { holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
+import { decideOpenCase, findOpenCase, postFlag } from '@curbloop/dev/fixtures/moderation.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { compactPointsTotals } from '../../services/moderation/overview.js';
 import { assertPaymentRecords, createConfirmedBooking } from '../support/bookings.js';
 import {
-  createUniquePosition,
   getMapAround,
   getPointsBalance,
   postReport,
   runConcurrently,
 } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
-import {
-  createHiddenReport,
-  decideOpenCase,
-  findOpenCase,
-  flagAsNewUsers,
-  postFlag,
-} from '../support/moderation.js';
+import { createHiddenReport, flagAsNewUsers } from '../support/moderation.js';
 import { createAcceptedOffer } from '../support/offers.js';
 import { createTestUser, drainJobs, startTestServer } from '../support/testServer.js';
 

@@ -2,20 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
+import { findOpenCase, postFlag } from '@curbloop/dev/fixtures/moderation.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS } from '@curbloop/domain/time.js';
-import {
-  createUniquePosition,
-  getMapAround,
-  postReport,
-  runConcurrently,
-} from '../support/fixtures.js';
+import { getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
-import {
-  createHiddenReport,
-  findOpenCase,
-  flagAsNewUsers,
-  postFlag,
-} from '../support/moderation.js';
+import { createHiddenReport, flagAsNewUsers } from '../support/moderation.js';
 import { createCompletedOffer } from '../support/offers.js';
 import { advanceClock, createTestUser, setClock, startTestServer } from '../support/testServer.js';
 

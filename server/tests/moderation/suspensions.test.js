@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
 import { SUSPENDED_LOGIN_RETENTION_MS } from '@curbloop/domain/accountDeletion.js';
 import { createSession } from '../../services/accounts/sessions.js';
 import { assertPaymentRecords, createConfirmedBooking } from '../support/bookings.js';
@@ -10,7 +11,6 @@ import {
   runConcurrently,
 } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
-import { postSuspension } from '../support/moderation.js';
 import { createAcceptedOffer } from '../support/offers.js';
 import { authorizeLogin } from '../support/signIn.js';
 import {

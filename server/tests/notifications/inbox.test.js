@@ -2,13 +2,15 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
+import { postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
 import {
   MAX_NEARBY_NOTIFICATIONS,
   PERSONAL_NOTIFICATION_LIFETIME_MS,
 } from '@curbloop/domain/notifications/limits.js';
 import { PURGE_INTERVAL_MS } from '../../services/purge.js';
-import { createUniquePosition, postReport } from '../support/fixtures.js';
+import { postReport } from '../support/fixtures.js';
 import {
   createUserAt,
   getInbox,
@@ -20,7 +22,6 @@ import {
   createCompletedOffer,
   createOpenOffer,
   createSeeker,
-  postOfferAction,
 } from '../support/offers.js';
 import { connectSocket } from '../support/sockets.js';
 import { advanceClock, createTestUser, drainJobs, startTestServer } from '../support/testServer.js';

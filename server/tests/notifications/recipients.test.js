@@ -2,17 +2,19 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
+import { getOffer } from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { startDevServer } from '@curbloop/dev/server/devServer.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { fanOutNotification } from '../../services/notifications/fanOut.js';
-import { createUniquePosition, postReport, runConcurrently } from '../support/fixtures.js';
+import { postReport, runConcurrently } from '../support/fixtures.js';
 import {
   createUserAt,
   getInbox,
   listNotifiedRefIds,
   setEnabledTypes,
 } from '../support/notifications.js';
-import { createOpenOffer, getOffer } from '../support/offers.js';
+import { createOpenOffer } from '../support/offers.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
 import { createTestUser, drainJobs, startTestServer } from '../support/testServer.js';
 

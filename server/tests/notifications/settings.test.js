@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { eraseNotificationData } from '../../services/notifications/erasure.js';
 import { runInTransaction } from '../../services/transaction.js';
-import { createUniquePosition, postReport } from '../support/fixtures.js';
+import { postReport } from '../support/fixtures.js';
 import { createUserAt, listNotifiedRefIds, setEnabledTypes } from '../support/notifications.js';
 import { createAcceptedOffer } from '../support/offers.js';
 import { createTestUser, drainJobs, startTestServer } from '../support/testServer.js';

@@ -1,23 +1,21 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { DAY_MS, MINUTE_MS } from '@curbloop/domain/time.js';
-import { changeReservedPoints } from '../../services/points.js';
-import {
-  createUniquePosition,
-  getMapAround,
-  getPointsBalance,
-  runConcurrently,
-} from '../support/fixtures.js';
 import {
   addTestVehicle,
-  createAcceptedOffer,
-  createCompletedOffer,
-  createOpenOffer,
-  createSeeker,
   ensureVehicle,
   getOffer,
   postOfferAction,
   TEST_VEHICLE,
+} from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { DAY_MS, MINUTE_MS } from '@curbloop/domain/time.js';
+import { changeReservedPoints } from '../../services/points.js';
+import { getMapAround, getPointsBalance, runConcurrently } from '../support/fixtures.js';
+import {
+  createAcceptedOffer,
+  createCompletedOffer,
+  createOpenOffer,
+  createSeeker,
 } from '../support/offers.js';
 import {
   advanceClock,

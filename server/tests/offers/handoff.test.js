@@ -1,16 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { getOffer, postOfferAction, putSeekerPosition } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { runConcurrently } from '../support/fixtures.js';
-import {
-  createAcceptedOffer,
-  createCompletedOffer,
-  createOpenOffer,
-  getOffer,
-  postOfferAction,
-  putSeekerPosition,
-} from '../support/offers.js';
+import { createAcceptedOffer, createCompletedOffer, createOpenOffer } from '../support/offers.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 

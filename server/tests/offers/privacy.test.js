@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import {
+  addTestVehicle,
+  getOffer,
+  postOfferAction,
+  putSeekerPosition,
+  TEST_VEHICLE,
+} from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import {
   calculateDistanceMeters,
   createBboxAround,
   formatBbox,
@@ -8,17 +16,8 @@ import {
 } from '@curbloop/domain/map/geometry.js';
 import { decodePolyline, encodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { createUniquePosition, getMapAround, runConcurrently } from '../support/fixtures.js';
-import {
-  addTestVehicle,
-  createAcceptedOffer,
-  createOpenOffer,
-  createSeeker,
-  getOffer,
-  postOfferAction,
-  putSeekerPosition,
-  TEST_VEHICLE,
-} from '../support/offers.js';
+import { getMapAround, runConcurrently } from '../support/fixtures.js';
+import { createAcceptedOffer, createOpenOffer, createSeeker } from '../support/offers.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
 import { advanceClock, createTestUser, drainJobs, startTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { getOffer, postOfferAction, putSeekerPosition } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { tasks } from '../../jobs/tasks.js';
@@ -9,9 +10,6 @@ import {
   createCompletedOffer,
   createOpenOffer,
   createSeeker,
-  getOffer,
-  postOfferAction,
-  putSeekerPosition,
 } from '../support/offers.js';
 import { advanceClock, startTestServer } from '../support/testServer.js';
 

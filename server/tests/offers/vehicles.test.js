@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { addTestVehicle, TEST_VEHICLE } from '@curbloop/dev/fixtures/offers.js';
 import { runConcurrently } from '../support/fixtures.js';
-import { addTestVehicle, TEST_VEHICLE } from '../support/offers.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 await startTestServer();

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
+import { postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { getMapAround, getPointsBalance, postReport } from '../support/fixtures.js';
 import {
   createAcceptedOffer,
   createCompletedOffer,
   createOpenOffer,
   createSeeker,
-  postOfferAction,
 } from '../support/offers.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { it } from 'node:test';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { routes } from '../../routes/index.js';
-import { createUniquePosition } from '../support/fixtures.js';
 import { startDatabaseProxy } from '../support/operations/databaseProxy.js';
 import { listUnfinishedJobs, lockTable, startBlockedJobs } from '../support/operations/locks.js';
 import {

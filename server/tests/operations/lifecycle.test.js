@@ -5,8 +5,8 @@ import { connect } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { JOB_CONCURRENCY } from '../../jobs/worker.js';
-import { createUniquePosition } from '../support/fixtures.js';
 import { startDatabaseProxy } from '../support/operations/databaseProxy.js';
 import { lockTable, startBlockedJobs, TEST_TASK } from '../support/operations/locks.js';
 import {

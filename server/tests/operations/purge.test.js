@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
+import { decideOpenCase } from '@curbloop/dev/fixtures/moderation.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
 import { PURGE_BATCH_SIZE, PURGE_INTERVAL_MS } from '../../services/purge.js';
-import { createUniquePosition, getPointsBalance, postReport } from '../support/fixtures.js';
-import { createHiddenReport, decideOpenCase } from '../support/moderation.js';
+import { getPointsBalance, postReport } from '../support/fixtures.js';
+import { createHiddenReport } from '../support/moderation.js';
 import { createUserAt, getInbox } from '../support/notifications.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 

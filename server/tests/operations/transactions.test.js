@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { describe, it } from 'node:test';
-import { createUniquePosition, getPointsBalance } from '../support/fixtures.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { getPointsBalance } from '../support/fixtures.js';
 import { lockTable } from '../support/operations/locks.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 

@@ -3,17 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, describe, it } from 'node:test';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import {
   recordWorkerHeartbeat,
   recoverAbandonedJobs,
   WORKER_TIMEOUT_MS,
 } from '../../services/jobQueue.js';
-import {
-  createUniquePosition,
-  getPointsBalance,
-  postReport,
-  runConcurrently,
-} from '../support/fixtures.js';
+import { getPointsBalance, postReport, runConcurrently } from '../support/fixtures.js';
 import { createUserAt, getInbox } from '../support/notifications.js';
 import {
   listUnfinishedJobs,

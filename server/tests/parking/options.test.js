@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
 import { getParkingOptions } from '@curbloop/dev/fixtures/parkingOptions.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import {
   calculateDistanceMeters,
@@ -14,12 +15,7 @@ import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { isPublicLot } from '../../services/mapData/import/tags.js';
 import { estimateTravelTime } from '../../services/mapData/routing/estimates.js';
 import { listParkingOptions, SHORTLIST_SIZE } from '../../services/parking/options.js';
-import {
-  createUniquePosition,
-  getMapAround,
-  postReport,
-  runConcurrently,
-} from '../support/fixtures.js';
+import { getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
 import { createPendingListing, createVerifiedListing } from '../support/listings.js';
 import { createAcceptedOffer, createOpenOffer, createSeeker } from '../support/offers.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';

@@ -3,16 +3,13 @@ import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { bookListing, setUpPayouts } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { submitListing, uploadTestPhoto, verifyListing } from '@curbloop/dev/fixtures/listings.js';
+import { decideOpenCase, postFlag, postSuspension } from '@curbloop/dev/fixtures/moderation.js';
+import { addTestVehicle, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { getStartAfterHours } from './bookings.js';
-import { createUniquePosition, postReport } from './fixtures.js';
+import { postReport } from './fixtures.js';
 import { createVerifiedListing } from './listings.js';
-import { decideOpenCase, postFlag, postSuspension } from './moderation.js';
-import {
-  addTestVehicle,
-  createAcceptedOffer,
-  createCompletedOffer,
-  postOfferAction,
-} from './offers.js';
+import { createAcceptedOffer, createCompletedOffer } from './offers.js';
 import { createTestUser, drainJobs, getTestServer } from './testServer.js';
 
 /** Each value has a character that no id, hash or time contains, or is too long to occur by chance. */

@@ -2,8 +2,6 @@ import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 
-export { createUniquePosition };
-
 export function postReport(user, fields) {
   return requireSuccess(
     user.post('/reports', { ...createUniquePosition(), type: 'empty', ...fields }),

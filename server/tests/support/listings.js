@@ -1,5 +1,5 @@
 import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
-import { createUniquePosition } from './fixtures.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { createTestUser } from './testServer.js';
 
 /** A new host's listing at a unique position. `fields` override the body of `POST /listings`. */

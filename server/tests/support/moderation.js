@@ -2,8 +2,6 @@ import { postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { postReport, runConcurrently } from './fixtures.js';
 import { createTestUser } from './testServer.js';
 
-export * from '@curbloop/dev/fixtures/moderation.js';
-
 /** Flags `item` as `userCount` new users at once, and returns them. */
 export function flagAsNewUsers(userCount, targetType, item) {
   return runConcurrently(userCount, async () => {

@@ -1,5 +1,5 @@
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
-import { createUniquePosition } from './fixtures.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { createTestUser, drainJobs } from './testServer.js';
 
 /** A new user whose saved position is `user.position`. */

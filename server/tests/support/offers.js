@@ -1,8 +1,6 @@
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
-import { createUniquePosition } from './fixtures.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { createTestUser } from './testServer.js';
-
-export * from '@curbloop/dev/fixtures/offers.js';
 
 export function createSeeker(initialPoints = 25) {
   return createTestUser({ initialPoints });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { submitHostedPage } from '@curbloop/dev/fixtures/bookings.js';
 import { submitListing, verifyListing } from '@curbloop/dev/fixtures/listings.js';
+import { addTestVehicle } from '@curbloop/dev/fixtures/offers.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { getStartAfterHours } from './bookings.js';
-import { createUniquePosition } from './fixtures.js';
-import { addTestVehicle } from './offers.js';
 import { advanceClock, createTestUser } from './testServer.js';
 
 // A rule can refuse a step, and a concurrent deletion can end its user's session.
