@@ -1,12 +1,8 @@
-import {
-  calculateDistanceMeters,
-  formatCoordinates,
-  offsetPosition,
-} from '@curbloop/domain/map/geometry.js';
+import { calculateDistanceMeters, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { slicePathEnd } from '@curbloop/domain/map/paths.js';
 import { decodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { MINUTE_MS, SECOND_MS } from '@curbloop/domain/time.js';
-import { requireSuccess } from '../apiClient.js';
+import { getRoute } from '../fixtures/mapData.js';
 import {
   createDrivers,
   hasSentMessage,
@@ -33,9 +29,7 @@ async function planDrive({ apiUrl, random }, user, spot) {
   );
   // A phone with real GPS can offer a spot outside the imported streets.
   const origin = random.pickItem(origins) ?? offsetPosition(spot, MAX_START_DISTANCE_METERS, 0);
-  const route = await requireSuccess(
-    user.get(`/routes?origin=${formatCoordinates(origin)}&destination=${formatCoordinates(spot)}`),
-  );
+  const route = await getRoute(user, { origin, destination: spot });
   return { points: [...decodePolyline(route.polyline), spot], lengthMeters: route.distanceMeters };
 }
 

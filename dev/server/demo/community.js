@@ -1,15 +1,31 @@
-import { formatCoordinates, offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { createApiUser, requireSuccess } from '../../apiClient.js';
 import { addPartner, postParkingInfo } from '../../fixtures/community.js';
 import { uploadTestPhoto } from '../../fixtures/listings.js';
+import { findAddressAt } from '../../fixtures/mapData.js';
 import { drawSignPicture } from './signPictures.js';
 
 const CODES_PER_PARTNER = 25;
 
 const PARTNERS = [
-  { name: 'Demo Library Lot', description: 'First hour free', address: '8 Maple Street, Demo Town', pointsCost: 50 },
-  { name: 'Demo Town Hall Garage', description: '2 hours free on weekdays', address: '2 Market Street, Demo Town', pointsCost: 150 },
-  { name: 'Demo Station Parking', description: 'Half price for a whole day', address: '40 Main Street, Demo Town', pointsCost: 400 },
+  {
+    name: 'Demo Library Lot',
+    description: 'First hour free',
+    address: '8 Maple Street, Demo Town',
+    pointsCost: 50,
+  },
+  {
+    name: 'Demo Town Hall Garage',
+    description: '2 hours free on weekdays',
+    address: '2 Market Street, Demo Town',
+    pointsCost: 150,
+  },
+  {
+    name: 'Demo Station Parking',
+    description: 'Half price for a whole day',
+    address: '40 Main Street, Demo Town',
+    pointsCost: 400,
+  },
 ];
 
 const PARKING_INFO_ITEMS = [
@@ -55,8 +71,7 @@ function createDemoCodes(partnerIndex) {
 
 async function postDemoItem(server, author, { distanceMeters, bearingDegrees, signs, ...fields }) {
   const position = offsetPosition(server.context.config.mapCenter, distanceMeters, bearingDegrees);
-  const { items } = await requireSuccess(author.get(`/geocode/reverse?position=${formatCoordinates(position)}`));
-  const { lat, lng } = items[0] ?? position;
+  const { lat, lng } = (await findAddressAt(author, position)) ?? position;
   const photoIds = await Promise.all(
     signs.map(async (sign) => uploadTestPhoto(author, await drawSignPicture(sign))),
   );
@@ -70,6 +85,9 @@ export async function seedCommunity(server, { moderator }) {
   for (const [index, partner] of PARTNERS.entries()) {
     await addPartner(moderator, { ...partner, codes: createDemoCodes(index) });
   }
-  const author = await createApiUser(server.url, { login: 'demo-contributor', displayName: 'Demo Contributor' });
+  const author = await createApiUser(server.url, {
+    login: 'demo-contributor',
+    displayName: 'Demo Contributor',
+  });
   await Promise.all(PARKING_INFO_ITEMS.map((item) => postDemoItem(server, author, item)));
 }

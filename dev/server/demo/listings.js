@@ -1,7 +1,8 @@
-import { formatCoordinates, offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { createWeeklyAvailability, WEEKDAYS } from '@curbloop/domain/rentals/availability.js';
 import { createApiUser, requireSuccess } from '../../apiClient.js';
 import { submitListing, uploadTestPhoto, verifyListing } from '../../fixtures/listings.js';
+import { findAddressAt } from '../../fixtures/mapData.js';
 import { drawDrivewayPictures } from './drivewayPictures.js';
 
 const WORKING_HOURS = createWeeklyAvailability(WEEKDAYS.slice(0, 5), ['07:00', '19:00']);
@@ -46,17 +47,15 @@ export async function submitDemoDriveway(server, host, index) {
     NEAREST_DISTANCE_METERS + index * DISTANCE_STEP_METERS,
     (index + 1) * BEARING_STEP_DEGREES,
   );
-  const { items } = await requireSuccess(
-    host.get(`/geocode/reverse?position=${formatCoordinates(position)}`),
-  );
-  if (items.length === 0) return null;
+  const address = await findAddressAt(host, position);
+  if (!address) return null;
 
   const { belongsToDemoHost, isPending, ...fields } = DRIVEWAYS[index];
   const pictures = await drawDrivewayPictures(index);
   return submitListing(host, {
     ...fields,
-    ...offsetPosition(items[0], PIN_OFFSET_METERS, 90),
-    address: items[0].label,
+    ...offsetPosition(address, PIN_OFFSET_METERS, 90),
+    address: address.label,
     photoIds: await Promise.all(pictures.map((bytes) => uploadTestPhoto(host, bytes))),
     rules: 'Cars and SUVs only. Keep the sidewalk clear and switch off your engine.',
     instructions: 'Demo gate code 9051. Pull all the way up to the garage door.',

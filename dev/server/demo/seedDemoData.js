@@ -13,7 +13,7 @@ export async function seedDemoData(server, environment) {
     DEMO_LOGINS.map((testLogin) => createApiUser(server.url, testLogin)),
   );
   const users = { seeker, leaver, host, moderator };
-  await seedVehicles(server, users);
+  await seedVehicles(users);
   await seedListings(server, users);
   await seedCommunity(server, users);
   await seedFlags(users);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@curbloop/domain/time.js';
+import { signOut } from '../support/signIn.js';
 import { connectSocket } from '../support/sockets.js';
 import {
   advanceClock,
@@ -18,10 +19,6 @@ async function createSession() {
 
 function refreshTokens({ refreshToken }, attemptId) {
   return sendAnonymousRequest('POST', '/auth/refresh', { refreshToken, attemptId });
-}
-
-function signOut({ refreshToken }) {
-  return sendAnonymousRequest('DELETE', '/auth/session', { refreshToken });
 }
 
 function getUser({ accessToken }) {

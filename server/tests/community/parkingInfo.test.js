@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
-import { getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
+import { getMapAround, getPointsAndXp, postReport, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, drainJobs, setClock, startTestServer } from '../support/testServer.js';
 
 await startTestServer({ SERVICE_TIME_ZONE: 'America/New_York' });
@@ -30,11 +30,6 @@ async function createAuthorAtDailyLimit(time) {
   await setClock(time);
   const author = await createTestUser();
   return { author, items: await runConcurrently(10, () => postParkingInfo(author, VALID_ITEM)) };
-}
-
-async function getPointsAndXp(user) {
-  const { points, xp } = (await user.get('/me')).body;
-  return { points, xp };
 }
 
 describe('POST /parking-info', () => {

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
-import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
-import { ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
+import { blockAuthor, ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { routes } from '../../routes/index.js';
 import { createConfirmedBooking } from '../support/bookings.js';
@@ -61,9 +60,7 @@ async function createPrivateRecords() {
   return {
     offers: offer,
     vehicles: await ensureVehicle(leaver),
-    blocks: await requireSuccess(
-      seeker.post('/blocks', { targetType: 'offer', targetId: offer.id }),
-    ),
+    blocks: await blockAuthor(seeker, 'offer', offer),
     listings: (await createPendingListing()).listing,
     bookings: (await createConfirmedBooking()).booking,
     'parking-info': await postParkingInfo(leaver, position),

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { getPointsBalance, postReport, runConcurrently } from '../support/fixtures.js';
+import {
+  getPointsAndXp,
+  getPointsBalance,
+  postReport,
+  runConcurrently,
+} from '../support/fixtures.js';
 import { createTestUser, setClock, startTestServer } from '../support/testServer.js';
 
 await startTestServer({ SERVICE_TIME_ZONE: 'America/New_York' });
@@ -20,8 +25,7 @@ describe('POST /reports', () => {
 
     await postReport(user);
 
-    const { points, xp } = (await user.get('/me')).body;
-    assert.deepEqual({ points, xp }, { points: 5, xp: 5 });
+    assert.deepEqual(await getPointsAndXp(user), { points: 5, xp: 5 });
   });
 
   it('awards nothing for a full report', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
-import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { blockAuthor, postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { createBboxAround, formatBbox, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
@@ -139,7 +139,7 @@ describe('GET /map with 300 spread and 300 identical positions', () => {
     const blocker = await createTestUser();
     const offer = await postOffer(await createTestUser(), createUniquePosition());
 
-    await requireSuccess(blocker.post('/blocks', { targetType: 'offer', targetId: offer.id }));
+    await blockAuthor(blocker, 'offer', offer);
 
     const publicCount = await countWorldPins(user, 'offers');
     assert.equal(await countWorldPins(blocker, 'offers'), publicCount - 1);

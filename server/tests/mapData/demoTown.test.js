@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
+import { getRoute } from '@curbloop/dev/fixtures/mapData.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import { locateGridPoint } from '@curbloop/dev/server/demoTown/layout.js';
 import {
@@ -25,15 +26,6 @@ const outsideTown = { lat: 40.1, lng: -83 };
 // Chestnut Street is one-way eastbound.
 const againstOneWay = { origin: getTownPosition(0.8, 1), destination: getTownPosition(0.2, 1) };
 
-function getRoute({ origin, destination, ...options }) {
-  const query = new URLSearchParams({
-    origin: formatCoordinates(origin),
-    destination: formatCoordinates(destination),
-    ...options,
-  });
-  return requireSuccess(user.get(`/routes?${query}`));
-}
-
 async function listItemsAround(path, center, radiusMeters) {
   return (
     await requireSuccess(
@@ -51,7 +43,7 @@ async function listReverseLabels(position) {
 
 describe('GET /routes', () => {
   it('lists the maneuvers with their streets', async () => {
-    const { steps } = await getRoute({ origin: mainStreet, destination: marketStreet });
+    const { steps } = await getRoute(user, { origin: mainStreet, destination: marketStreet });
 
     assert.deepEqual(
       steps.map(({ maneuver, streetName }) => [maneuver, streetName]),
@@ -64,26 +56,29 @@ describe('GET /routes', () => {
   });
 
   it('points each step at its junction on the polyline', async () => {
-    const { steps, polyline } = await getRoute({ origin: mainStreet, destination: marketStreet });
+    const { steps, polyline } = await getRoute(user, {
+      origin: mainStreet,
+      destination: marketStreet,
+    });
 
     const turnPosition = decodePolyline(polyline)[steps[1].pointIndex];
     assert.ok(calculateDistanceMeters(turnPosition, getTownPosition(0, 0)) < 1);
   });
 
   it('drives around the block rather than against a one-way street', async () => {
-    const route = await getRoute(againstOneWay);
+    const route = await getRoute(user, againstOneWay);
 
     assert.ok(route.distanceMeters > 300);
   });
 
   it('walks against a one-way street', async () => {
-    const route = await getRoute({ ...againstOneWay, mode: 'walk' });
+    const route = await getRoute(user, { ...againstOneWay, mode: 'walk' });
 
     assert.equal(route.steps[0].instruction, 'Walk west on Chestnut Street.');
   });
 
   it('departs in the direction that the car is heading', async () => {
-    const route = await getRoute({
+    const route = await getRoute(user, {
       origin: mainStreet,
       destination: marketStreet,
       headingDegrees: 190,
@@ -95,7 +90,7 @@ describe('GET /routes', () => {
   it('gives a straight line marked as an estimate outside the imported area', async () => {
     const origin = context.config.mapCenter;
 
-    const { isEstimate, polyline } = await getRoute({ origin, destination: outsideTown });
+    const { isEstimate, polyline } = await getRoute(user, { origin, destination: outsideTown });
 
     assert.deepEqual(
       { isEstimate, points: decodePolyline(polyline) },
@@ -104,7 +99,7 @@ describe('GET /routes', () => {
   });
 
   it('gives an estimate between the extremes of the coordinate range', async () => {
-    const route = await getRoute({
+    const route = await getRoute(user, {
       origin: { lat: 90, lng: 180 },
       destination: { lat: -90, lng: -180 },
     });
@@ -122,7 +117,7 @@ describe('GET /routes', () => {
 describe('measureTravelTimes', () => {
   it('agrees with the route', async () => {
     const { origin, destination } = againstOneWay;
-    const route = await getRoute(againstOneWay);
+    const route = await getRoute(user, againstOneWay);
 
     const [[travelTime]] = await context.routePlanner.measureTravelTimes({
       origins: [origin],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
-import { postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { blockAuthor, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
 import {
@@ -107,7 +107,7 @@ describe('GET /notifications', () => {
     const user = await createUserAt();
     const offer = await notifyAboutOffer(user);
 
-    await requireSuccess(user.post('/blocks', { targetType: 'offer', targetId: offer.id }));
+    await blockAuthor(user, 'offer', offer);
 
     assert.deepEqual(await listNotifiedRefIds(user), []);
   });

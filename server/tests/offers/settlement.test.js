@@ -4,7 +4,7 @@ import { getOffer, postOfferAction, putSeekerPosition } from '@curbloop/dev/fixt
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { tasks } from '../../jobs/tasks.js';
-import { getPointsBalance, runConcurrently } from '../support/fixtures.js';
+import { getPointsAndXp, getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import {
   createAcceptedOffer,
   createCompletedOffer,
@@ -14,11 +14,6 @@ import {
 import { advanceClock, startTestServer } from '../support/testServer.js';
 
 const { context } = await startTestServer();
-
-async function getPointsAndXp(user) {
-  const { points, xp } = (await user.get('/me')).body;
-  return { points, xp };
-}
 
 async function getCompleteOutcome(user, offer, input) {
   const { body } = await user.post(`/offers/${offer.id}/complete`, input);

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
-import { requireSuccess } from '@curbloop/dev/apiClient.js';
-import { postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { blockAuthor, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { getMapAround, getPointsBalance, postReport } from '../support/fixtures.js';
 import {
   createAcceptedOffer,
@@ -13,10 +12,6 @@ import {
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 const { context } = await startTestServer();
-
-function blockAuthor(user, targetType, { id }) {
-  return requireSuccess(user.post('/blocks', { targetType, targetId: id }));
-}
 
 async function countOfferPins(user, spot) {
   return (await getMapAround(user, spot)).offers.length;

@@ -18,24 +18,15 @@ import {
   TEST_TASK,
 } from '../support/operations/locks.js';
 import { sendAsUser, startServerProcess } from '../support/operations/serverProcess.js';
+import { signOut } from '../support/signIn.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
-import {
-  createTestUser,
-  drainJobs,
-  sendAnonymousRequest,
-  startTestServer,
-} from '../support/testServer.js';
+import { createTestUser, drainJobs, startTestServer } from '../support/testServer.js';
 
 const firstServer = await startTestServer();
 const secondServer = await startServerProcess();
 after(() => secondServer.kill());
 const servers = [firstServer, secondServer];
 const { context } = firstServer;
-
-function signOut(user) {
-  const { refreshToken } = user.getSession();
-  return sendAnonymousRequest('DELETE', '/auth/session', { refreshToken });
-}
 
 /** Heartbeats and locks are on the database's clock, which a test cannot advance. */
 async function ageHeartbeatsAndLocks() {
@@ -97,7 +88,7 @@ describe('sign-out', () => {
     const socket = await connectSocket(testContext, user, secondServer.url);
     const disconnection = once(socket, 'disconnect');
 
-    await signOut(user);
+    await signOut(user.getSession());
 
     assert.equal((await disconnection)[0], 'io server disconnect');
   });
@@ -105,7 +96,7 @@ describe('sign-out', () => {
   it('makes the other process refuse the access token', async () => {
     const user = await createTestUser();
 
-    await signOut(user);
+    await signOut(user.getSession());
 
     assert.equal((await sendAsUser(secondServer, user, 'GET', '/me')).status, 401);
   });

@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
+import { getRoute } from '@curbloop/dev/fixtures/mapData.js';
+import { blockAuthor } from '@curbloop/dev/fixtures/offers.js';
 import { getParkingOptions } from '@curbloop/dev/fixtures/parkingOptions.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
-import {
-  calculateDistanceMeters,
-  formatCoordinates,
-  offsetPosition,
-} from '@curbloop/domain/map/geometry.js';
+import { calculateDistanceMeters, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { encodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { isPublicLot } from '../../services/mapData/import/tags.js';
@@ -29,8 +26,7 @@ async function listTypes(origin, { user = driver, ...query } = {}) {
 }
 
 async function getRouteSeconds(origin, destination, mode) {
-  const query = `origin=${formatCoordinates(origin)}&destination=${formatCoordinates(destination)}`;
-  return (await requireSuccess(driver.get(`/routes?${query}&mode=${mode}`))).durationSeconds;
+  return (await getRoute(driver, { origin, destination, mode })).durationSeconds;
 }
 
 /** Calls the service with some members of its context replaced. */
@@ -167,7 +163,7 @@ describe('offers', () => {
 
   it("leaves out a blocked leaver's", async () => {
     const { spot, offer } = await createOpenOffer();
-    await requireSuccess(driver.post('/blocks', { targetType: 'offer', targetId: offer.id }));
+    await blockAuthor(driver, 'offer', offer);
 
     assert.deepEqual(await listTypes(spot), []);
   });

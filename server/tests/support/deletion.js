@@ -4,7 +4,7 @@ import { bookListing, setUpPayouts } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { submitListing, uploadTestPhoto, verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { decideOpenCase, postFlag, postSuspension } from '@curbloop/dev/fixtures/moderation.js';
-import { addTestVehicle, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { addTestVehicle, blockAuthor, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { getStartAfterHours } from './bookings.js';
 import { postReport } from './fixtures.js';
@@ -47,7 +47,7 @@ async function exerciseOffers(user) {
   await postOfferAction(seeker, offer, 'ratings', { stars: 1 });
   await postFlag(seeker, 'offer', offer, `The plate ends in ${plate}`);
   await postFlag(user, 'offer', offer, `Signed, ${name}`);
-  await requireSuccess(seeker.post('/blocks', { targetType: 'offer', targetId: offer.id }));
+  await blockAuthor(seeker, 'offer', offer);
   await createAcceptedOffer({ seeker: user });
 }
 

@@ -18,6 +18,11 @@ export async function getPointsBalance(user) {
   return (await requireSuccess(user.get('/me'))).points;
 }
 
+export async function getPointsAndXp(user) {
+  const { points, xp } = (await user.get('/me')).body;
+  return { points, xp };
+}
+
 /** Starts `count` calls of `action(index)` at once and returns their results. */
 export function runConcurrently(count, action) {
   return Promise.all(Array.from({ length: count }, (element, index) => action(index)));

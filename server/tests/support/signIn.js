@@ -1,5 +1,6 @@
 import { submitSignInPage } from '@curbloop/dev/signInPage.js';
 import * as oidc from 'openid-client';
+import { sendAnonymousRequest } from './testServer.js';
 
 /** Signs in at the provider and returns the body for `POST /auth/session`. */
 export async function authorizeLogin({ authorizationEndpoint, clientId }, login) {
@@ -17,4 +18,8 @@ export async function authorizeLogin({ authorizationEndpoint, clientId }, login)
   });
   const callbackUrl = new URL(await submitSignInPage(`${authorizationEndpoint}?${query}`, login));
   return { code: callbackUrl.searchParams.get('code'), codeVerifier, redirectUri, nonce };
+}
+
+export function signOut({ refreshToken }) {
+  return sendAnonymousRequest('DELETE', '/auth/session', { refreshToken });
 }
