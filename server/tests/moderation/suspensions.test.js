@@ -147,11 +147,17 @@ describe('suspending a listing', () => {
 });
 
 describe('GET /moderation/users', () => {
-  it('matches part of a name in any case, and treats % as text', async () => {
+  it('matches part of a name in any case', async () => {
+    const user = await createTestUser({ displayName: 'Night Owl' });
+
+    assert.deepEqual(await listIds('/moderation/users?query=GHT+ow'), [user.id]);
+  });
+
+  it('treats % as text', async () => {
     const user = await createTestUser({ displayName: '100% Parked' });
     await createTestUser({ displayName: '1000 Parked' });
 
-    assert.deepEqual(await listIds('/moderation/users?query=0%25+PARK'), [user.id]);
+    assert.deepEqual(await listIds('/moderation/users?query=0%25+Parked'), [user.id]);
   });
 
   it('matches a pasted id', async () => {

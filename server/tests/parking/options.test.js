@@ -106,14 +106,23 @@ describe('public car parks', () => {
 });
 
 describe('reports', () => {
-  it('ranks a fresh one at the destination first, with its street and age', async () => {
+  it('ranks a fresh one at the destination first', async () => {
     const destination = offsetPosition(mapCenter, 60, 90);
     const report = await postReport(await createTestUser(), destination);
 
     const [option] = await getParkingOptions(driver, { origin: mapCenter, destination });
 
-    assert.deepEqual([option.id, option.evidenceAt], [report.id, report.createdAt]);
-    assert.match(option.street, /Main Street|Market Street/);
+    assert.equal(option.id, report.id);
+  });
+
+  it('gives its street and the time that it was posted', async () => {
+    const report = await postReport(await createTestUser(), mapCenter);
+
+    const options = await getParkingOptions(driver, { origin: mapCenter });
+
+    const { street, evidenceAt } = options.find(({ id }) => id === report.id);
+    assert.match(street, /Main Street|Market Street/);
+    assert.equal(evidenceAt, report.createdAt);
   });
 
   it('leaves out a busy one', async () => {
