@@ -26,7 +26,7 @@ function assertAtEmptySpot(report, position) {
   }
 }
 
-async function assertUnderDailyLimit(transaction, userId) {
+async function assertBelowDailyLimit(transaction, userId) {
   const since = getServiceDayStart(transaction);
   const reportIds = await selectVisitedReportIds(transaction.db, userId, since);
   if (reportIds.length >= MAX_OUTCOMES_PER_DAY) {
@@ -42,7 +42,7 @@ export function recordReportOutcome(context, user, reportId, position) {
   return runInTransaction(context, async (transaction) => {
     await lockRequestingUser(transaction, user.id);
     assertAtEmptySpot(await getLiveReport(transaction, reportId), position);
-    await assertUnderDailyLimit(transaction, user.id);
+    await assertBelowDailyLimit(transaction, user.id);
 
     const outcome = { reportId, userId: user.id, createdAt: context.clock.now() };
     if (!(await insertReportOutcome(transaction.db, outcome)))
