@@ -1,19 +1,20 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, describe, it } from 'node:test';
-import { requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
+import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { startDevServer } from '@curbloop/dev/server/devServer.js';
 import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
 import { removeMapPin, saveMapPin } from '../../services/map/mapPins.js';
 import { runInTransaction } from '../../services/transaction.js';
-import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { postReport } from '../support/fixtures.js';
+import { startListenerProxy } from '../support/operations/listenerProxy.js';
+import { sendAsUser } from '../support/operations/serverProcess.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 const { context } = await startTestServer();
-const proxy = await startDatabaseProxy(context.config.databaseUrl);
+const proxy = await startListenerProxy(context.config.databaseUrl);
 const secondServer = await startDevServer({
   PORT: '0',
   LOG_LEVEL: 'error',
@@ -23,8 +24,7 @@ const secondServer = await startDevServer({
 const user = await createTestUser();
 
 function sendToSecondServer(method, path, body) {
-  const headers = { authorization: `Bearer ${user.getSession().accessToken}` };
-  return requireSuccess(sendRequest(secondServer.url, method, path, { body, headers }));
+  return requireSuccess(sendAsUser(secondServer, user, method, path, { body }));
 }
 
 /** A phone on the second server that has read a new area, and so cached it, and watches it. */

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { MAP_CHANGE_CHANNEL } from '../../db/map/mapPins.js';
+import { MAP_CHANGE_CHANNEL } from '../../../db/map/mapPins.js';
 
 /** A TCP proxy to the database that can break the connection that listens for map changes. */
-export async function startDatabaseProxy(databaseUrl) {
+export async function startListenerProxy(databaseUrl) {
   const url = new URL(databaseUrl);
   const databaseAddress = { host: url.hostname, port: url.port || 5432 };
   let listener;
