@@ -15,7 +15,7 @@ const RELEASE = { role: 'leaver', reason: 'escrow_release', delta: ESCROW_POINTS
 const AWARD = { role: 'leaver', reason: 'offer_completed', delta: POINTS_AWARDS.offer_completed };
 
 /** Current status, then event, to the next status and the ledger entries that the change writes. */
-export const OFFER_TRANSITIONS = {
+const OFFER_TRANSITIONS = {
   open: {
     accept: { status: 'accepted', entries: [HOLD] },
     cancelAsLeaver: { status: 'cancelled', cancelledBy: 'leaver', entries: [] },

@@ -3,8 +3,8 @@ import { HOLD_DURATION_MS } from '../offers/limits.js';
 import { SECOND_MS, toEpochMs } from '../time.js';
 import { isUsableOption } from './options.js';
 
-export const MAX_WALK_SECONDS = 15 * 60;
-export const MAX_OFFER_LATENESS_SECONDS = 3 * 60;
+const MAX_WALK_SECONDS = 15 * 60;
+const MAX_OFFER_LATENESS_SECONDS = 3 * 60;
 
 const WALK_WEIGHT = 2;
 const FAILURE_PENALTY_SECONDS = 10 * 60;
@@ -38,10 +38,11 @@ function isFeasible(option, nowMs) {
 function estimateAvailability(option, nowMs) {
   if (option.type === 'listing') return 1;
   if (option.type === 'offer') return OFFER_AVAILABILITY;
-  if (option.type === 'public_lot')
+  if (option.type === 'public_lot') {
     return option.capacity >= MIN_LARGE_LOT_CAPACITY
       ? LARGE_LOT_AVAILABILITY
       : OTHER_LOT_AVAILABILITY;
+  }
 
   const remainingMs = calculateMarginSeconds(option.expiresAt, option, nowMs) * SECOND_MS;
   const takenProbability = 1 - remainingMs / REPORT_LIFETIME_MS;

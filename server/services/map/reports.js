@@ -16,8 +16,9 @@ async function rewardReport(transaction, { id, userId, type }) {
   if (type !== 'empty') return { pointsEarned: 0, dailyLimitReached: false };
 
   const rewardCount = await countAwardsToday(transaction, userId, 'report');
-  if (rewardCount >= MAX_REWARDED_REPORTS_PER_DAY)
+  if (rewardCount >= MAX_REWARDED_REPORTS_PER_DAY) {
     return { pointsEarned: 0, dailyLimitReached: true };
+  }
 
   const pointsEarned = await awardPoints(transaction, { userId, reason: 'report', refId: id });
   return { pointsEarned, dailyLimitReached: false };

@@ -15,8 +15,9 @@ import { getServiceDayStart } from '../serviceDay.js';
 import { runInTransaction } from '../transaction.js';
 
 function assertAtEmptySpot(report, position) {
-  if (report.type !== 'empty')
+  if (report.type !== 'empty') {
     throw new RuleError('report_not_empty', `type must be empty; the report is ${report.type}`);
+  }
   const distanceMeters = calculateDistanceMeters(position, report);
   if (distanceMeters > MAX_OUTCOME_DISTANCE_METERS) {
     throw new RuleError(
@@ -45,8 +46,9 @@ export function recordReportOutcome(context, user, reportId, position) {
     await assertBelowDailyLimit(transaction, user.id);
 
     const outcome = { reportId, userId: user.id, createdAt: context.clock.now() };
-    if (!(await insertReportOutcome(transaction.db, outcome)))
+    if (!(await insertReportOutcome(transaction.db, outcome))) {
       throw new RuleError('outcome_exists', `the user has an outcome for report ${reportId}`);
+    }
     const report = await incrementOutcomeCount(transaction.db, reportId);
     if (!report) throw new NotFoundError('report', reportId);
     await syncReportPin(transaction, report);
