@@ -35,7 +35,7 @@ const requestArbitrary = fc.record({
       createBboxAround(offsetPosition(CENTER, distanceMeters, bearingDegrees), radiusMeters),
     ),
   nowMs: fc.nat(PIN_COUNT),
-  viewerId: fc.constantFrom('blocker', 'stranger'),
+  viewerId: fc.constantFrom('blocker', 'otherUser'),
   switchOffersEnabled: fc.boolean(),
 });
 
