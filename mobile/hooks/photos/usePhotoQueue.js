@@ -1,7 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useHttpClient } from '../../context/ApiContext.js';
 import { AppError } from '../../utils/AppError.js';
+import { convertPhoto } from '../../utils/photoPicker.js';
 
 /**
  * @typedef {object} QueuedPhoto Plain JSON, so that a draft can store it.
@@ -26,6 +28,7 @@ export function usePhotoQueue({ maxCount, initialPhotos = [] }) {
   const { createPhotoFile } = useAdapters();
   const [photos, setPhotos] = useState(() => initialPhotos.map(restorePhoto));
   const lastUploadRef = useRef(Promise.resolve());
+  const remainingCount = maxCount - photos.length;
 
   function replacePhoto(newPhoto) {
     setPhotos((current) => current.map((photo) => (photo.key === newPhoto.key ? newPhoto : photo)));
@@ -51,17 +54,25 @@ export function usePhotoQueue({ maxCount, initialPhotos = [] }) {
       .catch((error) => replacePhoto({ key, uri, errorCode: error.code ?? 'upload_interrupted' }));
   }
 
+  const picking = useMutation({
+    async mutationFn({ pickUris }) {
+      for (const pickedUri of await pickUris(remainingCount)) {
+        const uri = await convertPhoto(pickedUri);
+        const photo = { key: uri, uri };
+        setPhotos((current) => [...current, photo]);
+        uploadPhoto(photo);
+      }
+    },
+  });
+
   return {
     photos,
     photoIds: photos.map((photo) => photo.photoId).filter(Boolean),
-    isUploaded: photos.every((photo) => photo.photoId),
-    remainingCount: maxCount - photos.length,
+    // A picked photo is not in `photos` until it has been converted.
+    isUploaded: !picking.isPending && photos.every((photo) => photo.photoId),
+    remainingCount,
+    picking,
     uploadPhoto,
-    addPhoto(uri) {
-      const photo = { key: uri, uri };
-      setPhotos((current) => [...current, photo]);
-      uploadPhoto(photo);
-    },
     removePhoto({ key }) {
       setPhotos((current) => current.filter((photo) => photo.key !== key));
     },

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Icon } from '../../components/content/Icon.js';
@@ -9,7 +8,7 @@ import { Touchable } from '../../components/controls/Touchable.js';
 import { PhotoTile } from '../../components/photos/PhotoTile.js';
 import { BAR_FONT_SCALE_LIMIT, colors, radii, spacing } from '../../theme.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
-import { choosePhotos, convertPhoto, takePhoto } from '../../utils/photoPicker.js';
+import { choosePhotos, takePhoto } from '../../utils/photoPicker.js';
 
 const PHOTO_SOURCES = [
   { label: 'Take photo', icon: 'camera-outline', pickUris: takePhoto },
@@ -29,13 +28,7 @@ function describeFailure(pickError, photos) {
  */
 export function PhotoField({ queue, label, hint, error, hasCover = false }) {
   const navigation = useNavigation();
-  const picking = useMutation({
-    async mutationFn({ pickUris }) {
-      for (const uri of await pickUris(queue.remainingCount)) {
-        queue.addPhoto(await convertPhoto(uri));
-      }
-    },
-  });
+  const { picking } = queue;
 
   function openViewer({ photoId }) {
     const { photoIds } = queue;

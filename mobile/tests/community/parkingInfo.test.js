@@ -4,10 +4,12 @@ import { findOpenCase } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { screen } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
+import { camera, resetCamera } from '../native/photos.js';
 import { dragPin, pressControl, pressMarker, renderApp, typeText } from '../support/renderApp.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
+beforeEach(resetCamera);
 
 const TEXT_FIELD = 'What should drivers know?';
 const ITEM_TEXT = 'Permit holders only after 6 pm.';
@@ -79,6 +81,17 @@ describe('Parking Info editor', () => {
     await screen.findByLabelText('Photo 1');
 
     expect((await submitNewItem(user)).photoIds).toHaveLength(1);
+  });
+
+  it('disables posting while a picked photo is being converted', async () => {
+    await openEditor();
+    camera.conversion = new Promise(() => {});
+
+    await pressControl('Take photo');
+
+    expect(
+      await screen.findByRole('button', { name: 'Post to the map', disabled: true }),
+    ).toBeOnTheScreen();
   });
 
   it('explains that the text is too short', async () => {

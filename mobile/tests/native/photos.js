@@ -8,6 +8,8 @@ export function resetCamera() {
   camera.photoSize = { width: 4000, height: 3000 };
   /** Each file that the app converted, as `{ file, format, width, height }`. */
   camera.savedPhotos = [];
+  /** Converted files are saved once this promise resolves. */
+  camera.conversion = Promise.resolve();
 }
 resetCamera();
 
@@ -26,6 +28,7 @@ function createImage(size) {
     ...size,
     release() {},
     async saveAsync({ format }) {
+      await camera.conversion;
       const { ONE_PIXEL_PNG } = require('@curbloop/dev/fixtures/listings.js');
       const { File, Paths } = require('expo-file-system');
       const file = new File(Paths.cache, 'ImageManipulator', `${randomUUID()}.jpg`);
