@@ -39,6 +39,8 @@ if (maybeCompleteAuthSession().type !== 'success') {
       createPhotoFile: async (uri) => (await fetch(uri)).blob(),
       // A browser holds picked photos in memory only.
       clearPhotoCache: async () => {},
+      // react-native-web's BackHandler logs an error for each listener.
+      backHandler: { addEventListener: () => ({ remove() {} }) },
       maps: createPreviewMaps(options.apiUrl),
       PagerView: PreviewPager,
       DateTimePicker: PreviewDateTimePicker,

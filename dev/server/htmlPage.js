@@ -20,6 +20,7 @@ export function renderHtmlPage(title, bodyHtml) {
       <meta charset="utf-8">
       <meta name="viewport" content="width=device-width, initial-scale=1">
       <title>${escapeHtml(title)}</title>
+      <link rel="icon" href="data:,">
       <style>${STYLE}</style>
       <main><h1>${escapeHtml(title)}</h1>${bodyHtml}</main>
     </html>`;

@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { BackHandler } from 'react-native';
 import MapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 import PagerView from 'react-native-pager-view';
 import { deviceLocation } from './deviceLocation.js';
@@ -16,6 +17,7 @@ export const deviceAdapters = {
   createPushGateway: createSocketPushGateway,
   createPhotoFile: async (uri) => new File(uri),
   clearPhotoCache,
+  backHandler: BackHandler,
   maps: { MapView, Marker, Polygon, Polyline, Circle },
   PagerView,
   DateTimePicker: NativeDateTimePicker,

@@ -1,14 +1,9 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAdapters } from '../../context/AdaptersContext.js';
 import { useSheetRegistration } from '../../context/SheetContext.js';
 import { colors, radii, spacing } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
@@ -46,6 +41,7 @@ function Handle() {
  * swipe, a tap outside, the back button, or when its screen loses focus.
  */
 export function Sheet({ title, onClose, children }) {
+  const { backHandler } = useAdapters();
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -69,12 +65,12 @@ export function Sheet({ title, onClose, children }) {
   }, [isScreenFocused, onClose]);
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    const subscription = backHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [backHandler, onClose]);
 
   // The modal also reports the end of the animation that follows an unmount. By then the parent
   // may show another sheet, which `onClose` would close.

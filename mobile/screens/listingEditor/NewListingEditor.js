@@ -2,9 +2,10 @@ import { POINTS_AWARDS } from '@curbloop/domain/points.js';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
+import { useAdapters } from '../../context/AdaptersContext.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useListingEditor } from '../../hooks/hosting/useListingEditor.js';
@@ -40,15 +41,16 @@ function DraftStatus({ onDiscard }) {
 
 /** Makes Android's back button undo Next before it leaves the screen. */
 function useBackToPreviousStep({ stepIndex, setStepIndex }) {
+  const { backHandler } = useAdapters();
   useFocusEffect(
     useCallback(() => {
       if (stepIndex === 0) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      const subscription = backHandler.addEventListener('hardwareBackPress', () => {
         setStepIndex(stepIndex - 1);
         return true;
       });
       return () => subscription.remove();
-    }, [stepIndex, setStepIndex]),
+    }, [backHandler, stepIndex, setStepIndex]),
   );
 }
 

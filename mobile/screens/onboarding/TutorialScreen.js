@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, Notice } from '../../components/feedback/Notice.js';
@@ -13,7 +13,7 @@ import { SAFETY_NOTICE } from '../../utils/safetyNotice.js';
 import { listTutorialPages } from './tutorialPages.js';
 
 export function TutorialScreen() {
-  const { PagerView, localNotifications } = useAdapters();
+  const { PagerView, backHandler, localNotifications } = useAdapters();
   const showDialog = useDialog();
   const pages = listTutorialPages(useConfig());
   const pagerRef = useRef(null);
@@ -33,12 +33,12 @@ export function TutorialScreen() {
 
   useEffect(() => {
     if (pageIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    const subscription = backHandler.addEventListener('hardwareBackPress', () => {
       showPage(pageIndex - 1);
       return true;
     });
     return () => subscription.remove();
-  }, [pageIndex, showPage]);
+  }, [backHandler, pageIndex, showPage]);
 
   async function finishTutorial() {
     await localNotifications.requestPermission();
