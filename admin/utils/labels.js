@@ -1,4 +1,5 @@
 import { PARKING_INFO_CATEGORY_LABELS } from '@curbloop/domain/community/parkingInfo.js';
+import { REPORT_TYPE_LABELS } from '@curbloop/domain/map/reports.js';
 
 export const TARGET_LABELS = {
   report: 'Report',
@@ -13,11 +14,8 @@ export const TARGET_LABELS = {
   transfer: 'Payout',
 };
 
-/** Report types and Parking Info categories. */
 export const CATEGORY_LABELS = {
-  empty: 'Empty spot',
-  busy: 'Busy',
-  full: 'Full',
+  ...REPORT_TYPE_LABELS,
   ...PARKING_INFO_CATEGORY_LABELS,
 };
 

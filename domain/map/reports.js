@@ -9,6 +9,8 @@ export const MAX_REPORTED_SPACES = 20;
 export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 export const MAX_FIX_ERROR_METERS = 100;
 
+export const REPORT_TYPE_LABELS = { empty: 'Empty spot', busy: 'Busy', full: 'Full' };
+
 const reportTypeSchema = z.enum(['empty', 'busy', 'full']);
 
 export const reportFormSchema = z.object({

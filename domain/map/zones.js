@@ -6,6 +6,13 @@ const OCCUPANCY_VALUES = { empty: 0, busy: 0.5, full: 1 };
 const MIN_YELLOW_SCORE = 0.34;
 const MIN_RED_SCORE = 0.67;
 
+export const OCCUPANCY_LABELS = {
+  green: 'Spaces free',
+  yellow: 'Busy area',
+  red: 'Full area',
+  unknown: 'No recent reports',
+};
+
 export function classifyZoneScore(score) {
   if (score < MIN_YELLOW_SCORE) return 'green';
   if (score < MIN_RED_SCORE) return 'yellow';

@@ -1,10 +1,9 @@
 import { decodeCellBbox } from '@curbloop/domain/map/cells.js';
+import { OCCUPANCY_LABELS } from '@curbloop/domain/map/zones.js';
 import { Rectangle, Tooltip } from 'react-leaflet';
 import { MapPin } from '../../components/map/MapPin.jsx';
 import { formatCount, formatNumber, formatTime } from '../../utils/format.js';
 import { LIVE_LAYERS } from './liveLayers.jsx';
-
-const OCCUPANCY_LABELS = { green: 'Spaces free', yellow: 'Busy area', red: 'Full area' };
 
 export function countClusteredPins(clusters, layers) {
   const counts = clusters.flatMap(({ layerCounts }) =>

@@ -1,9 +1,9 @@
 import { countCells, decodeCellBbox, listCells } from '@curbloop/domain/map/cells.js';
+import { OCCUPANCY_LABELS } from '@curbloop/domain/map/zones.js';
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { colors, withAlpha } from '../../theme.js';
-import { OCCUPANCY_LABELS } from '../../utils/map/labels.js';
 import { calculateZoom } from '../../utils/map/markerGroups.js';
 import { findZoneLabelPosition } from '../../utils/map/zoneLabels.js';
 import { LabelMarker } from './LabelMarker.js';

@@ -1,3 +1,4 @@
+import { OCCUPANCY_LABELS } from '@curbloop/domain/map/zones.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
 import { AppText } from '../../components/content/AppText.js';
 import { DetailRow } from '../../components/content/DetailRow.js';
@@ -6,7 +7,7 @@ import { Rows } from '../../components/layout/Rows.js';
 import { Sheet } from '../../components/layout/Sheet.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatAge, formatCount } from '../../utils/format.js';
-import { describeZoneEvidence, OCCUPANCY_LABELS } from '../../utils/map/labels.js';
+import { describeZoneEvidence } from '../../utils/map/labels.js';
 import { MAP_LAYERS } from './mapLayers.js';
 import { PinAddress } from './PinAddress.js';
 

@@ -1,16 +1,10 @@
+import { REPORT_TYPE_LABELS } from '@curbloop/domain/map/reports.js';
 import { formatAge, formatCount } from '../format.js';
 
 export const REPORT_TYPES = {
-  empty: { label: 'Empty spot', icon: 'checkmark-circle-outline', tone: 'success' },
-  busy: { label: 'Busy', icon: 'time-outline', tone: 'warning' },
-  full: { label: 'Full', icon: 'close-circle-outline', tone: 'error' },
-};
-
-export const OCCUPANCY_LABELS = {
-  green: 'Spaces free',
-  yellow: 'Busy area',
-  red: 'Full area',
-  unknown: 'No recent reports',
+  empty: { label: REPORT_TYPE_LABELS.empty, icon: 'checkmark-circle-outline', tone: 'success' },
+  busy: { label: REPORT_TYPE_LABELS.busy, icon: 'time-outline', tone: 'warning' },
+  full: { label: REPORT_TYPE_LABELS.full, icon: 'close-circle-outline', tone: 'error' },
 };
 
 export function describeZoneEvidence(zone, nowMs) {
