@@ -117,13 +117,20 @@ describe('Wallet', () => {
 });
 
 describe('vouchers', () => {
-  it('shows the code and the new balance after a redemption', async () => {
+  it('shows the code after a redemption', async () => {
     await openRedeemSheet();
 
     await pressControl('Spend 100 points');
 
     expect(await screen.findByText('PARK-42')).toBeOnTheScreen();
-    await pressControl('Close');
+  });
+
+  it('shows the new balance after a redemption', async () => {
+    await openRedeemSheet();
+
+    await pressControl('Spend 100 points');
+    await pressControl('Done');
+
     expect(await screen.findByLabelText('Balance: 150 points')).toBeOnTheScreen();
   });
 

@@ -52,7 +52,9 @@ describe('without precise location', () => {
 
     await waitFor(() => expect(measureCameraOffsetMeters(station)).toBe(0));
   });
+});
 
+describe('address search', () => {
   it('says that a house number is unknown, and suggests its street', async () => {
     await renderApp({ user: await createTestUser() });
     await pressControl('Search for an address');
