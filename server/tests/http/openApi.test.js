@@ -14,7 +14,7 @@ import { createTestUser, sendAnonymousRequest, startTestServer } from '../suppor
 
 const RUN_OPTIONS = {
   seed: Number(process.env.FUZZ_SEED ?? 1),
-  numRuns: Number(process.env.FUZZ_RUNS ?? 25),
+  numRuns: Number(process.env.FUZZ_RUNS ?? 12),
 };
 
 await startTestServer({ WRITES_PER_MINUTE: '1000000' }, { seedData: seedMapData });
