@@ -1,5 +1,6 @@
 import { NotFoundError, RuleError } from '@curbloop/domain/errors.js';
 import { MAX_BLOCKS_PER_USER } from '@curbloop/domain/offers/limits.js';
+import { selectUser } from '../../db/accounts/users.js';
 import {
   deleteBlock,
   insertBlock,
@@ -47,6 +48,9 @@ export async function blockAuthor(context, user, target) {
 
   return runInTransaction(context, async (transaction) => {
     await lockRequestingUser(transaction, user.id, [blockedId]);
+    if ((await selectUser(transaction.db, blockedId)).deletedAt) {
+      throw new NotFoundError(targetType, targetId);
+    }
     const blocks = await selectBlocks(transaction.db, user.id);
     const existingBlock = blocks.find((block) => block.targetId === targetId);
     if (existingBlock) return existingBlock;
