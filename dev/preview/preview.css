@@ -60,3 +60,8 @@ body {
   font: 14px system-ui;
   text-align: left;
 }
+
+input:focus,
+textarea:focus {
+  outline: 2px solid #512da8;
+}

@@ -31,7 +31,7 @@ export function SignInScreen() {
               Stop circling.
             </AppText>
             <AppText isCentered>
-              Free spots, handoffs and driveways, kept up to date by drivers near you.
+              Street spots, car parks and driveways, kept up to date by drivers near you.
             </AppText>
           </View>
         </ScrollView>
