@@ -90,6 +90,7 @@ export default defineConfig([
       'import/resolver': { node: { preserveSymlinks: false }, typescript: true },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'func-style': ['error', 'declaration'],
       'max-lines': ['error', 300],

@@ -94,8 +94,9 @@ export function createRouter(context, routes) {
     const middleware = [];
     if (route.access !== 'public') middleware.push(checkToken);
     if (!route.skipsRateLimit) middleware.push(isRead ? limitReads : limitWrites);
-    if (route.access !== 'public' && route.access !== 'token')
+    if (route.access !== 'public' && route.access !== 'token') {
       middleware.push(requireUser(context, route));
+    }
     if (!isRead) middleware.push(route.parseBody ?? parseJsonBody);
     router[route.method](route.path, ...middleware, createRequestHandler(context, route));
   }

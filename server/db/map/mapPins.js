@@ -85,8 +85,9 @@ export async function selectCellPins(db, cells, now) {
     [cells, now],
   );
   const pinsByCell = new Map(cells.map((cell) => [cell, []]));
-  for (const row of rows)
+  for (const row of rows) {
     pinsByCell.set(row.cell, pinsByCell.get(row.cell).concat(expandBatch(row)));
+  }
   return pinsByCell;
 }
 

@@ -32,8 +32,9 @@ export function createCell(id, allPins) {
     listPins: (nowMs) => getSnapshot(nowMs).pins,
     listGroups(gridDegrees, nowMs) {
       const { pins, groupsByGrid } = getSnapshot(nowMs);
-      if (!groupsByGrid.has(gridDegrees))
+      if (!groupsByGrid.has(gridDegrees)) {
         groupsByGrid.set(gridDegrees, groupByGridSquare(pins, gridDegrees));
+      }
       return groupsByGrid.get(gridDegrees);
     },
   };

@@ -83,8 +83,9 @@ function fillResponse(squares, gridDegrees) {
 
 /** Lists all of `pins` and of the pins in `groups` if they fit. Otherwise clusters dense squares. */
 export function fitPinsToResponse({ pins, groups }, gridDegrees) {
-  if (sumBytes(pins) + sumBytes(groups) <= MAX_PIN_BYTES)
+  if (sumBytes(pins) + sumBytes(groups) <= MAX_PIN_BYTES) {
     return { pins: pins.concat(listGroupPins(groups)), clusters: [] };
+  }
   return fillResponse(
     listSquares([...groups, ...groupByGridSquare(pins, gridDegrees)]),
     gridDegrees,

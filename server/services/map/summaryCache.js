@@ -11,8 +11,9 @@ import { selectPinAggregates } from '../../db/map/mapPins.js';
 
 function addAggregate(summaries, aggregate) {
   const { cell: id, count, expiresAtMs } = aggregate;
-  if (!summaries.has(id))
+  if (!summaries.has(id)) {
     summaries.set(id, { id, bbox: decodeCellBbox(id), pins: [], expiresAtMs });
+  }
   const summary = summaries.get(id);
   summary.expiresAtMs = Math.min(summary.expiresAtMs, expiresAtMs);
   if (count > 0) summary.pins.push(aggregate);

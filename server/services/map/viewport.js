@@ -37,8 +37,9 @@ function clusterOverview(config, { now, summaries }, view) {
 export async function readViewport(context, viewerId, bbox) {
   const gridDegrees = calculateGridDegrees(bbox);
   const { cellIds, overview } = await locateCells(context, bbox);
-  if (cellIds.length > MAX_DETAILED_CELLS)
+  if (cellIds.length > MAX_DETAILED_CELLS) {
     return clusterOverview(context.config, overview, { viewerId, bbox, gridDegrees });
+  }
 
   const cells = await context.mapCache.getCells(cellIds);
   const serverTime = context.clock.now();
