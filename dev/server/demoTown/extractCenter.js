@@ -1,5 +1,5 @@
 import { encodeCell } from '@curbloop/domain/map/cells.js';
-import { groupBy } from '@curbloop/server/services/mapData/collections.js';
+import { groupBy } from '@curbloop/server/services/collections.js';
 import {
   calculateCenter,
   createNearestFinder,

@@ -1,4 +1,4 @@
-import { toBoxParameters } from '../map/mapPins.js';
+import { toBoxParameters } from '../geometry.js';
 import { IS_UNFINISHED } from './bookings.js';
 
 // $1 is the current time. A charge that is past its deadline holds nothing, even before its job runs.

@@ -1,4 +1,4 @@
-import { toBoxParameters } from '../map/mapPins.js';
+import { toBoxParameters } from '../geometry.js';
 
 const CONTENT_COLUMNS = `title, street_name, rules, approximate_lat, approximate_lng, photo_ids,
   price_per_hour_cents, time_zone, availability, address, lat, lng, instructions`;

@@ -1,17 +1,7 @@
-import { splitAtAntimeridian } from '@curbloop/domain/map/geometry.js';
-
 /** Carries `{ cell, id }` for each pin that a transaction changed, when that transaction commits. */
 export const MAP_CHANGE_CHANNEL = 'map_changes';
 const NOTIFY_CHANGE = `pg_notify('${MAP_CHANGE_CHANNEL}', json_build_object('cell', cell, 'id', id)::text)`;
 const EXPIRY_MS = `round(date_part('epoch', expires_at) * 1000)`;
-
-/** Two `box` parameters for `bbox`. The second is NULL unless `bbox` crosses the antimeridian. */
-export function toBoxParameters(bbox) {
-  const [first, second = null] = splitAtAntimeridian(bbox).map(
-    ({ west, south, east, north }) => `(${west},${south}),(${east},${north})`,
-  );
-  return [first, second];
-}
 
 /** @returns {Promise<{ cell: string }[]>} The pin's cell, and its previous cell if it has moved. */
 export function upsertMapPin(

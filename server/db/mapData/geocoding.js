@@ -1,5 +1,4 @@
-import { toBoxParameters } from '../map/mapPins.js';
-import { buildDistanceOrder } from './distance.js';
+import { buildDistanceOrder, toBoxParameters } from '../geometry.js';
 
 const MAX_SCANNED_ROWS_PER_TERM = 400;
 const MAX_FEATURES_PER_TERM = 16;

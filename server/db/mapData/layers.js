@@ -1,7 +1,6 @@
 import { calculateBboxCenter } from '@curbloop/domain/map/geometry.js';
 import { ROAD_CLASSES } from '@curbloop/domain/mapData/layers.js';
-import { toBoxParameters } from '../map/mapPins.js';
-import { buildDistanceOrder } from './distance.js';
+import { buildDistanceOrder, toBoxParameters } from '../geometry.js';
 
 export function selectRoads(db, bbox, limit) {
   return db.queryRows(

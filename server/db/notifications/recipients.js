@@ -1,6 +1,5 @@
 import { createBboxAround, EARTH_RADIUS_METERS } from '@curbloop/domain/map/geometry.js';
-import { toBoxParameters } from '../map/mapPins.js';
-import { buildDistanceOrder } from '../mapData/distance.js';
+import { buildDistanceOrder, toBoxParameters } from '../geometry.js';
 
 export const RECIPIENT_SHARD_COUNT = 128;
 

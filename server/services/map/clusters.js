@@ -1,6 +1,6 @@
 import { calculateLongitudeSpan } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
-import { groupBy, sumBy } from '../mapData/collections.js';
+import { groupBy, sumBy } from '../collections.js';
 import { groupByGridSquare } from './pinGroups.js';
 
 const MAX_GRID_SQUARES_PER_SIDE = 8;

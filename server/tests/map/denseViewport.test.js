@@ -5,10 +5,10 @@ import { createBboxAround, isInsideBbox, offsetPosition } from '@curbloop/domain
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
 import { calculateZone } from '@curbloop/domain/map/zones.js';
 import fc from 'fast-check';
+import { groupBy, sumBy } from '../../services/collections.js';
 import { createCell } from '../../services/map/cell.js';
 import { MAX_CLUSTERS, MAX_PIN_BYTES } from '../../services/map/clusters.js';
 import { readViewport } from '../../services/map/viewport.js';
-import { groupBy, sumBy } from '../../services/mapData/collections.js';
 
 const PIN_COUNT = 3000;
 // The district straddles the antimeridian.

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { sumBy } from '../collections.js';
+import { sumBy } from '../../collections.js';
 import { COSTS } from './costs.js';
 import { comparePhrases } from './spelling.js';
 import { countLetters, listPhrases, splitWords } from './words.js';

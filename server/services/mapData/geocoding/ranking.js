@@ -1,5 +1,5 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
-import { sumBy } from '../collections.js';
+import { sumBy } from '../../collections.js';
 import { COSTS } from './costs.js';
 import { isCovered, matchName, overlapsAny } from './nameMatching.js';
 import { NUMBER_MARKERS } from './vocabulary.js';

@@ -1,6 +1,6 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
 import { selectSearchCandidates } from '../../../db/mapData/geocoding.js';
-import { listDistinct } from '../collections.js';
+import { listDistinct } from '../../collections.js';
 import { COSTS } from './costs.js';
 import { listNumberCandidates } from './houseNumbers.js';
 import { createPhraseList } from './nameMatching.js';

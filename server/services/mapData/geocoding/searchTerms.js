@@ -1,4 +1,4 @@
-import { listDistinct } from '../collections.js';
+import { listDistinct } from '../../collections.js';
 import { isNumber, listPhrases, splitWords } from './words.js';
 
 // A search looks each of its terms up as a prefix in one B-tree and reads a bounded number of rows,

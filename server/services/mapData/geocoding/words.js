@@ -1,5 +1,5 @@
 import anyAscii from 'any-ascii';
-import { sumBy } from '../collections.js';
+import { sumBy } from '../../collections.js';
 import {
   COMPOUND_ENDINGS,
   DISTINCTIVE_WORDS,

@@ -1,4 +1,4 @@
-import { listDistinct } from '../collections.js';
+import { listDistinct } from '../../collections.js';
 
 // Countries that write the house number first mostly name their streets in English or French.
 const NUMBER_FIRST_STREET =

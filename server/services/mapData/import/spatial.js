@@ -1,6 +1,6 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { groupBy } from '../collections.js';
+import { groupBy } from '../../collections.js';
 
 // About 450 m of latitude.
 const CLUSTER_CELL_DEGREES = 0.004;

@@ -1,5 +1,5 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
-import { groupBy, listDistinct } from '../collections.js';
+import { groupBy, listDistinct } from '../../collections.js';
 import { calculateCenter, clusterByProximity, createNearestFinder } from './spatial.js';
 
 const MAX_TAG_DISTANCE_METERS = 500;

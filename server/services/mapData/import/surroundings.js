@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js';
+import { groupBy } from '../../collections.js';
 import { createNearestFinder } from './spatial.js';
 import { listRoadPoints } from './streets.js';
 

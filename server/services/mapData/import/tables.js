@@ -1,9 +1,9 @@
 import { encodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { insertMapRows } from '../../../db/mapData/imports.js';
+import { groupBy, listDistinct } from '../../collections.js';
 import { indexByHouseNumber } from '../geocoding/houseNumbers.js';
 import { listIndexTerms } from '../geocoding/searchTerms.js';
 import { expandUmlauts, transliterateText } from '../geocoding/words.js';
-import { groupBy, listDistinct } from '../collections.js';
 import { createAddressFormatter, formatLabel } from './labels.js';
 import { assembleStreets } from './streets.js';
 import { indexSurroundings } from './surroundings.js';

@@ -1,3 +1,5 @@
+import { listDistinct } from '../../collections.js';
+
 const MAX_NAMES = 8;
 
 const ROAD_CLASS_BY_HIGHWAY = new Map(
@@ -63,7 +65,7 @@ export function getRoadClass(tags) {
 export function listNames(tags) {
   const keys = [...NAME_KEYS, ...Object.keys(tags).filter((key) => TRANSLATED_NAME_KEY.test(key))];
   const names = keys.flatMap((key) => tags[key]?.split(';') ?? []).map((name) => name.trim());
-  return [...new Set(names)].filter(Boolean).slice(0, MAX_NAMES);
+  return listDistinct(names).slice(0, MAX_NAMES);
 }
 
 export function isProminentPlace(tags) {
