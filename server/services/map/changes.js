@@ -20,7 +20,7 @@ export function listenForMapChanges(context) {
       io.local.to(listWatchingRooms(cell)).emit('changed', { topic: 'map', id });
     },
     onConnect() {
-      mapCache.clear();
+      mapCache.clearCells();
       io.local.emit('changed', { topic: 'map' });
     },
     onHeartbeat: mapCache.confirmUpTo,

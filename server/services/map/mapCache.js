@@ -17,19 +17,19 @@ export function createMapCache(db, clock) {
     confirmedTimeMs = Math.max(confirmedTimeMs, timeMs);
   }
 
-  function clear() {
+  function clearCells() {
     cellCache.clear();
     summaryCache.clear();
     confirmUpTo(performance.now());
   }
 
   function clearIfUnconfirmed() {
-    if (performance.now() - confirmedTimeMs > MAX_STALENESS_MS) clear();
+    if (performance.now() - confirmedTimeMs > MAX_STALENESS_MS) clearCells();
   }
 
   return {
     confirmUpTo,
-    clear,
+    clearCells,
     evictCell(cellId) {
       cellCache.evictCell(cellId);
       summaryCache.evictCell(cellId);
