@@ -68,12 +68,13 @@ function sortByDistance(positions, origin) {
   );
 }
 
-/** The car parks around `destination`, each positioned at its corner nearest to it. Nearest first. */
+/** The car parks around `destination`, each positioned at its corner nearest to it. */
 export async function listLotCorners(context, destination) {
   const lots = await listPublicLots(context, createBboxAround(destination, SEARCH_RADIUS_METERS));
-  const corners = lots.map((lot) => {
-    const [corner] = sortByDistance(decodePolyline(lot.outline), destination);
-    return serializeLotOption({ ...lot, ...corner });
-  });
-  return sortByDistance(corners, destination);
+  return lots
+    .filter((lot) => lot.outline)
+    .map((lot) => {
+      const [corner] = sortByDistance(decodePolyline(lot.outline), destination);
+      return serializeLotOption({ ...lot, ...corner });
+    });
 }

@@ -61,26 +61,36 @@ async function measureCandidates(context, candidates, { origin, destination }) {
     }));
 }
 
-function isLotWithin(option, walkSeconds) {
-  return option.type === 'public_lot' && option.walkSeconds <= walkSeconds;
+function listLotsByWalk(options, maxWalkSeconds) {
+  return options
+    .filter((option) => option.type === 'public_lot' && option.walkSeconds <= maxWalkSeconds)
+    .sort((first, second) => first.walkSeconds - second.walkSeconds);
 }
 
-function hasNearbyLot(options) {
-  return options.some((option) => isLotWithin(option, SHORT_WALK_SECONDS));
+function keepFirstOfEachId(options) {
+  return options.filter((option) => options.find(({ id }) => id === option.id) === option);
 }
 
-/** The car parks among `candidates` that are a short walk away. Walks are cheaper to route. */
+/**
+ * Car parks that are a short walk away. The centre of a large one can be out of range, or on no
+ * footpath, so its nearest corner is tried too. Walks come first because they are cheaper to route.
+ */
 async function findFallbackLots(context, candidates, trip) {
-  const lots = candidates
-    .filter((candidate) => isLotWithin(candidate, SHORT_WALK_SECONDS + SNAP_ALLOWANCE_SECONDS))
-    .slice(0, MAX_FALLBACK_WALKS);
+  const corners = (await listLotCorners(context, trip.destination)).map((corner) =>
+    addBestCaseTimes(corner, trip),
+  );
+  const plausibleLots = listLotsByWalk(
+    [...candidates, ...corners],
+    SHORT_WALK_SECONDS + SNAP_ALLOWANCE_SECONDS,
+  );
+  const lots = plausibleLots.slice(0, MAX_FALLBACK_WALKS);
   const walks = await measureFrom(context, trip.destination, lots, 'walk');
-  const nearestLots = lots
-    .map((lot, index) => ({ ...lot, walkSeconds: walks[index]?.durationSeconds ?? Infinity }))
-    .filter((lot) => isLotWithin(lot, SHORT_WALK_SECONDS))
-    .sort((first, second) => first.walkSeconds - second.walkSeconds)
-    .slice(0, MAX_FALLBACK_DRIVES);
-  return measureCandidates(context, nearestLots, trip);
+  const walkedLots = lots.map((lot, index) => ({
+    ...lot,
+    walkSeconds: walks[index]?.durationSeconds ?? Infinity,
+  }));
+  const nearbyLots = keepFirstOfEachId(listLotsByWalk(walkedLots, SHORT_WALK_SECONDS));
+  return measureCandidates(context, nearbyLots.slice(0, MAX_FALLBACK_DRIVES), trip);
 }
 
 async function addStreet(context, option) {
@@ -100,17 +110,10 @@ export async function listParkingOptions(context, user, query) {
   let options = await measureCandidates(context, shortlist, trip);
 
   // The car parks that are nearest in a straight line can all be across a river or a railway.
-  if (!hasNearbyLot(options)) {
+  if (listLotsByWalk(options, SHORT_WALK_SECONDS).length === 0) {
     const otherCandidates = candidates.filter((candidate) => !shortlist.includes(candidate));
-    options.push(...(await findFallbackLots(context, otherCandidates, trip)));
-  }
-  // The centre of a large car park can be out of range, or on no footpath, while a corner is near.
-  if (!hasNearbyLot(options)) {
-    const corners = (await listLotCorners(context, destination)).map((corner) =>
-      addBestCaseTimes(corner, trip),
-    );
-    const lots = await findFallbackLots(context, corners, trip);
-    options = [...options.filter(({ id }) => !lots.some((lot) => lot.id === id)), ...lots];
+    const lots = await findFallbackLots(context, otherCandidates, trip);
+    options = keepFirstOfEachId([...lots, ...options]);
   }
   return Promise.all(rankParkingOptions(options, trip).map((option) => addStreet(context, option)));
 }
