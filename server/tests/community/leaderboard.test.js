@@ -113,7 +113,10 @@ describe('GET /leaderboard', () => {
       assert.equal(ownEntry.rank, valuesAhead.length + 1);
     }
 
-    await fc.assert(fc.asyncProperty(xpValues, xpValues, xpValue, checkRank), { seed: 1, numRuns: 40 });
+    await fc.assert(fc.asyncProperty(xpValues, xpValues, xpValue, checkRank), {
+      seed: 1,
+      numRuns: 40,
+    });
   });
 
   it('counts each user once when merges and changes run concurrently', async () => {

@@ -30,7 +30,10 @@ describe('POST /vouchers', () => {
 
     const vouchers = [await redeemVoucher(user, partner), await redeemVoucher(user, partner)];
 
-    assert.deepEqual(vouchers.map((voucher) => voucher.code), ['Z-1', 'A-2']);
+    assert.deepEqual(
+      vouchers.map((voucher) => voucher.code),
+      ['Z-1', 'A-2'],
+    );
   });
 
   it('charges the cost through the ledger', async () => {
@@ -39,7 +42,10 @@ describe('POST /vouchers', () => {
     const voucher = await redeemVoucher(user, partner);
 
     const [{ delta, reason, refId }] = (await user.get('/points/ledger')).body.items;
-    assert.deepEqual({ delta, reason, refId }, { delta: -100, reason: 'voucher', refId: voucher.id });
+    assert.deepEqual(
+      { delta, reason, refId },
+      { delta: -100, reason: 'voucher', refId: voucher.id },
+    );
   });
 
   it('issues and charges the last code once when 20 users redeem it at once', async () => {
@@ -51,7 +57,10 @@ describe('POST /vouchers', () => {
       return `${body.code ?? body.error.code}, ${await getPointsBalance(users[index])} points`;
     });
 
-    assert.deepEqual(outcomes.sort(), ['LAST, 0 points', ...Array(19).fill('voucher_sold_out, 100 points')]);
+    assert.deepEqual(outcomes.sort(), [
+      'LAST, 0 points',
+      ...Array(19).fill('voucher_sold_out, 100 points'),
+    ]);
   });
 
   it('does not overspend when one user redeems concurrently', async () => {
@@ -202,6 +211,9 @@ describe('partner administration', () => {
       [partner.id],
     );
 
-    assert.deepEqual(rows.map((row) => row.action), ['create', 'add_codes', 'update', 'remove_codes']);
+    assert.deepEqual(
+      rows.map((row) => row.action),
+      ['create', 'add_codes', 'update', 'remove_codes'],
+    );
   });
 });
