@@ -67,7 +67,7 @@ export async function startDevServer(settings, { adapters, seedData } = {}) {
   });
 
   const pool = createPool(config.databaseUrl, STAND_IN_POOL_SIZE, createLogger(config.logLevel));
-  const clock = createAdjustableClock();
+  const clock = await createAdjustableClock(pool);
   const identityProvider = createTestIdentityProvider(config.oidc);
   const payments = await createFakePayments({ config, clock, pool });
   const app = await createApp({

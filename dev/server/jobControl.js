@@ -27,6 +27,7 @@ async function drainJobs(context, pool) {
 export async function advanceClockAndJobs(context, pool, advanceMs) {
   await drainJobs(context, pool);
   context.clock.advanceBy(advanceMs);
+  await context.clock.saveOffset();
   await context.db.execute(
     `SELECT graphile_worker.reschedule_jobs(
        ARRAY[id], run_at => run_at - $1 * interval '1 millisecond'

@@ -6,6 +6,8 @@ import { text as readText } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { startDevServer } from '@curbloop/dev/server/devServer.js';
+import { DAY_MS } from '@curbloop/domain/time.js';
 import { JOB_CONCURRENCY } from '../../jobs/worker.js';
 import { startDatabaseProxy } from '../support/operations/databaseProxy.js';
 import { lockTable, startBlockedJobs, TEST_TASK } from '../support/operations/locks.js';
@@ -14,7 +16,7 @@ import {
   spawnServerProcess,
   startServerProcess,
 } from '../support/operations/serverProcess.js';
-import { createTestUser, startTestServer } from '../support/testServer.js';
+import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 
 const COMPLETED_JOB_PATTERN = new RegExp(`Completed task .*${TEST_TASK}`, 'g');
 
@@ -75,6 +77,23 @@ describe('startup', () => {
       server.getOutput(),
       `DATABASE_URL: cannot connect to PostgreSQL at ${host} (connect ECONNREFUSED ${host})\n`,
     );
+  });
+
+  it("restores the dev clock's offset", async (testContext) => {
+    await advanceClock(DAY_MS);
+    testContext.after(() => advanceClock(-DAY_MS));
+    const timeBeforeStartup = context.clock.now();
+
+    const server = await startDevServer({
+      PORT: '0',
+      LOG_LEVEL: 'error',
+      DATABASE_URL: context.config.databaseUrl,
+      DATA_DIRECTORY: context.config.dataDirectory,
+    });
+    testContext.after(() => server.close());
+
+    const restoredTime = server.context.clock.now();
+    assert.ok(restoredTime >= timeBeforeStartup && restoredTime <= context.clock.now());
   });
 });
 
