@@ -1,5 +1,5 @@
-import { ForbiddenError } from '@curbloop/domain/errors.js';
 import { LRUCache } from 'lru-cache';
+import { assertUserAccess } from '../services/accounts/access.js';
 import { verifyAccessToken } from '../services/accounts/accessTokens.js';
 import { getSessionUser } from '../services/accounts/sessions.js';
 
@@ -21,18 +21,20 @@ export function requireToken(context) {
   };
 }
 
-/** Sets `request.user` from the database, so that role, suspension and deletion apply at once. */
-export function requireUser(context, { access, method, allowsSuspended }) {
-  const rejectsSuspended = access === 'admin' || (method !== 'get' && !allowsSuspended);
+/** The parameter of `assertUserAccess` for a route. */
+export function getAccessRule({ access, method, allowsSuspended }) {
+  const requiresAdmin = access === 'admin';
+  return {
+    requiresAdmin,
+    rejectsSuspended: requiresAdmin || (method !== 'get' && !allowsSuspended),
+  };
+}
 
+/** Sets `request.user` from the database, so that role, suspension and deletion apply at once. */
+export function requireUser(context, route) {
   return async function checkUser(request, response, next) {
     const user = await getSessionUser(context, request.claims.sessionId);
-    if (access === 'admin' && user.role !== 'admin') {
-      throw new ForbiddenError('forbidden', `role must be admin; received ${user.role}`);
-    }
-    if (rejectsSuspended && user.suspendedAt) {
-      throw new ForbiddenError('account_suspended', `user ${user.id} is suspended`);
-    }
+    assertUserAccess(user, getAccessRule(route));
     request.user = user;
     next();
   };

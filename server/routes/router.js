@@ -1,7 +1,7 @@
 import { RuleError } from '@curbloop/domain/errors.js';
 import express from 'express';
 import * as z from 'zod';
-import { requireToken, requireUser } from '../middleware/access.js';
+import { getAccessRule, requireToken, requireUser } from '../middleware/access.js';
 import { createRateLimiter } from '../middleware/rateLimiter.js';
 import { runIdempotently } from '../services/idempotency.js';
 import { parseInput } from './validation.js';
@@ -66,7 +66,9 @@ async function callHandler(context, route, input) {
 
 function createRequestHandler(context, route) {
   return async function handleRequest(request, response) {
-    const result = await callHandler(context, route, {
+    // `lockRequestingUser` applies the rule again, because the user can change during the request.
+    const requestContext = { ...context, accessRule: getAccessRule(route) };
+    const result = await callHandler(requestContext, route, {
       params: parseInput(route.params, request.params, 'path'),
       query: parseInput(route.query, request.query, 'query'),
       body: parseInput(route.body, request.body ?? {}, 'body'),

@@ -1,18 +1,19 @@
-import { AuthenticationError } from '@curbloop/domain/errors.js';
 import { lockUsers, updateUserProfile } from '../../db/accounts/users.js';
 import { publishUserChange } from '../events.js';
 import { runInTransaction } from '../transaction.js';
+import { assertUserAccess } from './access.js';
 
 /**
  * Locks the requesting user's row, so that their concurrent writes pass quota checks one at a time
- * and none of them follows the deletion of their account. Lock users before any other row.
+ * and none of them follows the suspension or deletion of their account. Lock users before any other
+ * row.
  *
  * @param {string[]} [otherUserIds] Other users whose rows the transaction changes.
  * @returns The current row of the requesting user.
  */
 export async function lockRequestingUser(transaction, userId, otherUserIds = []) {
   const [user] = await lockUsers(transaction.db, [userId, ...otherUserIds]);
-  if (user.deletedAt) throw new AuthenticationError('session_revoked', `user ${userId} is deleted`);
+  assertUserAccess(user, transaction.accessRule);
   return user;
 }
 

@@ -28,7 +28,10 @@ async function cancelAndNotify(transaction, booking, { cancelledBy, isRefunded }
 export function cancelBooking(context, user, bookingId, { expectsRefund }) {
   return runInTransaction(context, async (transaction) => {
     await getPartyBooking(transaction, user, bookingId);
-    const booking = await applyDeadlines(transaction, await lockBooking(transaction, bookingId));
+    const booking = await applyDeadlines(
+      transaction,
+      await lockBooking(transaction, bookingId, user),
+    );
     const cancelledBy = booking.hostId === user.id ? 'host' : 'driver';
     const isRefunded =
       cancelledBy === 'host' || !booking.confirmedAt || isRefundable(booking, context.clock.now());

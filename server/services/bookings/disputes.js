@@ -20,7 +20,7 @@ import { assertImpartial, getDriverBooking, lockBooking } from './parties.js';
 export function openDispute(context, user, bookingId, input) {
   return runInTransaction(context, async (transaction) => {
     await getDriverBooking(transaction, user, bookingId);
-    const booking = await lockBooking(transaction, bookingId);
+    const booking = await lockBooking(transaction, bookingId, user);
     const createdAt = context.clock.now();
     if (!isDisputable(booking, createdAt)) {
       throw new RuleError(
@@ -66,7 +66,10 @@ export function decideDispute(context, staff, disputeId, { action, note }) {
   return runInTransaction(context, async (transaction) => {
     const { bookingId } = (await selectDispute(transaction.db, disputeId)) ?? {};
     if (!bookingId) throw new NotFoundError('dispute', disputeId);
-    const booking = await applyDeadlines(transaction, await lockBooking(transaction, bookingId));
+    const booking = await applyDeadlines(
+      transaction,
+      await lockBooking(transaction, bookingId, staff),
+    );
     assertImpartial(staff, booking);
 
     const status = action === 'approve' ? 'approved' : 'rejected';

@@ -87,7 +87,7 @@ export function createExtension(context, user, bookingId, { extraMinutes, expect
 export function cancelExtension(context, user, bookingId) {
   return runInTransaction(context, async (transaction) => {
     await getDriverBooking(transaction, user, bookingId);
-    const booking = await lockBooking(transaction, bookingId);
+    const booking = await lockBooking(transaction, bookingId, user);
     if (booking.confirmedAt && booking.chargeId) await abandonCharge(transaction, booking);
     return selectBookingDetails(transaction.db, user.id, bookingId);
   });

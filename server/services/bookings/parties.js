@@ -1,14 +1,19 @@
 import { NotFoundError, RuleError } from '@curbloop/domain/errors.js';
 import { lockUsers } from '../../db/accounts/users.js';
 import { selectBooking } from '../../db/bookings/bookings.js';
+import { lockRequestingUser } from '../accounts/users.js';
 
 /**
  * Locks a booking's driver and host and returns its current row. Every change to a booking, its
  * checkouts, its dispute or its transfer's hold is made under these two locks.
+ *
+ * @param {object} [requestingUser] The party or admin who asks for the change.
  */
-export async function lockBooking(transaction, bookingId) {
+export async function lockBooking(transaction, bookingId, requestingUser) {
   const { driverId, hostId } = await selectBooking(transaction.db, bookingId);
-  await lockUsers(transaction.db, [driverId, hostId]);
+  const partyIds = [driverId, hostId];
+  if (requestingUser) await lockRequestingUser(transaction, requestingUser.id, partyIds);
+  else await lockUsers(transaction.db, partyIds);
   return selectBooking(transaction.db, bookingId);
 }
 

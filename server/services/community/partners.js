@@ -9,6 +9,7 @@ import {
   updatePartner,
 } from '../../db/community/partners.js';
 import { deleteUnissuedCodes, insertCodes } from '../../db/community/vouchers.js';
+import { lockRequestingUser } from '../accounts/users.js';
 import { recordStaffAction } from '../moderation/auditLog.js';
 import { runInTransaction } from '../transaction.js';
 
@@ -43,6 +44,7 @@ export async function listAllPartners(context) {
 
 export function createPartner(context, staff, input) {
   return runInTransaction(context, async (transaction) => {
+    await lockRequestingUser(transaction, staff.id);
     const partner = await insertPartner(transaction.db, input);
     const detail = describeTerms(partner);
     await recordPartnerAction(transaction, { staff, partner, action: 'create', detail });
@@ -52,6 +54,7 @@ export function createPartner(context, staff, input) {
 
 export function editPartner(context, staff, partnerId, changes) {
   return runInTransaction(context, async (transaction) => {
+    await lockRequestingUser(transaction, staff.id);
     const currentPartner = await lockExistingPartner(transaction, partnerId);
     const partner = await updatePartner(transaction.db, { ...currentPartner, ...changes });
     const detail = describeTerms(partner);
@@ -63,6 +66,7 @@ export function editPartner(context, staff, partnerId, changes) {
 export function addCodes(context, staff, partnerId, pastedText) {
   const codes = parseVoucherCodes(pastedText);
   return runInTransaction(context, async (transaction) => {
+    await lockRequestingUser(transaction, staff.id);
     const partner = await lockExistingPartner(transaction, partnerId);
     const addedCount = await insertCodes(transaction.db, partnerId, codes);
     const detail = `${addedCount} added`;
@@ -73,6 +77,7 @@ export function addCodes(context, staff, partnerId, pastedText) {
 
 export function removeUnissuedCodes(context, staff, partnerId) {
   return runInTransaction(context, async (transaction) => {
+    await lockRequestingUser(transaction, staff.id);
     const partner = await lockExistingPartner(transaction, partnerId);
     const removedCount = await deleteUnissuedCodes(transaction.db, partnerId);
     const detail = `${removedCount} removed`;

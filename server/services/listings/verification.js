@@ -4,7 +4,6 @@ import {
   DUPLICATE_RADIUS_METERS,
   getNextListingStatus,
 } from '@curbloop/domain/rentals/listings.js';
-import { lockUsers } from '../../db/accounts/users.js';
 import {
   lockListing,
   selectListing,
@@ -12,6 +11,7 @@ import {
   selectVerificationPage,
   updateListingState,
 } from '../../db/listings/listings.js';
+import { lockRequestingUser } from '../accounts/users.js';
 import { recordStaffAction } from '../moderation/auditLog.js';
 import { notifyUser } from '../notifications/notify.js';
 import { createPage } from '../pagination.js';
@@ -52,7 +52,7 @@ async function lockListingForReview(transaction, staff, listingId, revision) {
   if (hostId === staff.id) {
     throw new RuleError('own_listing', `listing ${listingId} must be reviewed by another admin`);
   }
-  await lockUsers(transaction.db, [hostId]);
+  await lockRequestingUser(transaction, staff.id, [hostId]);
   const listing = requireListing(await lockListing(transaction.db, listingId), listingId);
   if (listing.revision !== revision) {
     throw new RuleError(

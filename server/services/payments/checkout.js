@@ -11,7 +11,7 @@ function createNoPaymentDueError({ id, status }) {
   return new RuleError('no_payment_due', `booking ${id} is ${status} and has no pending charge`);
 }
 
-async function createCheckout(context, booking, { attemptIndex, returnUrl }) {
+async function createCheckout(context, user, booking, { attemptIndex, returnUrl }) {
   const { id: bookingId, chargeId } = booking;
   const { checkoutId, checkoutUrl } = await callProcessor(context, 'createCheckout', {
     reference: `${chargeId}:${attemptIndex}`,
@@ -24,7 +24,7 @@ async function createCheckout(context, booking, { attemptIndex, returnUrl }) {
 
   // The URL leaves the server only once the checkout is recorded, so no payment goes unrecorded.
   await runInTransaction(context, async (transaction) => {
-    const lockedBooking = await lockBooking(transaction, bookingId);
+    const lockedBooking = await lockBooking(transaction, bookingId, user);
     if (lockedBooking.chargeId !== chargeId) throw createNoPaymentDueError(lockedBooking);
     await insertCheckout(transaction.db, {
       id: checkoutId,
@@ -56,5 +56,5 @@ export async function startCheckout(context, user, bookingId, returnUrl) {
   if (lastCheckout?.status === 'open' && !lastCheckout.failureReason) {
     return { checkoutUrl: lastCheckout.url };
   }
-  return createCheckout(context, booking, { attemptIndex: checkouts.length, returnUrl });
+  return createCheckout(context, user, booking, { attemptIndex: checkouts.length, returnUrl });
 }

@@ -3,6 +3,7 @@ import { MIN_REPORTED_FAILURE_COUNT } from '@curbloop/domain/rentals/payments.js
 import { selectPaymentQueuePage } from '../../db/payments/paymentQueue.js';
 import { selectRefund } from '../../db/payments/refunds.js';
 import { markTransferApproved, selectTransfer } from '../../db/payments/transfers.js';
+import { lockRequestingUser } from '../accounts/users.js';
 import { assertImpartial, lockBooking } from '../bookings/parties.js';
 import { recordStaffAction } from '../moderation/auditLog.js';
 import { createPage } from '../pagination.js';
@@ -29,6 +30,7 @@ export async function listQueuedPayments(context, query) {
 export function retryPayment(context, staff, type, id) {
   const { selectPayment, schedulePayment } = PAYMENT_TYPES[type];
   return runInTransaction(context, async (transaction) => {
+    await lockRequestingUser(transaction, staff.id);
     const payment = await selectPayment(transaction.db, id);
     if (!payment) throw new NotFoundError(type, id);
     if (payment.status !== 'pending' || payment.failureCount === 0) {
@@ -52,7 +54,7 @@ export function approveTransfer(context, staff, transferId) {
   return runInTransaction(context, async (transaction) => {
     const transfer = await selectTransfer(transaction.db, transferId);
     if (!transfer) throw new NotFoundError('transfer', transferId);
-    assertImpartial(staff, await lockBooking(transaction, transfer.bookingId));
+    assertImpartial(staff, await lockBooking(transaction, transfer.bookingId, staff));
     if (!(await markTransferApproved(transaction.db, transferId))) {
       throw new RuleError('approval_not_required', `transfer ${transferId} awaits no approval`);
     }

@@ -1,18 +1,21 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
+import { afterEach, before, describe, it } from 'node:test';
+import { holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
-import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
-import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
-import { blockAuthor, ensureVehicle } from '@curbloop/dev/fixtures/offers.js';
+import { ONE_PIXEL_PNG, postPhoto, uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
+import { findOpenCase, postFlag, postSuspension } from '@curbloop/dev/fixtures/moderation.js';
+import { blockAuthor, ensureVehicle, TEST_VEHICLE } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { updateUserSuspension } from '../../db/moderation/suspensions.js';
 import { routes } from '../../routes/index.js';
-import { createConfirmedBooking } from '../support/bookings.js';
+import { createDisputedBooking, getStartAfterHours } from '../support/bookings.js';
 import { createPendingListing } from '../support/listings.js';
 import { createAcceptedOffer, createOpenOffer } from '../support/offers.js';
+import { holdTransaction } from '../support/operations/locks.js';
 import { createTestUser, sendAnonymousRequest, startTestServer } from '../support/testServer.js';
 
-await startTestServer();
+const { db } = (await startTestServer()).context;
 
 const PUBLIC_ROUTES = [
   'get /health',
@@ -40,34 +43,60 @@ const SHARED_ID_ROUTES = [
 const otherUser = await createTestUser({ initialPoints: 100 });
 const position = createUniquePosition();
 
-/** Valid input for the routes that need some, so that a refusal is about the id alone. */
-const VALID_INPUTS = {
-  'put /offers/:id/position': { body: position },
-  'post /offers/:id/messages': { body: { code: 'here' } },
-  'post /offers/:id/spot-gone': { body: { position } },
-  'post /offers/:id/ratings': { body: { stars: 5 } },
-  'put /listings/:id/blocked-dates': { body: { blockedDates: [] } },
-  'post /bookings/:id/extension': { body: { extraMinutes: 30 } },
-  'post /bookings/:id/disputes': {
-    body: { reason: 'occupied', photoId: await uploadTestPhoto(otherUser) },
-  },
-  'get /listings/:id/free-times': { query: '?durationMinutes=60' },
-};
-
-/** One record that is private to its users, by the first segment of its routes. */
+/** One record that is private to its users, by the segment before `:id` in its routes. */
 async function createPrivateRecords() {
   const { offer, leaver, seeker } = await createAcceptedOffer();
+  const { booking, dispute } = await createDisputedBooking();
   return {
     offers: offer,
     vehicles: await ensureVehicle(leaver),
     blocks: await blockAuthor(seeker, 'offer', offer),
     listings: (await createPendingListing()).listing,
-    bookings: (await createConfirmedBooking()).booking,
+    bookings: booking,
+    disputes: dispute,
     'parking-info': await postParkingInfo(leaver, position),
   };
 }
 
 const privateRecords = await createPrivateRecords();
+const bookingFields = {
+  listingId: privateRecords.bookings.listingId,
+  start: getStartAfterHours(3),
+  durationMinutes: 60,
+};
+const targetFields = { targetType: 'parking_info', targetId: privateRecords['parking-info'].id };
+
+/** Valid input for the routes that need some, so that no refusal is a validation failure. */
+const VALID_INPUTS = {
+  'post /reports': { body: { ...position, type: 'empty' } },
+  'post /reports/:id/outcomes': { body: position },
+  'post /offers': { body: { ...position, leaveInMinutes: 5, vehicleId: randomUUID() } },
+  'put /offers/:id/position': { body: position },
+  'post /offers/:id/messages': { body: { code: 'here' } },
+  'post /offers/:id/spot-gone': { body: { position } },
+  'post /offers/:id/ratings': { body: { stars: 5 } },
+  'post /vehicles': { body: TEST_VEHICLE },
+  'post /blocks': { body: targetFields },
+  'post /listings': { body: privateRecords.listings },
+  'put /listings/:id/blocked-dates': { body: { blockedDates: [] } },
+  'get /listings/:id/free-times': { query: '?durationMinutes=60' },
+  'post /bookings': { body: bookingFields },
+  'post /bookings/:id/extension': { body: { extraMinutes: 30 } },
+  'post /bookings/:id/disputes': {
+    body: { reason: 'occupied', photoId: await uploadTestPhoto(otherUser) },
+  },
+  'post /parking-info': { body: privateRecords['parking-info'] },
+  'post /vouchers': { body: { partnerId: randomUUID() } },
+  'post /flags': { body: targetFields },
+  'post /moderation/listings/:id/verify': { body: { revision: 1 } },
+  'post /moderation/listings/:id/reject': { body: { revision: 1, reason: 'Blurred photo' } },
+  'post /moderation/listings/:id/suspend': { body: { note: 'Spam' } },
+  'post /moderation/users/:id/suspend': { body: { note: 'Spam' } },
+  'post /moderation/partners': {
+    body: { name: 'Test Garage', description: '2 hours free', pointsCost: 100 },
+  },
+  'post /moderation/partners/:id/codes': { body: { codes: 'TEST-0001' } },
+};
 
 function getRouteName({ method, path }) {
   return `${method} ${path}`;
@@ -90,6 +119,14 @@ async function findRoutesWithoutStatus(expectedStatus, checkedRoutes, sendReques
 
 function createSender(user) {
   return (route) => user[route.method](getRouteUrl(route));
+}
+
+/** Sends the route's `VALID_INPUTS`, with the id that `records` has for its path or a random one. */
+function sendValidRequest(user, route, records) {
+  if (getRouteName(route) === 'post /media') return postPhoto(user, ONE_PIXEL_PNG);
+  const record = records[route.path.match(/([\w-]+)\/:id/)?.[1]];
+  const { query = '', body } = VALID_INPUTS[getRouteName(route)] ?? {};
+  return user[route.method](`${getRouteUrl(route, record?.id)}${query}`, body);
 }
 
 describe('every route', () => {
@@ -126,6 +163,46 @@ describe('every route', () => {
   });
 });
 
+describe('a suspension that commits during the request', () => {
+  const writeRoutes = routes
+    .filter(({ method, access }) => method !== 'get' && access !== 'public')
+    .filter(({ path, allowsSuspended }) => !allowsSuspended && path !== '/bookings/quote');
+  let admin, records;
+
+  before(async () => {
+    admin = await createTestUser({ role: 'admin', initialPoints: 25 });
+    const { 'parking-info': item, bookings: paidBooking } = privateRecords;
+    const listing = { id: paidBooking.listingId };
+    await postFlag(otherUser, 'parking_info', item);
+    records = {
+      ...privateRecords,
+      offers: (await createAcceptedOffer({ seeker: admin })).offer,
+      blocks: await blockAuthor(admin, 'parking_info', item),
+      bookings: await holdListing(admin, listing, { start: getStartAfterHours(5) }),
+      cases: await findOpenCase(admin, item),
+      transfers: await db.queryRow('SELECT id FROM transfers WHERE booking_id = $1', [
+        paidBooking.id,
+      ]),
+    };
+  });
+
+  afterEach(() => updateUserSuspension(db, admin.id, null));
+
+  for (const route of writeRoutes) {
+    it(`is enforced by ${getRouteName(route)}`, async (testContext) => {
+      const statement = 'UPDATE users SET suspended_at = now() WHERE id = $1';
+      const suspension = await holdTransaction(testContext, statement, [admin.id]);
+      const response = sendValidRequest(admin, route, records);
+      // A route that does not lock its user answers instead of waiting.
+      await Promise.race([suspension.waitForBlockedStatements(1), response]);
+
+      await suspension.commit();
+
+      assert.equal((await response).body.error?.code, 'account_suspended');
+    });
+  }
+});
+
 describe("another user's id in the path", () => {
   const privateIdRoutes = routes
     .filter(({ path }) => path.includes(':') && !path.startsWith('/moderation'))
@@ -133,10 +210,7 @@ describe("another user's id in the path", () => {
 
   for (const route of privateIdRoutes) {
     it(`gets 404 from ${getRouteName(route)}`, async () => {
-      const { id } = privateRecords[route.path.split('/')[1]];
-      const { query = '', body } = VALID_INPUTS[getRouteName(route)] ?? {};
-
-      const response = await otherUser[route.method](`${getRouteUrl(route, id)}${query}`, body);
+      const response = await sendValidRequest(otherUser, route, privateRecords);
 
       assert.equal(response.status, 404);
     });
@@ -146,7 +220,6 @@ describe("another user's id in the path", () => {
 describe("another user's id in the body", () => {
   const vehicleId = privateRecords.vehicles.id;
   const { id: listingId, photoIds } = privateRecords.listings;
-  const bookingFields = { listingId: privateRecords.bookings.listingId, durationMinutes: 60 };
 
   for (const [description, path, body, expectedStatus] of [
     ['a vehicle', '/offers', { ...position, leaveInMinutes: 5, vehicleId }, 404],

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
+import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { SUSPENDED_LOGIN_RETENTION_MS } from '@curbloop/domain/accountDeletion.js';
 import { createSession } from '../../services/accounts/sessions.js';
 import { assertPaymentRecords, createConfirmedBooking } from '../support/bookings.js';
@@ -12,6 +13,7 @@ import {
 } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
 import { createAcceptedOffer } from '../support/offers.js';
+import { overlapRequests } from '../support/operations/locks.js';
 import { authorizeLogin } from '../support/signIn.js';
 import {
   advanceClock,
@@ -68,6 +70,33 @@ describe('suspending a user', () => {
 
   it("refuses the admin's own account", async () => {
     await assert.rejects(postSuspension(admin, 'users', admin), /own_account/);
+  });
+});
+
+describe('a write that is in flight when its user is suspended', () => {
+  async function sendDuringSuspension(testContext, sendRequest) {
+    const user = await createTestUser();
+    return overlapRequests(testContext, {
+      table: 'staff_actions',
+      sendFirst: () => admin.post(`/moderation/users/${user.id}/suspend`, { note: 'Spam' }),
+      sendSecond: () => sendRequest(user),
+    });
+  }
+
+  it('is refused', async (testContext) => {
+    const { body } = await sendDuringSuspension(testContext, (user) =>
+      user.post('/reports', { ...createUniquePosition(), type: 'empty' }),
+    );
+
+    assert.equal(body.error?.code, 'account_suspended');
+  });
+
+  it('succeeds if its route allows suspended users', async (testContext) => {
+    const { status } = await sendDuringSuspension(testContext, (user) =>
+      user.put('/me/saved-position', createUniquePosition()),
+    );
+
+    assert.equal(status, 204);
   });
 });
 

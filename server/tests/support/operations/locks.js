@@ -1,5 +1,6 @@
 // A lock keeps a request or a job running for as long as a test needs.
 import { randomUUID } from 'node:crypto';
+import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import pg from 'pg';
 import { JOB_CONCURRENCY } from '../../../jobs/worker.js';
 import { enqueueJob } from '../../../services/jobQueue.js';
@@ -9,23 +10,51 @@ import { waitUntil } from './serverProcess.js';
 
 export const TEST_TASK = 'deletePhotoIfUnattached';
 
-/** Blocks writes to `table` until `release` is called or the test ends. */
-export async function lockTable(testContext, table) {
+/** Runs `statement`, and holds its locks until `release`, `commit` or the end of the test. */
+export async function holdTransaction(testContext, statement, values) {
   const client = await new pg.Client(getTestServer().context.config.databaseUrl).connect();
   testContext.after(() => client.end());
-  await client.query(`BEGIN; LOCK ${table} IN EXCLUSIVE MODE`);
+  await client.query('BEGIN');
+  await client.query(statement, values);
 
   return {
     release: () => client.query('ROLLBACK'),
-    /** @returns {Promise<number[]>} The backend process ids of the statements. */
-    waitForBlockedStatements: (statementCount) =>
+    commit: () => client.query('COMMIT'),
+    /**
+     * @param {number} [blockingPid] The backend that they wait for; by default, this transaction's.
+     * @returns {Promise<number[]>} The backend process ids of the statements.
+     */
+    waitForBlockedStatements: (statementCount, blockingPid) =>
       waitUntil(async () => {
         const { rows } = await client.query(
-          'SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+          `SELECT pid FROM pg_locks
+           WHERE NOT granted AND coalesce($1, pg_backend_pid()) = ANY(pg_blocking_pids(pid))`,
+          [blockingPid],
         );
         return rows.length >= statementCount && rows.map((row) => row.pid);
       }),
   };
+}
+
+/** Blocks writes to `table` until `release` is called or the test ends. */
+export function lockTable(testContext, table) {
+  return holdTransaction(testContext, `LOCK ${table} IN EXCLUSIVE MODE`);
+}
+
+/**
+ * Pauses the first request at its write to `table` until the second waits for one of its locks.
+ *
+ * @returns The response to the second request.
+ */
+export async function overlapRequests(testContext, { table, sendFirst, sendSecond }) {
+  const lock = await lockTable(testContext, table);
+  const firstResponse = sendFirst();
+  const [firstPid] = await lock.waitForBlockedStatements(1);
+  const secondResponse = sendSecond();
+  await lock.waitForBlockedStatements(1, firstPid);
+  await lock.release();
+  await requireSuccess(firstResponse);
+  return secondResponse;
 }
 
 /** Fills every job slot of two processes with a job that runs until the returned lock is released. */
