@@ -2,13 +2,19 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { blockAuthor, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
-import { getMapAround, getPointsBalance, postReport } from '../support/fixtures.js';
+import {
+  getMapAround,
+  getPointsBalance,
+  postReport,
+  runConcurrently,
+} from '../support/fixtures.js';
 import {
   createAcceptedOffer,
   createCompletedOffer,
   createOpenOffer,
   createSeeker,
 } from '../support/offers.js';
+import { overlapRequests } from '../support/operations/locks.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 const { context } = await startTestServer();
@@ -98,6 +104,50 @@ describe('POST /blocks', () => {
       assert.equal(status, 404);
     });
   }
+});
+
+describe('a block that races an account deletion', () => {
+  async function createBlockRequest() {
+    const [blocker, author] = await runConcurrently(2, () => createTestUser());
+    const target = { targetType: 'report', targetId: (await postReport(author)).id };
+    return { blocker, author, sendBlock: () => blocker.post('/blocks', target) };
+  }
+
+  it("gets 404 if the author's deletion commits first", async (testContext) => {
+    const { author, sendBlock } = await createBlockRequest();
+
+    const { status } = await overlapRequests(testContext, {
+      table: 'user_blocks',
+      sendFirst: () => author.delete('/me'),
+      sendSecond: sendBlock,
+    });
+
+    assert.equal(status, 404);
+  });
+
+  it("gets 401 if the blocker's deletion commits first", async (testContext) => {
+    const { blocker, sendBlock } = await createBlockRequest();
+
+    const { status } = await overlapRequests(testContext, {
+      table: 'user_blocks',
+      sendFirst: () => blocker.delete('/me'),
+      sendSecond: sendBlock,
+    });
+
+    assert.equal(status, 401);
+  });
+
+  it("is erased if it commits before the author's deletion", async (testContext) => {
+    const { blocker, author, sendBlock } = await createBlockRequest();
+
+    await overlapRequests(testContext, {
+      table: 'user_blocks',
+      sendFirst: sendBlock,
+      sendSecond: () => author.delete('/me'),
+    });
+
+    assert.deepEqual((await blocker.get('/blocks')).body.items, []);
+  });
 });
 
 describe('DELETE /blocks/:id', () => {
