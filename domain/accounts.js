@@ -38,6 +38,8 @@ export const userSchema = z.object({
   points: z.int(),
   spendablePoints: z.int(),
   tutorialDone: z.boolean(),
+  pushToken: z.string().nullable().describe('The token stored for this sign-in'),
+  hostPayoutAccountId: z.string().nullable(),
   role: roleSchema,
   isSuspended: z.boolean(),
   createdAt: timestampSchema,

@@ -43,6 +43,7 @@ export function calculateSpendablePoints(user) {
 
 export const pointsEntrySchema = z.object({
   id: idSchema,
+  userId: idSchema,
   delta: z.int(),
   reason: z.enum(POINTS_REASONS),
   refId: z.string(),

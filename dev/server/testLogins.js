@@ -76,6 +76,6 @@ export function signInTestLogin(
       });
     }
     if (role) await updateUserRole(db, authSubject, role);
-    return { ...session, user: await selectUser(db, userId) };
+    return { ...session, user: { ...session.user, ...(await selectUser(db, userId)) } };
   });
 }

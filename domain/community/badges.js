@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { calculateLevelThreshold } from '../points.js';
-import { timestampSchema } from '../schemas.js';
+import { idSchema, timestampSchema } from '../schemas.js';
 
 /** A badge unlocks when its `counter` reaches `target`. Keys are stored, so never rename one. */
 export const BADGES = [
@@ -130,6 +130,8 @@ export const BADGES = [
 ];
 
 export const badgeSchema = z.object({
+  id: idSchema.nullable().describe('Null until the badge is unlocked'),
+  userId: idSchema,
   badgeKey: z.string(),
   name: z.string(),
   description: z.string(),

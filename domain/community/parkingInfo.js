@@ -35,6 +35,7 @@ export const updateParkingInfoSchema = parkingInfoFormSchema
 
 export const parkingInfoSchema = coordinatesSchema.extend({
   id: idSchema,
+  userId: idSchema.optional().describe('Only for the author'),
   category: categorySchema,
   text: z.string(),
   photoIds: z.array(idSchema),

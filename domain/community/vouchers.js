@@ -94,6 +94,7 @@ export const redeemVoucherSchema = z.object({
 });
 
 export const voucherSchema = partnerTermsSchema.omit({ name: true }).extend({
+  userId: idSchema,
   partnerName: z.string(),
   code: z.string(),
   redeemedAt: timestampSchema,

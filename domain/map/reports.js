@@ -36,7 +36,12 @@ export const reportSchema = coordinatesSchema.extend({
   expiresAt: timestampSchema,
 });
 
+const authorFieldsSchema = z.object({ userId: idSchema, flags: z.int(), hidden: z.boolean() });
+
+export const reportDetailsSchema = reportSchema.extend(authorFieldsSchema.partial().shape);
+
 export const createdReportSchema = reportSchema.extend({
+  ...authorFieldsSchema.shape,
   pointsEarned: z.int(),
   dailyLimitReached: z.boolean(),
 });

@@ -40,6 +40,7 @@ export const vehicleDescriptionSchema = z.object({
 
 export const vehicleSchema = vehicleDescriptionSchema.extend({
   id: idSchema,
+  userId: idSchema,
   isDefault: z.boolean(),
 });
 

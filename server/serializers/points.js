@@ -1,3 +1,3 @@
-export function serializePointsEntry({ id, delta, reason, refId, createdAt }) {
-  return { id, delta, reason, refId, createdAt };
+export function serializePointsEntry({ id, userId, delta, reason, refId, createdAt }) {
+  return { id, userId, delta, reason, refId, createdAt };
 }

@@ -1,6 +1,6 @@
 import { calculateLevel, calculateSpendablePoints } from '@curbloop/domain/points.js';
 
-/** A user as they see themselves. */
+/** A user as they see themselves. `user` has the fields of `selectSessionUser`. */
 export function serializeUser(user) {
   return {
     id: user.id,
@@ -11,6 +11,8 @@ export function serializeUser(user) {
     points: user.points,
     spendablePoints: calculateSpendablePoints(user),
     tutorialDone: user.tutorialDone,
+    pushToken: user.pushToken,
+    hostPayoutAccountId: user.hostPayoutAccountId,
     role: user.role,
     isSuspended: user.suspendedAt !== null,
     createdAt: user.createdAt,

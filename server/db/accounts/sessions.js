@@ -7,7 +7,10 @@ export function insertSession(db, { userId, createdAt }) {
 
 export function selectSessionUser(db, sessionId) {
   return db.queryRow(
-    'SELECT users.*, push_token FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1',
+    `SELECT users.*, push_token,
+       (SELECT account_id FROM payout_accounts WHERE user_id = users.id) AS host_payout_account_id
+     FROM sessions JOIN users ON users.id = user_id
+     WHERE sessions.id = $1`,
     [sessionId],
   );
 }

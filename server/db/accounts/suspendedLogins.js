@@ -11,15 +11,12 @@ export async function insertSuspendedLogin(db, { loginHash, expiresAt }) {
 /**
  * Moves the suspension of a deleted account to `user`, if they have the same login. It skips the
  * tutorial, because finishing it is a write.
- *
- * @returns The updated user, or undefined if the login is not suspended.
  */
-export function inheritSuspension(db, { id, loginHash }, suspendedAt) {
-  return db.queryRow(
+export async function inheritSuspension(db, { id, loginHash }, suspendedAt) {
+  await db.execute(
     `WITH suspension AS (DELETE FROM suspended_logins WHERE login_hash = $2 RETURNING *)
      UPDATE users SET suspended_at = $3, tutorial_done = true
-     WHERE id = $1 AND EXISTS (SELECT FROM suspension)
-     RETURNING *`,
+     WHERE id = $1 AND EXISTS (SELECT FROM suspension)`,
     [id, loginHash, suspendedAt],
   );
 }

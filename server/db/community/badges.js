@@ -36,10 +36,10 @@ export async function selectBadgeCounters(db, userId, timeZone) {
   return new Map(rows.map(({ counter, total }) => [counter, total]));
 }
 
-/** @returns {Promise<Map<string, Date>>} By badge key. */
-export async function selectUnlockTimes(db, userId) {
+/** @returns {Promise<Map<string, object>>} By badge key. */
+export async function selectUnlockedBadges(db, userId) {
   const rows = await db.queryRows('SELECT * FROM badges WHERE user_id = $1', [userId]);
-  return new Map(rows.map(({ badgeKey, unlockedAt }) => [badgeKey, unlockedAt]));
+  return new Map(rows.map((row) => [row.badgeKey, row]));
 }
 
 /** Stores a badge with the time of the event that brought its counter to its target. */

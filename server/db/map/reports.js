@@ -11,8 +11,11 @@ export function insertReport(
 }
 
 export function selectLiveReport(db, reportId, now) {
-  return db.queryRow('SELECT * FROM reports WHERE id = $1 AND expires_at > $2 AND NOT hidden', [
-    reportId,
-    now,
-  ]);
+  return db.queryRow(
+    `SELECT *,
+       (SELECT flag_count FROM moderation_cases WHERE target_id = $1 AND decided_at IS NULL)
+     FROM reports
+     WHERE id = $1 AND expires_at > $2 AND NOT hidden`,
+    [reportId, now],
+  );
 }

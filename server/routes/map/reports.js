@@ -2,10 +2,10 @@ import {
   accuratePositionSchema,
   createdReportSchema,
   createReportSchema,
-  reportSchema,
+  reportDetailsSchema,
 } from '@curbloop/domain/map/reports.js';
 import { idParamsSchema } from '@curbloop/domain/schemas.js';
-import { serializeReport } from '../../serializers/reports.js';
+import { serializeOwnReport, serializeReport } from '../../serializers/reports.js';
 import { createReport, getLiveReport } from '../../services/map/reports.js';
 import { recordReportOutcome } from '../../services/parking/outcomes.js';
 
@@ -20,18 +20,19 @@ export const reportRoutes = [
     response: createdReportSchema,
     async handle(context, { user, body }) {
       const { report, reward } = await createReport(context, user, body);
-      return { ...serializeReport(report), ...reward };
+      return { ...serializeOwnReport(report), ...reward };
     },
   },
   {
     method: 'get',
     path: '/reports/:id',
-    summary: 'Get a live report',
-    access: 'token',
+    summary: 'Get a live report. Only its author gets userId, flags and hidden',
+    access: 'user',
     params: idParamsSchema,
-    response: reportSchema,
-    async handle(context, { params }) {
-      return serializeReport(await getLiveReport(context, params.id));
+    response: reportDetailsSchema,
+    async handle(context, { user, params }) {
+      const report = await getLiveReport(context, params.id);
+      return report.userId === user.id ? serializeOwnReport(report) : serializeReport(report);
     },
   },
   {

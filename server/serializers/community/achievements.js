@@ -1,8 +1,9 @@
 import { calculateLevel } from '@curbloop/domain/points.js';
 import { serializeList } from '../lists.js';
 
-export function serializeBadge({ key, name, description, icon, progress, target, unlockedAt }) {
-  return { badgeKey: key, name, description, icon, progress, target, unlockedAt };
+export function serializeBadge(badge) {
+  const { id, userId, key, name, description, icon, progress, target, unlockedAt } = badge;
+  return { id, userId, badgeKey: key, name, description, icon, progress, target, unlockedAt };
 }
 
 /** Entries carry no user id. `viewer` is undefined for a user whom the leaderboard excludes. */

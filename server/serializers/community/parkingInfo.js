@@ -5,9 +5,11 @@ export function serializeParkingInfoPin(item) {
 }
 
 export function serializeParkingInfo(item, viewer) {
+  const isOwn = item.userId === viewer.id;
   return {
     ...serializeParkingInfoPin(item),
+    ...(isOwn && { userId: item.userId }),
     hidden: item.hidden,
-    isOwn: item.userId === viewer.id,
+    isOwn,
   };
 }

@@ -13,6 +13,6 @@ export function serializeStaffPartner(partner) {
 }
 
 export function serializeVoucher(voucher) {
-  const { id, partnerName, description, address, code, pointsCost, redeemedAt } = voucher;
-  return { id, partnerName, description, address, code, pointsCost, redeemedAt };
+  const { id, userId, partnerName, description, address, code, pointsCost, redeemedAt } = voucher;
+  return { id, userId, partnerName, description, address, code, pointsCost, redeemedAt };
 }

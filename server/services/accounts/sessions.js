@@ -11,7 +11,7 @@ import {
   selectSessionUser,
 } from '../../db/accounts/sessions.js';
 import { inheritSuspension } from '../../db/accounts/suspendedLogins.js';
-import { selectUser, upsertUser } from '../../db/accounts/users.js';
+import { upsertUser } from '../../db/accounts/users.js';
 import { getSessionRoom } from '../events.js';
 import { runInTransaction } from '../transaction.js';
 import { signAccessToken } from './accessTokens.js';
@@ -25,7 +25,8 @@ function hashLoginName({ signingKey }, loginName) {
   return createHmac('sha256', signingKey).update(`login:${loginName}`).digest();
 }
 
-async function issueTokens(transaction, user, sessionId) {
+async function issueTokens(transaction, sessionId) {
+  const user = await selectSessionUser(transaction.db, sessionId);
   const refreshToken = randomBytes(32).toString('base64url');
   await insertRefreshToken(transaction.db, {
     tokenHash: hashRefreshToken(refreshToken),
@@ -52,9 +53,9 @@ export function createSession(context, { authSubject, loginName }) {
       displayName: generatePseudonym(),
       createdAt,
     });
-    const suspendedUser = await inheritSuspension(transaction.db, user, createdAt);
+    await inheritSuspension(transaction.db, user, createdAt);
     const session = await insertSession(transaction.db, { userId: user.id, createdAt });
-    return issueTokens(transaction, suspendedUser ?? user, session.id);
+    return issueTokens(transaction, session.id);
   });
 }
 
@@ -81,7 +82,7 @@ export async function refreshSession(context, { refreshToken, attemptId = random
       await revokeSession(transaction, session.id);
       return null;
     }
-    return issueTokens(transaction, await selectUser(transaction.db, session.userId), session.id);
+    return issueTokens(transaction, session.id);
   });
   // Thrown after the commit, so that a revocation is kept.
   if (!tokens) {

@@ -21,6 +21,6 @@ export function updateProfile(context, user, changes) {
   return runInTransaction(context, async (transaction) => {
     await lockRequestingUser(transaction, user.id);
     publishUserChange(transaction, user.id, 'me', user.id);
-    return updateUserProfile(transaction.db, user.id, changes);
+    return { ...user, ...(await updateUserProfile(transaction.db, user.id, changes)) };
   });
 }

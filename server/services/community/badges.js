@@ -1,22 +1,26 @@
 import { BADGES } from '@curbloop/domain/community/badges.js';
-import { insertBadge, selectBadgeCounters, selectUnlockTimes } from '../../db/community/badges.js';
+import {
+  insertBadge,
+  selectBadgeCounters,
+  selectUnlockedBadges,
+} from '../../db/community/badges.js';
 import { lockRequestingUser } from '../accounts/users.js';
 import { runInTransaction } from '../transaction.js';
 
-/** @returns {Promise<Map<string, Date>>} The unlock time of each of the user's badges, by key. */
+/** @returns {Promise<Map<string, object>>} The row of each of the user's badges, by key. */
 async function unlockEarnedBadges(context, userId, counters) {
-  const unlockTimes = await selectUnlockTimes(context.db, userId);
+  const unlockedBadges = await selectUnlockedBadges(context.db, userId);
   const newBadges = BADGES.filter(
-    ({ key, counter, target }) => !unlockTimes.has(key) && counters.get(counter) >= target,
+    ({ key, counter, target }) => !unlockedBadges.has(key) && counters.get(counter) >= target,
   );
-  if (newBadges.length === 0) return unlockTimes;
+  if (newBadges.length === 0) return unlockedBadges;
 
   return runInTransaction(context, async (transaction) => {
     await lockRequestingUser(transaction, userId);
     for (const badge of newBadges) {
       await insertBadge(transaction.db, userId, context.config.serviceTimeZone, badge);
     }
-    return selectUnlockTimes(transaction.db, userId);
+    return selectUnlockedBadges(transaction.db, userId);
   });
 }
 
@@ -27,12 +31,14 @@ async function unlockEarnedBadges(context, userId, counters) {
 export async function listBadges(context, user) {
   const { serviceTimeZone, switchOffersEnabled } = context.config;
   const counters = await selectBadgeCounters(context.db, user.id, serviceTimeZone);
-  const unlockTimes = await unlockEarnedBadges(context, user.id, counters);
+  const unlockedBadges = await unlockEarnedBadges(context, user.id, counters);
   return BADGES.filter(
-    (badge) => unlockTimes.has(badge.key) || switchOffersEnabled || !badge.requiresSwitchOffers,
+    (badge) => unlockedBadges.has(badge.key) || switchOffersEnabled || !badge.requiresSwitchOffers,
   ).map((badge) => ({
     ...badge,
-    progress: unlockTimes.has(badge.key) ? badge.target : (counters.get(badge.counter) ?? 0),
-    unlockedAt: unlockTimes.get(badge.key) ?? null,
+    id: unlockedBadges.get(badge.key)?.id ?? null,
+    userId: user.id,
+    progress: unlockedBadges.has(badge.key) ? badge.target : (counters.get(badge.counter) ?? 0),
+    unlockedAt: unlockedBadges.get(badge.key)?.unlockedAt ?? null,
   }));
 }

@@ -45,7 +45,7 @@ describe('POST /parking-info', () => {
 
     const { parkingInfo } = await getMapAround(await createTestUser(), item);
 
-    const { pointsEarned, isOwn, hidden, ...expectedPin } = item;
+    const { pointsEarned, isOwn, userId, hidden, ...expectedPin } = item;
     assert.deepEqual(parkingInfo, [expectedPin]);
   });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import {
@@ -116,5 +117,30 @@ describe('GET /points/ledger', () => {
     const refIds = [...firstPage.items, ...lastPage.items].map((entry) => entry.refId);
     assert.deepEqual(refIds, reports.map((report) => report.id).reverse());
     assert.equal(lastPage.nextCursor, null);
+  });
+});
+
+describe('GET /reports/:id', () => {
+  async function createFlaggedReport() {
+    const [author, flagger] = await runConcurrently(2, () => createTestUser());
+    const report = await postReport(author);
+    await postFlag(flagger, 'report', report);
+    return { author, flagger, path: `/reports/${report.id}` };
+  }
+
+  it('gives the author userId, flags and hidden', async () => {
+    const { author, path } = await createFlaggedReport();
+
+    const { userId, flags, hidden } = (await author.get(path)).body;
+
+    assert.deepEqual({ userId, flags, hidden }, { userId: author.id, flags: 1, hidden: false });
+  });
+
+  it('gives another user only the public fields', async () => {
+    const { flagger, path } = await createFlaggedReport();
+
+    const { body } = await flagger.get(path);
+
+    assert.equal(Object.keys(body).join(), 'id,lat,lng,geohash,type,spaces,createdAt,expiresAt');
   });
 });
