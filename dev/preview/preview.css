@@ -65,3 +65,8 @@ input:focus,
 textarea:focus {
   outline: 2px solid #512da8;
 }
+
+/* react-native-web ignores a switch's thumbColor while the switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

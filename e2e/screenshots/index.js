@@ -6,7 +6,7 @@ import { createApiUser } from '@curbloop/dev/apiClient.js';
 import { seedDemoData } from '@curbloop/dev/server/demo/seedDemoData.js';
 import { startScratchServer } from '@curbloop/dev/server/scratchServer.js';
 import { launchBrowser } from '../support/browser.js';
-import { openPhone, PHONE_SIZES, setPhoneSize } from '../support/phone.js';
+import { openPhone, PHONE_SIZES, scrollToEnd, setPhoneSize } from '../support/phone.js';
 import { servePreviewBuild } from '../support/previewBuild.js';
 
 const ANIMATION_DURATION_MS = 700;
@@ -43,10 +43,14 @@ async function runScene(sceneName, browser, previewUrl) {
           deviceScaleFactor: 2,
           ...options,
         }),
-      async savePhoneScreen(page, name) {
+      async savePhoneScreen(page, name, { isScrolledToEnd } = {}) {
         for (const size of PHONE_SIZES) {
           await setPhoneSize(page, size);
           await page.waitForTimeout(ANIMATION_DURATION_MS);
+          if (isScrolledToEnd) {
+            await scrollToEnd(page);
+            await page.waitForTimeout(ANIMATION_DURATION_MS);
+          }
           await savePage(page, `${name}-${size.width}`);
         }
       },

@@ -35,3 +35,28 @@ export async function stallRequests(page, urlPattern, capture) {
   isStalled = false;
   await Promise.all(stalledRoutes.map((route) => route.fallback()));
 }
+
+/**
+ * Saves a form's saving, failed and offline states. The write never reaches the server.
+ *
+ * @param {string} options.urlPattern Matches the request that `submit` causes.
+ * @param {() => Promise<void>} options.submit
+ */
+export async function saveMutationStates(page, savePhoneScreen, { name, urlPattern, submit }) {
+  await page.route(urlPattern, (route) => route.abort());
+  await stallRequests(page, urlPattern, async () => {
+    await submit();
+    await savePhoneScreen(page, `${name}-saving`);
+  });
+  await waitForText(page, "We can't reach Curbloop");
+  await savePhoneScreen(page, `${name}-failed`);
+
+  await page.unroute(urlPattern);
+  await saveOfflineState(page, savePhoneScreen, name);
+}
+
+export async function saveOfflineState(page, savePhoneScreen, name) {
+  await setAirplaneMode(page, true);
+  await savePhoneScreen(page, `${name}-offline`);
+  await setAirplaneMode(page, false);
+}
