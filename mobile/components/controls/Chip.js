@@ -19,7 +19,13 @@ export function Chip({ label, icon, role = 'radio', isSelected, disabled, onPres
     >
       <View style={[styles.pill, style, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="label" color={color} style={styles.label}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     padding: spacing.medium,
     borderRadius: radii.card,
   },
-  message: { flex: 1 },
+  message: { flex: 1, alignSelf: 'center' },
 });

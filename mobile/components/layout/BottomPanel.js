@@ -24,5 +24,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.medium,
   },
-  footer: { ...topBorder, paddingHorizontal: spacing.gutter, paddingVertical: spacing.small },
+  footer: {
+    ...topBorder,
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.small,
+  },
 });

@@ -5,6 +5,7 @@ import { colors, radii, spacing } from '../../theme.js';
 import { createRegion, fromLatLng, toLatLng } from '../../utils/map/regions.js';
 import { Icon } from '../content/Icon.js';
 import { Tag } from '../content/Tag.js';
+import { useIsShortScreen } from '../layout/useIsShortScreen.js';
 import { BaseMap } from './BaseMap.js';
 
 const INITIAL_RADIUS_METERS = 90;
@@ -13,6 +14,7 @@ const MIN_MOVE_METERS = 1;
 
 /** Picks a `{ lat, lng }` by dragging the map under a fixed reticle. */
 export function PinPicker({ value, caption, onChange }) {
+  const isShortScreen = useIsShortScreen();
   const mapRef = useRef(null);
   const centerRef = useRef(value);
   const [initialRegion] = useState(() => createRegion(value, INITIAL_RADIUS_METERS));
@@ -32,7 +34,7 @@ export function PinPicker({ value, caption, onChange }) {
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { height: isShortScreen ? 160 : 220 }]}>
       <BaseMap
         ref={mapRef}
         testID="pin-picker"
@@ -52,7 +54,6 @@ export function PinPicker({ value, caption, onChange }) {
 
 const styles = StyleSheet.create({
   frame: {
-    height: 220,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.input,
