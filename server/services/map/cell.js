@@ -1,5 +1,5 @@
 import { scoreZone, sumReports } from '@curbloop/domain/map/zones.js';
-import { groupByGridSquare } from './pinGroups.js';
+import { createPinSet } from './pinSet.js';
 
 function createSnapshot(allPins, nowMs) {
   const livePins = allPins.filter((pin) => pin.expiresAtMs > nowMs);
@@ -8,8 +8,7 @@ function createSnapshot(allPins, nowMs) {
     timeMs: nowMs,
     expiresAtMs: livePins.reduce((timeMs, pin) => Math.min(timeMs, pin.expiresAtMs), Infinity),
     reportSums: sumReports(reports, nowMs),
-    pins: livePins.filter((pin) => pin.json),
-    groupsByGrid: new Map(),
+    pinSet: createPinSet(livePins.filter((pin) => pin.json)),
   };
 }
 
@@ -29,13 +28,6 @@ export function createCell(id, allPins) {
       const { reportSums } = getSnapshot(nowMs);
       return reportSums && scoreZone(id, reportSums, nowMs);
     },
-    listPins: (nowMs) => getSnapshot(nowMs).pins,
-    listGroups(gridDegrees, nowMs) {
-      const { pins, groupsByGrid } = getSnapshot(nowMs);
-      if (!groupsByGrid.has(gridDegrees)) {
-        groupsByGrid.set(gridDegrees, groupByGridSquare(pins, gridDegrees));
-      }
-      return groupsByGrid.get(gridDegrees);
-    },
+    getPinSet: (nowMs) => getSnapshot(nowMs).pinSet,
   };
 }

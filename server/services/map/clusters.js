@@ -24,10 +24,11 @@ function roundCoordinate(degrees) {
 }
 
 /** A grid square can have several groups, since it can span cells. */
-function listSquares(allGroups) {
-  return [...groupBy(allGroups, (group) => group.key).values()].map((groups) => ({
-    groups,
-    count: sumBy(groups, (group) => group.count),
+function listSquares(pins, gridDegrees, groups) {
+  const allGroups = [...groups, ...groupByGridSquare(pins, gridDegrees)];
+  return [...groupBy(allGroups, (group) => group.key).values()].map((squareGroups) => ({
+    groups: squareGroups,
+    count: sumBy(squareGroups, (group) => group.count),
   }));
 }
 
@@ -46,8 +47,9 @@ function createCluster({ groups, count }) {
   };
 }
 
-export function clusterPins(pins, gridDegrees) {
-  return listSquares(groupByGridSquare(pins, gridDegrees)).map(createCluster);
+/** @param {object[]} [groups] Further pins, already grouped by `gridDegrees`. */
+export function clusterPins(pins, gridDegrees, groups = []) {
+  return listSquares(pins, gridDegrees, groups).map(createCluster);
 }
 
 function sumBytes(pinsOrGroups) {
@@ -86,8 +88,5 @@ export function fitPinsToResponse({ pins, groups }, gridDegrees) {
   if (sumBytes(pins) + sumBytes(groups) <= MAX_PIN_BYTES) {
     return { pins: pins.concat(listGroupPins(groups)), clusters: [] };
   }
-  return fillResponse(
-    listSquares([...groups, ...groupByGridSquare(pins, gridDegrees)]),
-    gridDegrees,
-  );
+  return fillResponse(listSquares(pins, gridDegrees, groups), gridDegrees);
 }

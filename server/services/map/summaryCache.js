@@ -1,52 +1,91 @@
 import { decodeCellBbox } from '@curbloop/domain/map/cells.js';
 import { selectPinAggregates } from '../../db/map/mapPins.js';
+import { groupBy, listDistinct } from '../collections.js';
+import { createPinSet } from './pinSet.js';
+
+// A region is the geohash that contains 32 cells: about 5 km square at the equator.
+const REGION_PRECISION = 5;
 
 /**
  * @typedef {object} Summary
- * @property {string} id The geohash of a cell that has a live pin or a zone.
- * @property {object} bbox
- * @property {object[]} pins Each stands for `count` pins, at their centroid.
- * @property {number} expiresAtMs When the first of the cell's pins expires.
+ * @property {object} bbox The region's bounds.
+ * @property {{ id: string, bbox: object }[]} cells Those that have a live pin or a zone.
+ * @property {object[]} aggregates The region's rows of `selectPinAggregates`.
+ * @property {object} pinSet Each of its pins stands for `count` pins, at their centroid.
+ * @property {number} expiresAtMs When the first of the region's pins expires.
  */
 
-function addAggregate(summaries, aggregate) {
-  const { cell: id, count, expiresAtMs } = aggregate;
-  if (!summaries.has(id)) {
-    summaries.set(id, { id, bbox: decodeCellBbox(id), pins: [], expiresAtMs });
-  }
-  const summary = summaries.get(id);
-  summary.expiresAtMs = Math.min(summary.expiresAtMs, expiresAtMs);
-  if (count > 0) summary.pins.push(aggregate);
+function getRegionId(cellId) {
+  return cellId.slice(0, REGION_PRECISION);
 }
 
-/** A summary of every occupied cell, for zoomed-out viewports. A change reloads only its cell. */
+function createSummary(regionId, aggregates) {
+  const cellIds = new Set(aggregates.map(({ cell }) => cell));
+  return {
+    bbox: decodeCellBbox(regionId),
+    cells: [...cellIds].map((id) => ({ id, bbox: decodeCellBbox(id) })),
+    aggregates,
+    pinSet: createPinSet(aggregates.filter(({ count }) => count > 0)),
+    expiresAtMs: Math.min(...aggregates.map(({ expiresAtMs }) => expiresAtMs)),
+  };
+}
+
+/**
+ * A summary of every occupied region, for zoomed-out viewports. A change reloads only its cell, and
+ * regroups only its region.
+ */
 export function createSummaryCache(db, clock) {
   const summaries = new Map();
   // Null stands for every cell.
-  let staleIds = null;
+  let staleCellIds = null;
   let runningRefresh = null;
 
-  async function reloadCells(cellIds, now) {
-    staleIds = new Set();
+  function addRegions(allAggregates) {
+    for (const [regionId, aggregates] of groupBy(allAggregates, ({ cell }) => getRegionId(cell))) {
+      summaries.set(regionId, createSummary(regionId, aggregates));
+    }
+  }
+
+  function replaceAllCells(aggregates) {
+    summaries.clear();
+    addRegions(aggregates);
+  }
+
+  function replaceCells(cellIds, aggregates) {
+    const regionIds = listDistinct([...cellIds].map(getRegionId));
+    const unchangedAggregates = regionIds
+      .flatMap((regionId) => summaries.get(regionId)?.aggregates ?? [])
+      .filter(({ cell }) => !cellIds.has(cell));
+    regionIds.forEach((regionId) => summaries.delete(regionId));
+    addRegions([...unchangedAggregates, ...aggregates]);
+  }
+
+  async function reloadStaleCells(now) {
+    const cellIds = staleCellIds;
+    staleCellIds = new Set();
     try {
-      const aggregates = await selectPinAggregates(db, cellIds, now);
-      if (cellIds) cellIds.forEach((id) => summaries.delete(id));
-      else summaries.clear();
-      aggregates.forEach((aggregate) => addAggregate(summaries, aggregate));
+      const aggregates = await selectPinAggregates(db, cellIds && [...cellIds], now);
+      if (cellIds) replaceCells(cellIds, aggregates);
+      else replaceAllCells(aggregates);
     } catch (error) {
-      staleIds = null;
+      staleCellIds = null;
       throw error;
+    }
+  }
+
+  function evictExpiredCells(nowMs) {
+    for (const summary of summaries.values()) {
+      if (summary.expiresAtMs > nowMs) continue;
+      for (const { cell, expiresAtMs } of summary.aggregates) {
+        if (expiresAtMs <= nowMs) staleCellIds?.add(cell);
+      }
     }
   }
 
   async function refreshSummaries() {
     const now = clock.now();
-    const nowMs = now.getTime();
-    for (const { id, expiresAtMs } of summaries.values()) {
-      if (expiresAtMs <= nowMs) staleIds?.add(id);
-    }
-    if (staleIds === null) await reloadCells(null, now);
-    else if (staleIds.size > 0) await reloadCells([...staleIds], now);
+    evictExpiredCells(now.getTime());
+    if (staleCellIds === null || staleCellIds.size > 0) await reloadStaleCells(now);
     return { now, summaries: [...summaries.values()] };
   }
 
@@ -59,10 +98,10 @@ export function createSummaryCache(db, clock) {
       return runningRefresh;
     },
     evictCell(cellId) {
-      staleIds?.add(cellId);
+      staleCellIds?.add(cellId);
     },
     clear() {
-      staleIds = null;
+      staleCellIds = null;
     },
   };
 }

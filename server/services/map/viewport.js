@@ -5,13 +5,24 @@ import { collectVisiblePins, filterVisiblePins, overlapsBbox } from './visibilit
 
 export const MAX_DETAILED_CELLS = 96;
 
-/** The cells that touch `bbox`. Of a large bbox, only the occupied ones, with their summaries. */
-async function locateCells(context, bbox) {
+function listOccupiedCells(summaries, parts, maxCount) {
+  const cellIds = [];
+  for (const { cells } of summaries) {
+    for (const cell of cells) {
+      if (overlapsBbox(parts, cell.bbox)) cellIds.push(cell.id);
+      if (cellIds.length === maxCount) return cellIds;
+    }
+  }
+  return cellIds;
+}
+
+/** The cells that touch `bbox`. Of a large bbox, up to `maxCount` occupied ones, with its summaries. */
+async function locateCells(context, bbox, maxCount = Infinity) {
   if (countCells(bbox) <= MAX_DETAILED_CELLS) return { cellIds: listCells(bbox) };
   const { now, summaries: allSummaries } = await context.mapCache.getSummaries();
   const parts = splitAtAntimeridian(bbox);
   const summaries = allSummaries.filter((summary) => overlapsBbox(parts, summary.bbox));
-  return { cellIds: summaries.map(({ id }) => id), overview: { now, summaries } };
+  return { cellIds: listOccupiedCells(summaries, parts, maxCount), overview: { now, summaries } };
 }
 
 /**
@@ -23,31 +34,31 @@ export async function listVisiblePins(context, viewerId, bbox) {
   const { cellIds } = await locateCells(context, bbox);
   const cells = await context.mapCache.getCells(cellIds);
   const nowMs = context.clock.now().getTime();
-  const pinLists = cells.map((cell) => cell.listPins(nowMs));
+  const pinLists = cells.map((cell) => cell.getPinSet(nowMs).pins);
   return filterVisiblePins(context.config, pinLists, { viewerId, bbox });
 }
 
 function clusterOverview(config, { now, summaries }, view) {
-  const pinLists = summaries.map((summary) => summary.pins);
-  const clusters = clusterPins(filterVisiblePins(config, pinLists, view), view.gridDegrees);
+  const pinSets = summaries.map((summary) => summary.pinSet);
+  const { pins, groups } = collectVisiblePins(config, pinSets, view);
+  const clusters = clusterPins(pins, view.gridDegrees, groups);
   return { serverTime: now, includesZones: false, zones: [], pins: [], clusters };
 }
 
 /** The zones, pins and clusters of a viewport of any size. The result has a bounded size. */
 export async function readViewport(context, viewerId, bbox) {
   const gridDegrees = calculateGridDegrees(bbox);
-  const { cellIds, overview } = await locateCells(context, bbox);
-  if (cellIds.length > MAX_DETAILED_CELLS) {
-    return clusterOverview(context.config, overview, { viewerId, bbox, gridDegrees });
-  }
+  const view = { viewerId, bbox, gridDegrees };
+  const { cellIds, overview } = await locateCells(context, bbox, MAX_DETAILED_CELLS + 1);
+  if (cellIds.length > MAX_DETAILED_CELLS) return clusterOverview(context.config, overview, view);
 
   const cells = await context.mapCache.getCells(cellIds);
   const serverTime = context.clock.now();
   const nowMs = serverTime.getTime();
   const zones = cells.map((cell) => cell.getZone(nowMs)).filter(Boolean);
-  const view = { viewerId, bbox, gridDegrees, nowMs };
+  const pinSets = cells.map((cell) => cell.getPinSet(nowMs));
   const { pins, clusters } = fitPinsToResponse(
-    collectVisiblePins(context.config, cells, view),
+    collectVisiblePins(context.config, pinSets, view),
     gridDegrees,
   );
   return { serverTime, includesZones: true, zones, pins, clusters };

@@ -1,7 +1,7 @@
 import { isInsideBbox, splitAtAntimeridian } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
 
-// A cell with fewer pins has about one to a group, so groups would only use memory.
+// A pin set with fewer pins has about one to a group, so groups would only use memory.
 const MIN_GROUPED_PINS = 40;
 const OFFERS_INDEX = PIN_LAYERS.indexOf('offers');
 
@@ -37,19 +37,18 @@ function isPublicGroup(config, { hasExclusions, layerCounts }) {
   return !hasExclusions && (config.switchOffersEnabled || layerCounts[OFFERS_INDEX] === 0);
 }
 
-/** What the viewer sees of `cells`: the groups that are wholly visible, and the other visible pins. */
-export function collectVisiblePins(config, cells, view) {
-  const { bbox, gridDegrees, nowMs } = view;
+/** What the viewer sees of `pinSets`: the wholly visible groups, and the other visible pins. */
+export function collectVisiblePins(config, pinSets, view) {
+  const { bbox, gridDegrees } = view;
   const parts = splitAtAntimeridian(bbox);
   const groups = [];
   const pinLists = [];
-  for (const cell of cells) {
-    const pins = cell.listPins(nowMs);
+  for (const { pins, listGroups } of pinSets) {
     if (pins.length < MIN_GROUPED_PINS) {
       pinLists.push(pins);
       continue;
     }
-    for (const group of cell.listGroups(gridDegrees, nowMs)) {
+    for (const group of listGroups(gridDegrees)) {
       if (!overlapsBbox(parts, group.bbox)) continue;
       if (containsBbox(parts, group.bbox) && isPublicGroup(config, group)) groups.push(group);
       else pinLists.push(group.pins);
