@@ -16,9 +16,11 @@ export function usePagedQuery({ path, query, ...queryOptions }) {
     select: listItems,
   });
 
+  const canLoadMore = result.hasNextPage || result.isLoadingError;
+
   function loadMore() {
-    if (result.hasNextPage && !result.isFetching) result.fetchNextPage();
+    if (canLoadMore && !result.isFetching) result.fetchNextPage();
   }
 
-  return { ...result, loadMore };
+  return { ...result, canLoadMore, loadMore };
 }

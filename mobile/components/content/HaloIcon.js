@@ -2,29 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { Icon } from './Icon.js';
 
-export function HaloIcon({ name }) {
+export function HaloIcon({ name, size = 96 }) {
+  const innerSize = Math.round(size * 0.7);
   return (
-    <View style={styles.outerCircle}>
-      <View style={styles.innerCircle}>
-        <Icon name={name} size={34} />
+    <View style={[styles.circle, styles.outerCircle, { width: size, height: size }]}>
+      <View style={[styles.circle, styles.innerCircle, { width: innerSize, height: innerSize }]}>
+        <Icon name={name} size={Math.round(innerSize / 2)} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  outerCircle: {
-    alignSelf: 'center',
-    padding: 14,
-    borderRadius: 48,
-    backgroundColor: colors.primaryFaint,
-  },
-  innerCircle: {
-    width: 68,
-    height: 68,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 34,
-    backgroundColor: colors.primaryLight,
-  },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: '50%' },
+  outerCircle: { alignSelf: 'center', backgroundColor: colors.primaryFaint },
+  innerCircle: { backgroundColor: colors.primaryLight },
 });

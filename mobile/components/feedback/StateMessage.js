@@ -3,12 +3,16 @@ import { spacing } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
 import { HaloIcon } from '../content/HaloIcon.js';
 import { Button } from '../controls/Button.js';
+import { useIsShortScreen } from '../layout/useIsShortScreen.js';
+
+const COMPACT_ICON_SIZE = 60;
 
 /** An empty, error or result state: what happened, and the one thing to do next. */
 export function StateMessage({ icon, title, message, actionLabel, onAction }) {
+  const isCompact = useIsShortScreen();
   return (
-    <View style={styles.container}>
-      <HaloIcon name={icon} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <HaloIcon name={icon} size={isCompact ? COMPACT_ICON_SIZE : undefined} />
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
@@ -28,5 +32,6 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     padding: spacing.gutter,
   },
-  action: { minWidth: 180, marginTop: spacing.small },
+  compactContainer: { gap: spacing.small, paddingVertical: spacing.tiny },
+  action: { minWidth: 180, marginTop: spacing.tiny },
 });

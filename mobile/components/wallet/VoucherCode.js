@@ -13,7 +13,7 @@ export function VoucherCode({ voucher }) {
 
   async function copyCode() {
     await setStringAsync(code);
-    showToast('Code copied');
+    showToast('Code copied.');
   }
 
   return (

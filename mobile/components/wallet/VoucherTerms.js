@@ -5,7 +5,7 @@ import { AppText } from '../content/AppText.js';
 export function VoucherTerms({ description, partnerName, address }) {
   return (
     <View accessible style={styles.terms}>
-      <AppText variant="title">{description}</AppText>
+      <AppText variant="button">{description}</AppText>
       <AppText variant="label" color={colors.primary}>
         {partnerName}
       </AppText>

@@ -2,12 +2,14 @@ import { POINTS_AWARDS } from '@curbloop/domain/points.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip.js';
+import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { CardCell } from '../../components/layout/CardCell.js';
 import { ItemList } from '../../components/layout/ItemList.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { LedgerRow } from '../../components/wallet/LedgerRow.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useLedgerQuery } from '../../hooks/wallet/usePoints.js';
 import { colors, shadows, spacing } from '../../theme.js';
 import { Balance } from './Balance.js';
@@ -22,6 +24,7 @@ const SECTIONS = [
 
 export function WalletScreen() {
   const tabInsets = useTabInsets();
+  const isOnline = useIsOnline();
   const ledgerQuery = useLedgerQuery();
   const [section, setSection] = useState('ledger');
   const isLedgerShown = section === 'ledger';
@@ -42,6 +45,7 @@ export function WalletScreen() {
           </View>
         ))}
       </View>
+      {!isOnline && entries.length > 0 && <OfflineNotice action="update" />}
       {section === 'vouchers' && <VoucherCatalog />}
       {section === 'guide' && <EarningGuide />}
       {isLedgerShown && entries.length === 0 && (

@@ -71,14 +71,19 @@ describe('Wallet', () => {
     expect(await screen.findByText('+40')).toBeOnTheScreen();
   });
 
-  it('loads the last page of a long ledger', async () => {
+  it('loads the next page of the ledger on Retry after it failed', async () => {
     const codes = Array.from({ length: 50 }, (element, index) => `CODE-${index}`);
     const { partner } = await createPartner({ codes, pointsCost: 1 });
     const user = await createTestUser({ initialPoints: 50 });
     await Promise.all(codes.map(() => redeemVoucher(user, partner)));
     await openWallet(user);
-
+    await screen.findByText('Show more');
+    device.getNetworkFault = ({ path }) => (path === '/points/ledger' ? 'unreachable' : null);
     await pressControl('Show more');
+    await screen.findByText("Couldn't load more. Retry");
+    device.getNetworkFault = () => null;
+
+    await pressControl("Couldn't load more. Retry");
 
     await waitFor(() => expect(screen.UNSAFE_getByType(FlashList).props.data).toHaveLength(51));
   });
