@@ -3,18 +3,24 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { colors, radii, spacing } from '../../theme.js';
+import { Icon } from '../content/Icon.js';
 import { Tag } from '../content/Tag.js';
 import { Touchable } from '../controls/Touchable.js';
+import { useIsShortScreen } from '../layout/useIsShortScreen.js';
 import { Photo } from './Photo.js';
 
 /** Swipeable photos at the parent's width. A tap opens the viewer. */
 export function PhotoGallery({ photoIds }) {
   const { PagerView } = useAdapters();
   const navigation = useNavigation();
+  const aspectRatio = useIsShortScreen() ? 2 : 3 / 2;
   const [pageIndex, setPageIndex] = useState(0);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { aspectRatio }]}>
+      <View style={styles.placeholder}>
+        <Icon name="image-outline" size={48} color={colors.primaryDisabled} />
+      </View>
       <PagerView
         style={styles.page}
         onPageSelected={(event) => setPageIndex(event.nativeEvent.position)}
@@ -41,11 +47,11 @@ export function PhotoGallery({ photoIds }) {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 3 / 2,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.input,
   },
+  placeholder: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   page: { width: '100%', height: '100%' },
   counter: {
     position: 'absolute',

@@ -18,7 +18,11 @@ function UploadState({ photo, number, onPress, onRetry }) {
   }
   if (photo.errorCode) {
     return (
-      <Touchable label={`Retry photo ${number}`} onPress={onRetry} style={styles.overlay}>
+      <Touchable
+        label={`Retry photo ${number}`}
+        onPress={onRetry}
+        style={[styles.overlay, styles.retry]}
+      >
         <Icon name="refresh-outline" color={colors.destructive} />
         <AppText variant="label" color={colors.title}>
           Retry
@@ -62,6 +66,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: withAlpha(colors.card, 0.75),
   },
+  // The padding keeps the icon clear of the remove button.
+  retry: { paddingTop: spacing.gutter },
   coverTag: {
     position: 'absolute',
     left: spacing.tiny,

@@ -29,7 +29,7 @@ export function ExistingParkingInfo({ itemId }) {
 
   useEffect(() => {
     if (!isFinished) return;
-    showToast(isDeleted ? 'Parking Info deleted' : 'Parking Info updated');
+    showToast(isDeleted ? 'Parking Info deleted.' : 'Parking Info updated.');
     navigation.goBack();
   }, [navigation, showToast, isFinished, isDeleted]);
 

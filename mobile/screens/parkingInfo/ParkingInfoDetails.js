@@ -10,8 +10,10 @@ import { useParkingInfoQuery } from '../../hooks/parkingInfo/useParkingInfo.js';
 import { formatDate } from '../../utils/format.js';
 import { FlagButton } from '../moderation/FlagButton.js';
 
-// Two fit side by side on a 320-point screen.
-const PHOTO_SIZE = 136;
+/** The size at which `photoCount` photos fit in one row on a 320-point screen. */
+function getPhotoSize(photoCount) {
+  return photoCount > 2 ? 64 : 136;
+}
 
 export function ParkingInfoDetails({ pin }) {
   const { navigate } = useNavigation();
@@ -22,7 +24,9 @@ export function ParkingInfoDetails({ pin }) {
 
   return (
     <>
-      {photoIds.length > 0 && <PhotoStrip photoIds={photoIds} size={PHOTO_SIZE} />}
+      {photoIds.length > 0 && (
+        <PhotoStrip photoIds={photoIds} size={getPhotoSize(photoIds.length)} />
+      )}
       <AppText selectable>{text}</AppText>
       <Rows>
         <DetailRow icon="calendar-outline" label="Added" value={formatDate(createdAt)} />
@@ -31,7 +35,7 @@ export function ParkingInfoDetails({ pin }) {
         )}
       </Rows>
       <AppText variant="caption">
-        Shared by a driver. Always check the signs where you park.
+        Shared by {isOwn ? 'you' : 'a driver'}. Always check the signs where you park.
       </AppText>
       <Button
         label="Navigate"
