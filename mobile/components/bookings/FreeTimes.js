@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { View } from 'react-native';
 import { formatDuration } from '../../utils/format.js';
 import {
   formatLocalDate,
@@ -14,7 +15,7 @@ import { Notice } from '../feedback/Notice.js';
 
 function formatRange({ localStart, localEnd }) {
   const endsAtMidnight = readWallClock(localEnd).time === '00:00';
-  if (endsAtMidnight && readWallClock(localStart).time === '00:00') return 'all day';
+  if (endsAtMidnight && readWallClock(localStart).time === '00:00') return 'All day';
   return `${formatLocalTime(localStart)} – ${endsAtMidnight ? 'midnight' : formatLocalTime(localEnd)}`;
 }
 
@@ -53,9 +54,10 @@ export function FreeTimes({ stay, freeTimes, onChange }) {
   return (
     <>
       {ranges.length > 0 && (
-        <AppText variant="secondary">
-          Available on {formatLocalDate(date)}: {ranges.map(formatRange).join(', ')}
-        </AppText>
+        <View accessible>
+          <AppText variant="secondary">Available on {formatLocalDate(date)}</AppText>
+          <AppText variant="strong">{ranges.map(formatRange).join('\n')}</AppText>
+        </View>
       )}
       {!stay.isFree && (
         <>

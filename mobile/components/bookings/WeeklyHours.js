@@ -9,7 +9,7 @@ function groupWeekdays(availability) {
   for (const weekday of WEEKDAYS) {
     const hours = formatDayWindows(availability[weekday]);
     if (groups.at(-1)?.hours !== hours) groups.push({ hours, dayNames: [] });
-    groups.at(-1).dayNames.push(WEEKDAY_NAMES[weekday]);
+    groups.at(-1).dayNames.push(WEEKDAY_NAMES[weekday].slice(0, 3));
   }
   return groups;
 }

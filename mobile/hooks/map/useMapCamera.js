@@ -11,7 +11,9 @@ import {
 } from '../../utils/map/regions.js';
 
 const NEIGHBORHOOD_RADIUS_METERS = 450;
-const CLUSTER_ZOOM_FACTOR = 3;
+const ZOOM_FACTOR = 3;
+// Apple Maps throws on a region that is larger than the globe.
+const MAX_SPAN_DEGREES = 60;
 // A stationary phone's fix drifts by less than this.
 const MIN_FOLLOW_DISTANCE_METERS = 15;
 
@@ -57,6 +59,15 @@ export function useMapCamera(initialCenter, fix, mapPadding) {
     [region, top, bottom, height],
   );
 
+  function scaleRegion(position, factor) {
+    setIsFollowing(false);
+    setTargetRegion({
+      ...toLatLng(position),
+      latitudeDelta: Math.min(region.latitudeDelta * factor, MAX_SPAN_DEGREES),
+      longitudeDelta: Math.min(calculateLongitudeSpan(bbox) * factor, MAX_SPAN_DEGREES),
+    });
+  }
+
   return {
     bbox,
     center,
@@ -78,13 +89,7 @@ export function useMapCamera(initialCenter, fix, mapPadding) {
       showPosition(fix);
       setIsFollowing(true);
     },
-    zoomIn(position) {
-      setIsFollowing(false);
-      setTargetRegion({
-        ...toLatLng(position),
-        latitudeDelta: region.latitudeDelta / CLUSTER_ZOOM_FACTOR,
-        longitudeDelta: calculateLongitudeSpan(bbox) / CLUSTER_ZOOM_FACTOR,
-      });
-    },
+    zoomIn: (position) => scaleRegion(position, 1 / ZOOM_FACTOR),
+    zoomOut: () => scaleRegion(center, ZOOM_FACTOR),
   };
 }

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { BookingCard } from '../../components/bookings/BookingCard.js';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
+import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ItemList } from '../../components/layout/ItemList.js';
 import { useTabInsets } from '../../components/layout/useTabInsets.js';
 import { useCurrentBookingsQuery, usePastBookingsQuery } from '../../hooks/bookings/useBookings.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
 import { listBookingRows } from '../../utils/bookings/status.js';
@@ -16,6 +18,7 @@ import { CancelButton, ContinuePaymentButton, NavigateButton } from './BookingBu
 
 export function BookingsScreen({ navigation }) {
   const tabInsets = useTabInsets();
+  const isOnline = useIsOnline();
   const nowMs = useServerTime(10 * SECOND_MS);
   const currentQuery = useCurrentBookingsQuery();
   const pastQuery = usePastBookingsQuery();
@@ -81,12 +84,16 @@ export function BookingsScreen({ navigation }) {
       renderItem={renderRow}
       pagedQuery={pagingQuery}
       ListHeaderComponent={
-        <Button
-          label="Find a driveway"
-          icon="search-outline"
-          variant="secondary"
-          onPress={openSearch}
-        />
+        isOnline ? (
+          <Button
+            label="Find a driveway"
+            icon="search-outline"
+            variant="secondary"
+            onPress={openSearch}
+          />
+        ) : (
+          <OfflineNotice action="book or cancel" />
+        )
       }
       contentContainerStyle={{ ...tabInsets, paddingHorizontal: spacing.gutter }}
     />

@@ -2,8 +2,8 @@ import { createDisputeSchema, DISPUTE_REASON_LABELS } from '@curbloop/domain/ren
 import { useController } from 'react-hook-form';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
-import { ChipGroup } from '../../components/controls/ChipGroup.js';
 import { Field } from '../../components/controls/Field.js';
+import { RadioList } from '../../components/controls/RadioList.js';
 import { FormTextField } from '../../components/controls/TextField.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
@@ -15,10 +15,9 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { PhotoField } from '../photos/PhotoField.js';
 
 const formSchema = createDisputeSchema.omit({ photoId: true });
-const REASON_OPTIONS = Object.entries(DISPUTE_REASON_LABELS).map(([value, label]) => ({
-  value,
-  label,
-}));
+const REASONS_BY_LABEL = Object.fromEntries(
+  Object.entries(DISPUTE_REASON_LABELS).map(([reason, label]) => [label, reason]),
+);
 
 export function DisputeForm({ bookingId }) {
   const isOnline = useIsOnline();
@@ -39,6 +38,9 @@ export function DisputeForm({ bookingId }) {
   const footer = (
     <>
       {isOnline ? <ErrorNotice error={dispute.error} /> : <OfflineNotice action="send this" />}
+      <AppText variant="caption" isCentered>
+        If we approve your report, you get a full refund.
+      </AppText>
       <Button
         label="Send and find another spot"
         disabled={!isOnline || !photoQueue.isUploaded}
@@ -50,15 +52,12 @@ export function DisputeForm({ bookingId }) {
 
   return (
     <ScrollScreen footer={footer}>
-      <AppText>
-        We tell the host at once. If we approve your report, your payment and points come back.
-      </AppText>
       <Field label="What is wrong?">
-        <ChipGroup
+        <RadioList
           label="What is wrong?"
-          options={REASON_OPTIONS}
-          value={reasonField.value}
-          onChange={reasonField.onChange}
+          options={Object.keys(REASONS_BY_LABEL)}
+          value={DISPUTE_REASON_LABELS[reasonField.value]}
+          onChange={(label) => reasonField.onChange(REASONS_BY_LABEL[label])}
         />
       </Field>
       <PhotoField

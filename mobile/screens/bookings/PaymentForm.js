@@ -49,7 +49,11 @@ export function PaymentForm({ booking, release }) {
 
   const footer = (
     <>
-      {!isOnline && <OfflineNotice action="pay" />}
+      {isOnline ? (
+        <ErrorNotice error={payment.error ?? release.error} />
+      ) : (
+        <OfflineNotice action="pay" />
+      )}
       <RefundPolicy quote={booking} nowMs={nowMs} />
       <Button
         label={failureReason ? `Retry and pay ${total}` : `Pay ${total}`}
@@ -70,7 +74,6 @@ export function PaymentForm({ booking, release }) {
           message={FAILURE_MESSAGES[failureReason]}
         />
       )}
-      <ErrorNotice error={payment.error ?? release.error} />
       <BookingSummary booking={booking} caption={formatLocalPeriod(quote, nowMs)}>
         <Tag
           icon="timer-outline"

@@ -12,6 +12,27 @@ import { getPayParams } from '../../utils/bookings/status.js';
 import { formatLocalPeriod } from '../../utils/localTime.js';
 import { ContinuePaymentButton } from '../bookings/BookingButtons.js';
 
+function FailedCheck({ query }) {
+  return (
+    <>
+      <ErrorNotice error={query.error} />
+      <Button
+        label="Check again"
+        variant="secondary"
+        isLoading={query.isFetching}
+        onPress={query.refetch}
+      />
+    </>
+  );
+}
+
+/** The footer until `query` has loaded the listing's free times. */
+export function FreeTimesFooter({ query }) {
+  if (query.isPaused) return <OfflineNotice action="book" />;
+  if (query.isError) return <FailedCheck query={query} />;
+  return <Button label="Checking times" disabled isLoading />;
+}
+
 /** The total and the button that holds the slot, or the way back to the driver's own unpaid hold. */
 export function BookingFooter({ request, stay, quote, quoteQuery, isQuotable, nowMs }) {
   const navigation = useNavigation();
@@ -39,19 +60,7 @@ export function BookingFooter({ request, stay, quote, quoteQuery, isQuotable, no
       </>
     );
   }
-  if (isQuotable && quoteQuery.isError) {
-    return (
-      <>
-        <ErrorNotice error={quoteQuery.error} />
-        <Button
-          label="Check again"
-          variant="secondary"
-          isLoading={quoteQuery.isFetching}
-          onPress={quoteQuery.refetch}
-        />
-      </>
-    );
-  }
+  if (isQuotable && quoteQuery.isError) return <FailedCheck query={quoteQuery} />;
 
   const action = stay.isNow ? 'Park now' : 'Reserve';
   return (
@@ -74,7 +83,9 @@ export function BookingFooter({ request, stay, quote, quoteQuery, isQuotable, no
         label={quote ? `${action} for ${formatMoney(quote.totalCents, quote.currency)}` : action}
         disabled={!quote}
         isLoading={
-          creation.isPending || (Boolean(quote) && (!isQuotable || quoteQuery.isPlaceholderData))
+          creation.isPending ||
+          quoteQuery.isLoading ||
+          (Boolean(quote) && (!isQuotable || quoteQuery.isPlaceholderData))
         }
         onPress={holdSlot}
       />

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { FreeTimes } from '../../components/bookings/FreeTimes.js';
 import { PriceSummary } from '../../components/bookings/PriceSummary.js';
 import { StayFields } from '../../components/bookings/StayFields.js';
-import { QueryView } from '../../components/feedback/QueryView.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { Section } from '../../components/layout/Section.js';
 import { useQuoteQuery, useStay } from '../../hooks/bookings/useStay.js';
-import { BookingFooter } from './BookingFooter.js';
+import { BookingFooter, FreeTimesFooter } from './BookingFooter.js';
 import { PointsSwitch } from './PointsSwitch.js';
 import { RentalLayout } from './RentalLayout.js';
 import { VehicleChoice } from './VehicleChoice.js';
@@ -25,46 +24,47 @@ export function BookingForm({ listing, initialChoice }) {
   const isQuotable = Boolean(stay?.isFree) && !freeTimesQuery.isPlaceholderData;
   const quoteQuery = useQuoteQuery(request, { isEnabled: isQuotable, nowMs });
 
-  function renderForm(freeTimes) {
-    const quote = stay.isFree ? quoteQuery.data : undefined;
-    const footer = (
-      <BookingFooter
-        // A new choice clears the refusal of the previous one.
-        key={JSON.stringify(choice)}
-        request={{ ...request, vehicleId }}
-        stay={stay}
-        quote={quote}
-        quoteQuery={quoteQuery}
-        isQuotable={isQuotable}
-        nowMs={nowMs}
-      />
-    );
-    return (
-      <RentalLayout listing={listing} footer={footer}>
-        <Section title="When">
-          <StayFields
-            stay={stay}
-            firstDate={freeTimes.firstDate}
-            lastDate={freeTimes.lastDate}
-            onChange={changeStay}
-          />
-          <FreeTimes stay={stay} freeTimes={freeTimes} onChange={changeStay} />
-        </Section>
-        <Section title="Price">
-          <Rows>
-            <PointsSwitch
-              listing={listing}
-              durationMinutes={stay.durationMinutes}
-              value={applyPointsDiscount}
-              onChange={setApplyPointsDiscount}
-            />
-            {quote && <PriceSummary quote={quote} />}
-          </Rows>
-        </Section>
-        <VehicleChoice value={vehicleId} onChange={setVehicleId} />
-      </RentalLayout>
-    );
+  if (!stay) {
+    return <RentalLayout listing={listing} footer={<FreeTimesFooter query={freeTimesQuery} />} />;
   }
 
-  return <QueryView query={freeTimesQuery}>{renderForm}</QueryView>;
+  const freeTimes = freeTimesQuery.data;
+  const quote = stay.isFree ? quoteQuery.data : undefined;
+  const footer = (
+    <BookingFooter
+      // A new choice clears the refusal of the previous one.
+      key={JSON.stringify(choice)}
+      request={{ ...request, vehicleId }}
+      stay={stay}
+      quote={quote}
+      quoteQuery={quoteQuery}
+      isQuotable={isQuotable}
+      nowMs={nowMs}
+    />
+  );
+  return (
+    <RentalLayout listing={listing} footer={footer}>
+      <Section title="When">
+        <StayFields
+          stay={stay}
+          firstDate={freeTimes.firstDate}
+          lastDate={freeTimes.lastDate}
+          onChange={changeStay}
+        />
+        <FreeTimes stay={stay} freeTimes={freeTimes} onChange={changeStay} />
+      </Section>
+      <Section title="Price">
+        <Rows>
+          <PointsSwitch
+            listing={listing}
+            durationMinutes={stay.durationMinutes}
+            value={applyPointsDiscount}
+            onChange={setApplyPointsDiscount}
+          />
+          {quote && <PriceSummary quote={quote} />}
+        </Rows>
+      </Section>
+      <VehicleChoice value={vehicleId} onChange={setVehicleId} />
+    </RentalLayout>
+  );
 }

@@ -1,10 +1,12 @@
 import { roundUpToDuration } from '@curbloop/domain/rentals/bookingRules.js';
 import { Button } from '../../components/controls/Button.js';
-import { ErrorNotice } from '../../components/feedback/Notice.js';
+import { Notice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
+import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { useRentalQuery } from '../../hooks/bookings/useRentals.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { DEFAULT_DURATION_MINUTES } from '../../utils/bookings/stay.js';
+import { getErrorMessage } from '../../utils/errorMessages/index.js';
 import { BookingForm } from './BookingForm.js';
 import { RentalLayout } from './RentalLayout.js';
 
@@ -22,12 +24,25 @@ export function RentalScreen({ navigation, route }) {
       return <RentalLayout listing={listing} footer={footer} />;
     }
     if (!paymentsEnabled) {
-      const footer = <ErrorNotice error={{ code: 'payments_disabled' }} />;
+      const footer = (
+        <Notice tone="neutral" message={getErrorMessage({ code: 'payments_disabled' })} />
+      );
       return <RentalLayout listing={listing} footer={footer} />;
     }
     const initialChoice = { ...arrival, durationMinutes: roundUpToDuration(durationMinutes) };
     return <BookingForm key={listing.id} listing={listing} initialChoice={initialChoice} />;
   }
 
+  if (listingQuery.error?.code === 'not_found') {
+    return (
+      <StateMessage
+        icon="home-outline"
+        title="This driveway isn't available"
+        message="It has been paused or taken off the map."
+        actionLabel="Find another driveway"
+        onAction={() => navigation.popTo('RentalSearch')}
+      />
+    );
+  }
   return <QueryView query={listingQuery}>{renderListing}</QueryView>;
 }

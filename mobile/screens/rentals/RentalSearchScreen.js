@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BaseMap } from '../../components/map/BaseMap.js';
 import { PinMarker } from '../../components/map/PinMarker.js';
 import { UserMarker } from '../../components/map/UserMarker.js';
@@ -9,11 +9,13 @@ import { useRentalSearchQuery } from '../../hooks/bookings/useRentals.js';
 import { useMapCamera } from '../../hooks/map/useMapCamera.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
+import { spacing } from '../../theme.js';
 import { DEFAULT_DURATION_MINUTES } from '../../utils/bookings/stay.js';
 import { readDeviceClock } from '../../utils/localTime.js';
 import { MapMarkers } from '../map/MapMarkers.js';
+import { AddressSearchField } from '../search/AddressSearchField.js';
 import { RentalResults } from './RentalResults.js';
-import { SearchControls } from './SearchControls.js';
+import { StayFilter } from './StayFilter.js';
 
 function createInitialStay(nowMs) {
   const nextHourMs = Math.ceil(nowMs / HOUR_MS) * HOUR_MS;
@@ -31,6 +33,7 @@ export function RentalSearchScreen({ navigation, route }) {
   const [initialCenter] = useState(route.params?.position ?? fix ?? mapCenter);
   const [stay, setStay] = useState(() => createInitialStay(nowMs));
   const [destination, setDestination] = useState(null);
+  const [destinationText, setDestinationText] = useState('');
   const camera = useMapCamera(initialCenter, null);
   const searchQuery = useRentalSearchQuery(camera.bbox, stay);
   const pins = (searchQuery.data ?? []).map((listing) => ({ ...listing, layer: 'listings' }));
@@ -41,6 +44,7 @@ export function RentalSearchScreen({ navigation, route }) {
 
   function showDestination(newDestination) {
     setDestination(newDestination);
+    setDestinationText(newDestination.label);
     camera.showPosition(newDestination);
   }
 
@@ -51,13 +55,20 @@ export function RentalSearchScreen({ navigation, route }) {
 
   return (
     <View style={styles.screen}>
-      <SearchControls
-        stay={stay}
-        nowMs={nowMs}
-        biasPosition={initialCenter}
-        onChangeStay={(changes) => setStay((previousStay) => ({ ...previousStay, ...changes }))}
-        onSelectDestination={showDestination}
-      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.fieldFrame}
+        contentContainerStyle={styles.field}
+      >
+        <AddressSearchField
+          label="Destination"
+          placeholder="Address or place"
+          value={destinationText}
+          biasPosition={initialCenter}
+          onChangeText={setDestinationText}
+          onSelect={showDestination}
+        />
+      </ScrollView>
       <View style={styles.map}>
         <BaseMap {...camera.mapProps}>
           <MapMarkers
@@ -77,12 +88,23 @@ export function RentalSearchScreen({ navigation, route }) {
           )}
           {fix && <UserMarker lat={fix.lat} lng={fix.lng} />}
         </BaseMap>
+        <StayFilter
+          stay={stay}
+          nowMs={nowMs}
+          onChange={(changes) => setStay((previousStay) => ({ ...previousStay, ...changes }))}
+        />
       </View>
       <View style={styles.results}>
-        <RentalResults query={searchQuery} onSelect={openListing} />
+        <RentalResults query={searchQuery} onSelect={openListing} onWidenArea={camera.zoomOut} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, map: { flex: 4 }, results: { flex: 5 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  fieldFrame: { flexGrow: 0 },
+  field: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.medium },
+  map: { flex: 3 },
+  results: { flex: 4 },
+});
