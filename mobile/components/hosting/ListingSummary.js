@@ -31,17 +31,21 @@ export function ListingSummary({ listing }) {
   const status = listing.isSuspended ? 'suspended' : listing.status;
   return (
     <>
+      <View accessible style={styles.statusRow}>
+        <Tag {...STATUS_TAGS[status]} />
+        <AppText variant="button">
+          {formatMoney(listing.pricePerHourCents, listing.currency)}/h
+        </AppText>
+      </View>
       <View accessible style={styles.summary}>
-        <PhotoThumbnail photoId={listing.photoIds[0]} size={76} />
+        <PhotoThumbnail photoId={listing.photoIds[0]} />
         <View style={styles.text}>
-          <AppText variant="strong">{listing.title}</AppText>
-          <AppText variant="secondary">{listing.address}</AppText>
-          <View style={styles.statusRow}>
-            <Tag {...STATUS_TAGS[status]} />
-            <AppText variant="label">
-              {formatMoney(listing.pricePerHourCents, listing.currency)}/h
-            </AppText>
-          </View>
+          <AppText variant="strong" numberOfLines={2}>
+            {listing.title}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {listing.address}
+          </AppText>
         </View>
       </View>
       {listing.rejectionReason && <RejectionNotice reason={listing.rejectionReason} />}
@@ -53,7 +57,7 @@ export function ListingSummary({ listing }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: spacing.medium },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   text: { flex: 1, gap: spacing.tiny },
   statusRow: {
     flexDirection: 'row',
@@ -61,6 +65,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.tiny,
-    marginTop: 2,
   },
 });

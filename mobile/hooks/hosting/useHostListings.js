@@ -88,10 +88,11 @@ export function useSaveBlockedDates(listingId) {
   });
 }
 
-export function useDeleteListing(listingId) {
+export function useDeleteListing(listingId, onDeleted) {
   const httpClient = useHttpClient();
   return useListingMutation({
     listingId,
     mutationFn: () => httpClient.delete(`/listings/${listingId}`),
+    onSaved: onDeleted,
   });
 }

@@ -1,6 +1,7 @@
 import { MAX_BLOCKED_DATES } from '@curbloop/domain/rentals/availability.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
@@ -55,10 +56,14 @@ function BlockedDatesForm({ listing }) {
 
   return (
     <ScrollScreen footer={footer}>
-      <AppText>
-        Tap the days when nobody can book “{listing.title}”. Bookings you already have stay in
-        place.
-      </AppText>
+      <View>
+        <AppText variant="strong" numberOfLines={1}>
+          {listing.title}
+        </AppText>
+        <AppText variant="secondary">
+          Tap the days when nobody can book. Bookings you already have stay in place.
+        </AppText>
+      </View>
       <MonthCalendar
         firstDate={today}
         lastDate={addDays(today, MAX_BLOCKED_DATES - 1)}

@@ -2,7 +2,7 @@ import { formatMoney } from '@curbloop/domain/rentals/money.js';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { ListRow } from '../../components/content/ListRow.js';
-import { Notice } from '../../components/feedback/Notice.js';
+import { Notice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import {
@@ -14,6 +14,7 @@ import { Card, RowCard } from '../../components/layout/Card.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
 import { useEarningsQuery } from '../../hooks/hosting/usePayouts.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { colors, radii, spacing } from '../../theme.js';
 import { PayoutCard } from './PayoutCard.js';
 
@@ -76,10 +77,12 @@ function WeeklyEarnings({ weeks, currency }) {
   );
 }
 
-function renderEarnings(earnings) {
+function Earnings({ earnings }) {
+  const isOnline = useIsOnline();
   const { pendingCents, paidCents, heldCents, weeks, currency } = earnings;
   return (
     <ScrollScreen>
+      {!isOnline && <OfflineNotice action="update" />}
       <View style={styles.totals}>
         <Total
           label="Pending"
@@ -102,7 +105,11 @@ function renderEarnings(earnings) {
 }
 
 export function EarningsTab() {
-  return <QueryView query={useEarningsQuery()}>{renderEarnings}</QueryView>;
+  return (
+    <QueryView query={useEarningsQuery()}>
+      {(earnings) => <Earnings earnings={earnings} />}
+    </QueryView>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -87,9 +87,14 @@ export function HostBookingCard({ booking, nowMs }) {
       </View>
       <View style={styles.text}>
         <AppText variant="strong">{formatLocalPeriod(booking, nowMs)}</AppText>
-        <AppText variant="secondary">
-          {isCurrent ? listingTitle : `${listingTitle} · ${driverName}`}
+        <AppText variant="secondary" numberOfLines={1}>
+          {listingTitle}
         </AppText>
+        {!isCurrent && (
+          <AppText variant="secondary" numberOfLines={1}>
+            Booked by {driverName}
+          </AppText>
+        )}
       </View>
       {isCurrent && <VehicleSummary vehicle={booking.vehicle} caption={driverName} />}
       {dispute && <DisputeDetails dispute={dispute} />}

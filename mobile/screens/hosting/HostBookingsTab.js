@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChipGroup } from '../../components/controls/ChipGroup.js';
+import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ItemList } from '../../components/layout/ItemList.js';
 import { useHostBookingsQuery } from '../../hooks/hosting/useHostBookings.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { spacing } from '../../theme.js';
 import { HostBookingCard } from './HostBookingCard.js';
@@ -26,6 +28,7 @@ const EMPTY_STATES = {
 
 export function HostBookingsTab() {
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const nowMs = useServerTime(MINUTE_MS);
   const [period, setPeriod] = useState('current');
   const query = useHostBookingsQuery(period);
@@ -51,6 +54,7 @@ export function HostBookingsTab() {
     <>
       <View style={styles.periods}>
         <ChipGroup label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+        {!isOnline && query.data && <OfflineNotice action="update" />}
       </View>
       <QueryView query={query}>{renderBookings}</QueryView>
     </>
@@ -59,6 +63,7 @@ export function HostBookingsTab() {
 
 const styles = StyleSheet.create({
   periods: {
+    gap: spacing.small,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.medium,
     paddingBottom: spacing.tiny,

@@ -8,6 +8,7 @@ import { ListingSummary } from '../../components/hosting/ListingSummary.js';
 import { Card } from '../../components/layout/Card.js';
 import { Hairline } from '../../components/layout/Rows.js';
 import { useDialog } from '../../context/DialogContext.js';
+import { useToast } from '../../context/ToastContext.js';
 import { useDeleteListing, useSetListingPaused } from '../../hooks/hosting/useHostListings.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { colors, spacing } from '../../theme.js';
@@ -16,9 +17,10 @@ export function ListingCard({ listing }) {
   const { id: listingId, status } = listing;
   const navigation = useNavigation();
   const showDialog = useDialog();
+  const showToast = useToast();
   const isOnline = useIsOnline();
   const pausing = useSetListingPaused(listingId);
-  const deletion = useDeleteListing(listingId);
+  const deletion = useDeleteListing(listingId, () => showToast('Listing deleted.'));
   const isPaused = pausing.isPending ? pausing.variables : status === 'paused';
 
   async function confirmDeletion() {

@@ -57,7 +57,7 @@ export function suggestNextWindow(previousWindow) {
 
 function formatWindow(timeWindow) {
   const text = timeWindow.map((time) => formatWallClockTime(toClockTime(time))).join(' – ');
-  return isOvernightWindow(timeWindow) ? `${text} next day` : text;
+  return isOvernightWindow(timeWindow) ? `${text} next\u00a0day` : text;
 }
 
 /** One line for each window of a day. */
