@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { ConfigError } from '@curbloop/server/config.js';
+import { migrateDatabase } from '@curbloop/server/db/migrate.js';
 import pg from 'pg';
 import { getDatabaseUrl } from './environment.js';
 
@@ -25,14 +26,18 @@ async function executeStatement(databaseUrl, statement) {
   }
 }
 
-/** @throws {ConfigError} One line that names the host and `DATABASE_URL`. */
-export async function createDatabaseIfMissing(databaseUrl) {
+/**
+ * @param {string} [templateUrl] A database to copy, on the same server and with no connections.
+ * @throws {ConfigError} One line that names the host and `DATABASE_URL`.
+ */
+export async function createDatabaseIfMissing(databaseUrl, templateUrl) {
+  const template = templateUrl ? getQuotedName(templateUrl) : 'template0';
   try {
     await executeStatement(databaseUrl, 'SELECT 1').catch((error) => {
       if (error.code !== UNDEFINED_DATABASE) throw error;
       return executeStatement(
         replaceDatabaseName(databaseUrl, 'postgres'),
-        `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
+        `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE ${template} ENCODING 'UTF8'`,
       );
     });
   } catch (error) {
@@ -43,13 +48,17 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-/** An empty database on the server of `DATABASE_URL`, for one test file or benchmark. */
-export async function createScratchDatabase() {
+/**
+ * A database on the server of `DATABASE_URL`, for one test file or benchmark.
+ *
+ * @param {string} [templateUrl] The `url` of `createTemplateDatabase`. Without it, it is empty.
+ */
+export async function createScratchDatabase(templateUrl) {
   const url = replaceDatabaseName(
     getDatabaseUrl(),
     `curbloop_scratch_${randomBytes(6).toString('hex')}`,
   );
-  await createDatabaseIfMissing(url);
+  await createDatabaseIfMissing(url, templateUrl);
   return {
     url,
     drop: () =>
@@ -58,4 +67,11 @@ export async function createScratchDatabase() {
         `DROP DATABASE ${getQuotedName(url)} WITH (FORCE)`,
       ),
   };
+}
+
+/** A migrated scratch database. Copying it is much faster than migrating another. */
+export async function createTemplateDatabase() {
+  const database = await createScratchDatabase();
+  await migrateDatabase(database.url);
+  return database;
 }

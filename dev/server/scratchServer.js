@@ -6,10 +6,10 @@ import { startDevServer } from './devServer.js';
 
 /**
  * Starts a dev server on a free port, with a database and a data directory that `close` removes.
- * The parameters are those of `startDevServer`.
+ * The parameters are those of `startDevServer`, and `templateUrl` of `createScratchDatabase`.
  */
-export async function startScratchServer(settings, options) {
-  const database = await createScratchDatabase();
+export async function startScratchServer(settings, { templateUrl, ...options } = {}) {
+  const database = await createScratchDatabase(templateUrl);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'curbloop-'));
   const server = await startDevServer(
     {

@@ -9,6 +9,8 @@ export const REALM_PATH = '/identity/realms/curbloop';
 export const AUTHORIZATION_PATH = '/protocol/openid-connect/auth';
 const RECORD_TTL_SECONDS = 600;
 
+const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+
 /** A development build, Expo Go, the preview and the staff site each return to `/sign-in`. */
 export function isDevRedirectUri(redirectUri) {
   return /^(app\.curbloop|exp|https?):\/\/(.+\/)?sign-in$/.test(redirectUri);
@@ -44,7 +46,6 @@ function createMemoryStore() {
 }
 
 function createProvider({ issuer, clientId, clientSecret }) {
-  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const recordTypes = [
     'AccessToken',
     'ClientCredentials',

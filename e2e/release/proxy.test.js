@@ -6,7 +6,7 @@ import path from 'node:path';
 import { after, describe, it } from 'node:test';
 import { createApiUser, sendRequest } from '@curbloop/dev/apiClient.js';
 import { startScratchServer } from '@curbloop/dev/server/scratchServer.js';
-import { connectSocket } from '@curbloop/server/tests/support/sockets.js';
+import { openSocket } from '@curbloop/dev/socketClient.js';
 import getPort from 'get-port';
 import { parse as parseYaml } from 'yaml';
 import {
@@ -51,7 +51,8 @@ describe('Caddyfile', () => {
   it('proxies WebSockets', async (testContext) => {
     const user = await createApiUser(proxyUrl, { login: 'socket-user' });
 
-    const socket = await connectSocket(testContext, user, proxyUrl);
+    const socket = await openSocket(proxyUrl, user.getSession().accessToken);
+    testContext.after(() => socket.close());
 
     assert.equal(socket.connected, true);
   });

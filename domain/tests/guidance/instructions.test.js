@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, it } from 'vitest';
 import { createCourse } from '../../guidance/course.js';
 import { findNextStep } from '../../guidance/instructions.js';
 import { calculateRemainder } from '../../guidance/remainder.js';

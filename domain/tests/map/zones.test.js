@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, it } from 'vitest';
 import { calculateZone, classifyZoneScore } from '../../map/zones.js';
 import { MINUTE_MS } from '../../time.js';
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, it } from 'vitest';
 import { offsetPosition } from '../../map/geometry.js';
 import { findAcceptWarning, isAtSpot, isSeekerAtSpot } from '../../offers/handoff.js';
 import { isOfferOverdue } from '../../offers/lifecycle.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { describe, it } from 'vitest';
 import { decodeCellBbox, encodeCell } from '../../map/cells.js';
 import { calculateDistanceMeters } from '../../map/geometry.js';
 import { extractStreetName, findHouseNumber } from '../../rentals/listingAddress.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { describe, it } from 'vitest';
 import { calculateHostEarnings, calculatePrice } from '../../rentals/pricing.js';
 
 const TWO_HOURS = { pricePerHourCents: 300, currency: 'USD', durationMinutes: 120 };

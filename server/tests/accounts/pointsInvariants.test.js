@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
 import { addPartner } from '@curbloop/dev/fixtures/community.js';
 import { POINTS_REASONS } from '@curbloop/domain/points.js';
 import fc from 'fast-check';
+import { it } from 'vitest';
 import { createParticipant, STEPS } from '../support/randomSteps.js';
 import { createTestUser, drainJobs, startTestServer } from '../support/testServer.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { signOut } from '../support/signIn.js';
 import { connectSocket } from '../support/sockets.js';
 import {
@@ -95,11 +95,11 @@ describe('sessions', () => {
     assert.equal((await getUser(session)).body.error.code, 'session_revoked');
   });
 
-  it('refuses a socket after sign-out', async (testContext) => {
+  it('refuses a socket after sign-out', async () => {
     const user = await createTestUser();
 
     await signOut(user.getSession());
 
-    await assert.rejects(connectSocket(testContext, user), /session_revoked/);
+    await assert.rejects(connectSocket(user), /session_revoked/);
   });
 });

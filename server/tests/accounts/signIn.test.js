@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
 import jwt from 'jsonwebtoken';
+import { describe, it } from 'vitest';
 import { authorizeLogin } from '../support/signIn.js';
 import { sendAnonymousRequest, startTestServer } from '../support/testServer.js';
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { setUpPayouts } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { addTestVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { beforeAll, describe, it } from 'vitest';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -38,7 +38,7 @@ describe('GET /me', () => {
 describe('userId', () => {
   let owner, parkingInfo;
 
-  before(async () => {
+  beforeAll(async () => {
     owner = await createTestUser({ role: 'admin', initialPoints: 100 });
     parkingInfo = await postParkingInfo(owner, createUniquePosition());
     await addTestVehicle(owner);

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import {
   bookListing,
@@ -9,6 +8,7 @@ import {
   submitHostedPage,
 } from '@curbloop/dev/fixtures/bookings.js';
 import { addMilliseconds, MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import {
   assertPaymentRecords,
   createConfirmedBooking,

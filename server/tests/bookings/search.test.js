@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { beforeEach, describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { ApiError } from '@curbloop/domain/errors.js';
@@ -8,6 +7,7 @@ import { WEEKDAYS } from '@curbloop/domain/rentals/availability.js';
 import { addMilliseconds, MINUTE_MS, toEpochMs } from '@curbloop/domain/time.js';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
+import { beforeEach, describe, it, vi } from 'vitest';
 import { quoteBooking } from '../../services/bookings/creation.js';
 import { createPendingListing, createVerifiedListing } from '../support/listings.js';
 import { createTestUser, setClock, startTestServer } from '../support/testServer.js';
@@ -194,7 +194,7 @@ describe('the offered starts are exactly the accepted ones', () => {
     const { date } = clockChange;
 
     it(`on ${date}, with TZ=${PROCESS_ZONES[index]}`, async () => {
-      process.env.TZ = PROCESS_ZONES[index];
+      vi.stubEnv('TZ', PROCESS_ZONES[index]);
       const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
         const { durationMinutes } = scenario;
         const listing = await arrangeListing(clockChange, scenario);

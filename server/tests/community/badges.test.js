@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { decideOpenCase, postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { listBadges } from '../../services/community/badges.js';
 import { recordPoints } from '../../services/points.js';
 import { createConfirmedBooking } from '../support/bookings.js';

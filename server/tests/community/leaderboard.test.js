@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { beforeEach, describe, it } from 'node:test';
 import fc from 'fast-check';
+import { beforeEach, describe, it } from 'vitest';
 import { mergeXpHistogram } from '../../services/community/leaderboard.js';
 import { postReport, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, drainJobs, startTestServer } from '../support/testServer.js';

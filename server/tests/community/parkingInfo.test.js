@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { describe, it } from 'vitest';
 import { getMapAround, getPointsAndXp, postReport, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, drainJobs, setClock, startTestServer } from '../support/testServer.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
 import { holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
+import { describe, it } from 'vitest';
 import { getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';

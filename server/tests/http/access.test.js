@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { afterEach, before, describe, it } from 'node:test';
 import { holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { ONE_PIXEL_PNG, postPhoto, uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { findOpenCase, postFlag, postSuspension } from '@curbloop/dev/fixtures/moderation.js';
 import { blockAuthor, ensureVehicle, TEST_VEHICLE } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { afterEach, beforeAll, describe, it } from 'vitest';
 import { updateUserSuspension } from '../../db/moderation/suspensions.js';
 import { routes } from '../../routes/index.js';
 import { createDisputedBooking, getStartAfterHours } from '../support/bookings.js';
@@ -169,7 +169,7 @@ describe('a suspension that commits during the request', () => {
     .filter(({ path, allowsSuspended }) => !allowsSuspended && path !== '/bookings/quote');
   let admin, records;
 
-  before(async () => {
+  beforeAll(async () => {
     admin = await createTestUser({ role: 'admin', initialPoints: 25 });
     const { 'parking-info': item, bookings: paidBooking } = privateRecords;
     const listing = { id: paidBooking.listingId };
@@ -189,9 +189,9 @@ describe('a suspension that commits during the request', () => {
   afterEach(() => updateUserSuspension(db, admin.id, null));
 
   for (const route of writeRoutes) {
-    it(`is enforced by ${getRouteName(route)}`, async (testContext) => {
+    it(`is enforced by ${getRouteName(route)}`, async () => {
       const statement = 'UPDATE users SET suspended_at = now() WHERE id = $1';
-      const suspension = await holdTransaction(testContext, statement, [admin.id]);
+      const suspension = await holdTransaction(statement, [admin.id]);
       const response = sendValidRequest(admin, route, records);
       // A route that does not lock its user answers instead of waiting.
       await Promise.race([suspension.waitForBlockedStatements(1), response]);

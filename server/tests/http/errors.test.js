@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, it } from 'vitest';
 import { postReport, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { describe, it } from 'vitest';
 import { getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { addPartner, postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { addTestVehicle } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import fc from 'fast-check';
+import { describe, it } from 'vitest';
 import { createConfirmedBooking } from '../support/bookings.js';
 import { postReport } from '../support/fixtures.js';
 import { createJsonArbitrary } from '../support/jsonSchemaArbitrary.js';

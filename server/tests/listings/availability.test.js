@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { before, describe, it } from 'node:test';
 import { availabilitySchema, WEEKDAYS } from '@curbloop/domain/rentals/availability.js';
 import { DAY_MS, MINUTE_MS, toEpochMs } from '@curbloop/domain/time.js';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
+import { beforeEach, describe, it, vi } from 'vitest';
 import { isOpenDuring, listOpenIntervals } from '../../services/listings/availability.js';
 
 const STEP_MS = 30 * MINUTE_MS;
@@ -145,8 +145,8 @@ const scenarios = fc
   describe(`listOpenIntervals with TZ=${processTimeZone}`, () => {
     const options = { seed: index + 1, numRuns: 100 };
 
-    before(() => {
-      process.env.TZ = processTimeZone;
+    beforeEach(() => {
+      vi.stubEnv('TZ', processTimeZone);
     });
 
     it('holds exactly the instants at which the local clock is in a window', () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
+import { describe, it } from 'vitest';
 import { createConfirmedBooking } from '../support/bookings.js';
 import { getMapAround } from '../support/fixtures.js';
 import { createPendingListing, createVerifiedListing } from '../support/listings.js';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
 import { postPhoto, submitListing, uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { MAX_UNATTACHED_PHOTOS, MAX_UPLOAD_BYTES } from '@curbloop/domain/photos.js';
 import { DAY_MS, HOUR_MS } from '@curbloop/domain/time.js';
 import sharp from 'sharp';
+import { describe, it } from 'vitest';
 import { createPendingListing } from '../support/listings.js';
 import {
   advanceClock,

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { before, describe, it } from 'node:test';
 import { uploadTestPhoto, verifyListing } from '@curbloop/dev/fixtures/listings.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { beforeAll, describe, it } from 'vitest';
 import { getMapAround, getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import { createPendingListing, createVerifiedListing } from '../support/listings.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
@@ -187,7 +187,7 @@ describe('GET /moderation/listings', () => {
 describe('with map data', () => {
   let house;
 
-  before(async () => {
+  beforeAll(async () => {
     await seedMapData(server);
     [house] = (await admin.get('/geocode?query=12+Maple+Street')).body.items;
   });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { encodeCell, listCells } from '@curbloop/domain/map/cells.js';
 import { createBboxAround, isInsideBbox, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
 import { calculateZone } from '@curbloop/domain/map/zones.js';
 import fc from 'fast-check';
+import { describe, it } from 'vitest';
 import { groupBy, sumBy } from '../../services/collections.js';
 import { createCell } from '../../services/map/cell.js';
 import { MAX_CLUSTERS, MAX_PIN_BYTES } from '../../services/map/clusters.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { beforeEach, describe, it, mock } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
+import { beforeEach, describe, it, vi } from 'vitest';
 import { systemClock } from '../../adapters/systemClock.js';
 import { createMapCache } from '../../services/map/mapCache.js';
 
@@ -11,7 +11,9 @@ const READERS = {
 };
 
 let timeMs = 0;
-mock.method(performance, 'now', () => timeMs);
+beforeEach(() => {
+  vi.spyOn(performance, 'now').mockImplementation(() => timeMs);
+});
 
 for (const [name, readCache] of Object.entries(READERS)) {
   describe(`cached ${name}`, () => {

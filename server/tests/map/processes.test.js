@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, afterEach, describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { startDevServer } from '@curbloop/dev/server/devServer.js';
 import { createBboxAround, formatBbox } from '@curbloop/domain/map/geometry.js';
+import { afterAll, afterEach, describe, it } from 'vitest';
 import { removeMapPin, saveMapPin } from '../../services/map/mapPins.js';
 import { runInTransaction } from '../../services/transaction.js';
 import { postReport } from '../support/fixtures.js';
 import { startListenerProxy } from '../support/operations/listenerProxy.js';
-import { sendAsUser } from '../support/operations/serverProcess.js';
+import { sendAsUser, waitUntil } from '../support/operations/serverProcess.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
@@ -28,20 +28,21 @@ function sendToSecondServer(method, path, body) {
 }
 
 /** A phone on the second server that has read a new area, and so cached it, and watches it. */
-async function openMap(testContext) {
+async function openMap() {
   const position = createUniquePosition();
   const bbox = formatBbox(createBboxAround(position, 1000));
-  const socket = await connectSocket(testContext, user, secondServer.url);
+  const socket = await connectSocket(user, secondServer.url);
   await socket.emitWithAck('watchViewport', bbox);
 
   async function readPinIds() {
     const { reports, parkingInfo } = await sendToSecondServer('GET', `/map?bbox=${bbox}`);
     return [...reports, ...parkingInfo].map(({ id }) => id);
   }
-  async function waitForPinIds() {
-    let pinIds = [];
-    while (pinIds.length === 0 && !testContext.signal.aborted) pinIds = await readPinIds();
-    return pinIds;
+  function waitForPinIds() {
+    return waitUntil(async () => {
+      const pinIds = await readPinIds();
+      return pinIds.length > 0 && pinIds;
+    });
   }
   await readPinIds();
   return { position, socket, readPinIds, waitForPinIds };
@@ -54,12 +55,12 @@ function commitWithoutCallbacks(write) {
   );
 }
 
-describe('a second server on the same database', { timeout: 60_000 }, () => {
+describe('a second server on the same database', () => {
   afterEach(() => proxy.restoreListener());
-  after(() => secondServer.close());
+  afterAll(() => secondServer.close());
 
-  it("has evicted a cell by the time it tells a phone of the first server's write", async (testContext) => {
-    const { position, socket, readPinIds } = await openMap(testContext);
+  it("has evicted a cell by the time it tells a phone of the first server's write", async () => {
+    const { position, socket, readPinIds } = await openMap();
     const refetchedIds = waitForChange(socket, 'map').then(readPinIds);
 
     const report = await postReport(user, position);
@@ -67,8 +68,8 @@ describe('a second server on the same database', { timeout: 60_000 }, () => {
     assert.deepEqual(await refetchedIds, [report.id]);
   });
 
-  it('shows a pin whose writer died right after the commit', async (testContext) => {
-    const { position, socket, readPinIds } = await openMap(testContext);
+  it('shows a pin whose writer died right after the commit', async () => {
+    const { position, socket, readPinIds } = await openMap();
     const refetchedIds = waitForChange(socket, 'map').then(readPinIds);
     const pin = { id: randomUUID(), ...position };
 
@@ -77,8 +78,8 @@ describe('a second server on the same database', { timeout: 60_000 }, () => {
     assert.deepEqual(await refetchedIds, [pin.id]);
   });
 
-  it('drops a pin whose remover died right after the commit', async (testContext) => {
-    const { position, socket, readPinIds } = await openMap(testContext);
+  it('drops a pin whose remover died right after the commit', async () => {
+    const { position, socket, readPinIds } = await openMap();
     const [report] = await Promise.all([
       postReport(user, position),
       waitForChange(socket, 'map').then(readPinIds),
@@ -90,8 +91,8 @@ describe('a second server on the same database', { timeout: 60_000 }, () => {
     assert.deepEqual(await refetchedIds, []);
   });
 
-  it('shows its own write on the next read, without the notification', async (testContext) => {
-    const { position, readPinIds } = await openMap(testContext);
+  it('shows its own write on the next read, without the notification', async () => {
+    const { position, readPinIds } = await openMap();
     proxy.stallListener();
 
     const report = await sendToSecondServer('POST', '/reports', { ...position, type: 'full' });
@@ -99,8 +100,8 @@ describe('a second server on the same database', { timeout: 60_000 }, () => {
     assert.deepEqual(await readPinIds(), [report.id]);
   });
 
-  it('shows a write while its listener is stalled', async (testContext) => {
-    const { position, waitForPinIds } = await openMap(testContext);
+  it('shows a write while its listener is stalled', async () => {
+    const { position, waitForPinIds } = await openMap();
     proxy.stallListener();
 
     const report = await postReport(user, position);
@@ -108,8 +109,8 @@ describe('a second server on the same database', { timeout: 60_000 }, () => {
     assert.deepEqual(await waitForPinIds(), [report.id]);
   });
 
-  it('tells its phones to refetch what they missed once its listener reconnects', async (testContext) => {
-    const { position, socket, readPinIds } = await openMap(testContext);
+  it('tells its phones to refetch what they missed once its listener reconnects', async () => {
+    const { position, socket, readPinIds } = await openMap();
     proxy.blockListener();
     const report = await postReport(user, position);
     const refetchedIds = waitForChange(socket, 'map').then(readPinIds);
@@ -119,8 +120,8 @@ describe('a second server on the same database', { timeout: 60_000 }, () => {
     assert.deepEqual(await refetchedIds, [report.id]);
   });
 
-  it('shows a write while its listener cannot reconnect', async (testContext) => {
-    const { position, waitForPinIds } = await openMap(testContext);
+  it('shows a write while its listener cannot reconnect', async () => {
+    const { position, waitForPinIds } = await openMap();
     proxy.blockListener();
 
     const report = await postReport(user, position);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import {
   getPointsAndXp,
   getPointsBalance,

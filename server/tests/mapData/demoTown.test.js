@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { getRoute } from '@curbloop/dev/fixtures/mapData.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
@@ -11,6 +10,7 @@ import {
   formatCoordinates,
 } from '@curbloop/domain/map/geometry.js';
 import { decodePolyline } from '@curbloop/domain/mapData/polyline.js';
+import { describe, it } from 'vitest';
 import { createTestUser, sendAnonymousRequest, startTestServer } from '../support/testServer.js';
 
 const { context } = await startTestServer({}, { seedData: seedMapData });

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { before, describe, it } from 'node:test';
 import { promisify } from 'node:util';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { createOsmWriter } from '@curbloop/dev/server/demoTown/osmWriter.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { beforeAll, describe, it } from 'vitest';
 import { deleteMapData } from '../../db/mapData/imports.js';
 import { importMap } from '../../services/mapData/import/importMap.js';
 import { MapFileError } from '../../services/mapData/import/osmFile.js';
@@ -72,7 +72,7 @@ function runImportCommand(...commandArguments) {
 }
 
 describe('a second import', () => {
-  before(async () => {
+  beforeAll(async () => {
     await importStreet(ASH_STREET);
     assert.ok(await hasStreetRoute(ASH_STREET));
     await importStreet(BEECH_STREET);
@@ -111,7 +111,7 @@ describe('a map file with spaces and no extension in its name', () => {
 });
 
 describe('simultaneous imports', () => {
-  before(() =>
+  beforeAll(() =>
     Promise.all([ASH_STREET, BEECH_STREET, ASH_STREET].map((street) => importStreet(street))),
   );
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { formatCoordinates } from '@curbloop/domain/map/geometry.js';
 import fc from 'fast-check';
+import { describe, it } from 'vitest';
 import { createSearchFixture, TOWN_CENTERS } from '../support/searchFixture.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 

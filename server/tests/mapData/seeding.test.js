@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { resolveMapSettings, seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import { createOsmWriter } from '@curbloop/dev/server/demoTown/osmWriter.js';
+import { describe, it } from 'vitest';
 import { findCurrentImport, importMap } from '../../services/mapData/import/importMap.js';
 import { addStreet, writeMapFile } from '../support/mapFiles.js';
 import { startTestServer } from '../support/testServer.js';

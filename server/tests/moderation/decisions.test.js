@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { addPartner, postParkingInfo, redeemVoucher } from '@curbloop/dev/fixtures/community.js';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { decideOpenCase, findOpenCase, postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { describe, it } from 'vitest';
 import { compactPointsTotals } from '../../services/moderation/overview.js';
 import { assertPaymentRecords, createConfirmedBooking } from '../support/bookings.js';
 import {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { findOpenCase, postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';
 import { createHiddenReport, flagAsNewUsers } from '../support/moderation.js';

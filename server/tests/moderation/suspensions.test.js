@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { SUSPENDED_LOGIN_RETENTION_MS } from '@curbloop/domain/accountDeletion.js';
+import { describe, it } from 'vitest';
 import { createSession } from '../../services/accounts/sessions.js';
 import { assertPaymentRecords, createConfirmedBooking } from '../support/bookings.js';
 import {
@@ -74,25 +74,25 @@ describe('suspending a user', () => {
 });
 
 describe('a write that is in flight when its user is suspended', () => {
-  async function sendDuringSuspension(testContext, sendRequest) {
+  async function sendDuringSuspension(sendRequest) {
     const user = await createTestUser();
-    return overlapRequests(testContext, {
+    return overlapRequests({
       table: 'staff_actions',
       sendFirst: () => admin.post(`/moderation/users/${user.id}/suspend`, { note: 'Spam' }),
       sendSecond: () => sendRequest(user),
     });
   }
 
-  it('is refused', async (testContext) => {
-    const { body } = await sendDuringSuspension(testContext, (user) =>
+  it('is refused', async () => {
+    const { body } = await sendDuringSuspension((user) =>
       user.post('/reports', { ...createUniquePosition(), type: 'empty' }),
     );
 
     assert.equal(body.error?.code, 'account_suspended');
   });
 
-  it('succeeds if its route allows suspended users', async (testContext) => {
-    const { status } = await sendDuringSuspension(testContext, (user) =>
+  it('succeeds if its route allows suspended users', async () => {
+    const { status } = await sendDuringSuspension((user) =>
       user.put('/me/saved-position', createUniquePosition()),
     );
 

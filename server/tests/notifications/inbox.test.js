@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { blockAuthor, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
@@ -9,6 +8,7 @@ import {
   MAX_NEARBY_NOTIFICATIONS,
   PERSONAL_NOTIFICATION_LIFETIME_MS,
 } from '@curbloop/domain/notifications/limits.js';
+import { describe, it } from 'vitest';
 import { PURGE_INTERVAL_MS } from '../../services/purge.js';
 import { postReport } from '../support/fixtures.js';
 import {
@@ -161,9 +161,9 @@ describe('handoff notifications', () => {
     assert.deepEqual(await listNotifiedRefIds(seeker), []);
   });
 
-  it("are pushed to the other party's phone", async (testContext) => {
+  it("are pushed to the other party's phone", async () => {
     const { offer, leaver, seeker } = await createAcceptedOffer();
-    const pendingPush = once(await connectSocket(testContext, seeker), 'push');
+    const pendingPush = once(await connectSocket(seeker), 'push');
 
     await postOfferAction(leaver, offer, 'messages', { code: 'leaving' });
 

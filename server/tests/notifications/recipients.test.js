@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { describe, it } from 'node:test';
 import { blockAuthor, getOffer } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { describe, it } from 'vitest';
 import { fanOutNotification } from '../../services/notifications/fanOut.js';
 import { postReport, runConcurrently } from '../support/fixtures.js';
 import {
@@ -162,18 +162,18 @@ describe('offer recipients', () => {
 });
 
 describe('push event', () => {
-  it("carries only the notification's id", async (testContext) => {
+  it("carries only the notification's id", async () => {
     const user = await createUserAt();
-    const pendingPush = once(await connectSocket(testContext, user), 'push');
+    const pendingPush = once(await connectSocket(user), 'push');
 
     await postReportAt(user.position);
 
     assert.deepEqual(await pendingPush, [{ id: (await getInbox(user)).items[0].id }]);
   });
 
-  it('does not reach a user out of range', async (testContext) => {
+  it('does not reach a user out of range', async () => {
     const [recipient, distantUser] = [await createUserAt(), await createUserAt()];
-    const socket = await connectSocket(testContext, distantUser);
+    const socket = await connectSocket(distantUser);
     const events = [];
     socket.on('push', (event) => events.push(event));
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { describe, it } from 'vitest';
 import { eraseNotificationData } from '../../services/notifications/erasure.js';
 import { runInTransaction } from '../../services/transaction.js';
 import { postReport } from '../support/fixtures.js';

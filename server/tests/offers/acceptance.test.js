@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import {
   addTestVehicle,
   ensureVehicle,
@@ -9,6 +8,7 @@ import {
 } from '@curbloop/dev/fixtures/offers.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS, MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { changeReservedPoints } from '../../services/points.js';
 import { getMapAround, getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import {

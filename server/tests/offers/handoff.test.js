@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { getOffer, postOfferAction, putSeekerPosition } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { runConcurrently } from '../support/fixtures.js';
 import { createAcceptedOffer, createCompletedOffer, createOpenOffer } from '../support/offers.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
@@ -38,9 +38,9 @@ describe('PUT /offers/:id/position', () => {
     assert.equal((await getOffer(leaver, offer)).seekerProgress.etaSeconds, etaSeconds);
   });
 
-  it("tells the leaver's phone to refetch", async (testContext) => {
+  it("tells the leaver's phone to refetch", async () => {
     const { offer, leaver, seeker, spot } = await createAcceptedOffer();
-    const change = waitForChange(await connectSocket(testContext, leaver), 'offers');
+    const change = waitForChange(await connectSocket(leaver), 'offers');
 
     await putSeekerPosition(seeker, offer, offsetPosition(spot, 900, 0));
 

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import {
   addTestVehicle,
   getOffer,
@@ -16,6 +15,7 @@ import {
 } from '@curbloop/domain/map/geometry.js';
 import { decodePolyline, encodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it, vi } from 'vitest';
 import { getMapAround, runConcurrently } from '../support/fixtures.js';
 import { createAcceptedOffer, createOpenOffer, createSeeker } from '../support/offers.js';
 import { connectSocket, waitForChange } from '../support/sockets.js';
@@ -88,9 +88,9 @@ describe('a third party', () => {
     assert.deepEqual(listLeakedValues([pin, notification, detail], spot), []);
   });
 
-  it('gets only the id in a socket event', async (testContext) => {
+  it('gets only the id in a socket event', async () => {
     const spot = createSpot();
-    const socket = await connectSocket(testContext, await createTestUser());
+    const socket = await connectSocket(await createTestUser());
     await socket.emitWithAck('watchViewport', formatBbox(createBboxAround(spot, 500)));
     const change = waitForChange(socket, 'map');
 
@@ -178,15 +178,15 @@ describe('a party', () => {
 });
 
 describe("the leaver's view of the seeker", () => {
-  it('holds only the last 500 m of the route', async (testContext) => {
+  it('holds only the last 500 m of the route', async () => {
     const { offer, leaver, seeker, spot } = await createAcceptedOffer();
     const origin = offsetPosition(spot, 2000, 0);
-    testContext.mock.method(context.routePlanner, 'planRoute', async () => ({
+    vi.spyOn(context.routePlanner, 'planRoute').mockResolvedValue({
       distanceMeters: 2000,
       durationSeconds: 240,
       polyline: encodePolyline([origin, spot]),
       isEstimate: false,
-    }));
+    });
 
     await putSeekerPosition(seeker, offer, origin);
 

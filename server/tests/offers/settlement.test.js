@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { getOffer, postOfferAction, putSeekerPosition } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { tasks } from '../../jobs/tasks.js';
 import { getPointsAndXp, getPointsBalance, runConcurrently } from '../support/fixtures.js';
 import {

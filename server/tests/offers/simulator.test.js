@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { getOffer, postOfferAction, putSeekerPosition } from '@curbloop/dev/fixtures/offers.js';
 import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import { createSimulator } from '@curbloop/dev/simulator/simulator.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { getMapAround, getPointsBalance } from '../support/fixtures.js';
 import { createOpenOffer, createSeeker } from '../support/offers.js';
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';

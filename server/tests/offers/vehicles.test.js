@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { addTestVehicle, TEST_VEHICLE } from '@curbloop/dev/fixtures/offers.js';
+import { describe, it } from 'vitest';
 import { runConcurrently } from '../support/fixtures.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 

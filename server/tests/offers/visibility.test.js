@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
 import { blockAuthor, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
+import { describe, it, onTestFinished } from 'vitest';
 import {
   getMapAround,
   getPointsBalance,
@@ -113,10 +113,10 @@ describe('a block that races an account deletion', () => {
     return { blocker, author, sendBlock: () => blocker.post('/blocks', target) };
   }
 
-  it("gets 404 if the author's deletion commits first", async (testContext) => {
+  it("gets 404 if the author's deletion commits first", async () => {
     const { author, sendBlock } = await createBlockRequest();
 
-    const { status } = await overlapRequests(testContext, {
+    const { status } = await overlapRequests({
       table: 'user_blocks',
       sendFirst: () => author.delete('/me'),
       sendSecond: sendBlock,
@@ -125,10 +125,10 @@ describe('a block that races an account deletion', () => {
     assert.equal(status, 404);
   });
 
-  it("gets 401 if the blocker's deletion commits first", async (testContext) => {
+  it("gets 401 if the blocker's deletion commits first", async () => {
     const { blocker, sendBlock } = await createBlockRequest();
 
-    const { status } = await overlapRequests(testContext, {
+    const { status } = await overlapRequests({
       table: 'user_blocks',
       sendFirst: () => blocker.delete('/me'),
       sendSecond: sendBlock,
@@ -137,10 +137,10 @@ describe('a block that races an account deletion', () => {
     assert.equal(status, 401);
   });
 
-  it("is erased if it commits before the author's deletion", async (testContext) => {
+  it("is erased if it commits before the author's deletion", async () => {
     const { blocker, author, sendBlock } = await createBlockRequest();
 
-    await overlapRequests(testContext, {
+    await overlapRequests({
       table: 'user_blocks',
       sendFirst: sendBlock,
       sendSecond: () => author.delete('/me'),
@@ -167,39 +167,39 @@ describe('DELETE /blocks/:id', () => {
 });
 
 describe('with SWITCH_OFFERS_ENABLED=false', () => {
-  function disableOffers(testContext) {
+  function disableOffers() {
     context.config.switchOffersEnabled = false;
-    testContext.after(() => (context.config.switchOffersEnabled = true));
+    onTestFinished(() => (context.config.switchOffersEnabled = true));
   }
 
-  it('refuses a new offer', async (testContext) => {
-    disableOffers(testContext);
+  it('refuses a new offer', async () => {
+    disableOffers();
 
     await assert.rejects(createOpenOffer(), /switch_offers_disabled/);
   });
 
-  it('refuses to accept an earlier offer', async (testContext) => {
+  it('refuses to accept an earlier offer', async () => {
     const { offer } = await createOpenOffer();
     const seeker = await createSeeker();
-    disableOffers(testContext);
+    disableOffers();
 
     const { body } = await seeker.post(`/offers/${offer.id}/accept`);
 
     assert.equal(body.error.code, 'switch_offers_disabled');
   });
 
-  it('hides an earlier offer', async (testContext) => {
+  it('hides an earlier offer', async () => {
     const { offer, spot } = await createOpenOffer();
     const viewer = await createTestUser();
-    disableOffers(testContext);
+    disableOffers();
 
     assert.equal(await countOfferPins(viewer, spot), 0);
     assert.equal((await viewer.get(`/offers/${offer.id}`)).status, 404);
   });
 
-  it('still settles an earlier handoff', async (testContext) => {
+  it('still settles an earlier handoff', async () => {
     const { offer, leaver, seeker } = await createAcceptedOffer();
-    disableOffers(testContext);
+    disableOffers();
 
     await postOfferAction(leaver, offer, 'cancel');
 

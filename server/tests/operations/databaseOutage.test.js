@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { it } from 'node:test';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { openSocket } from '@curbloop/dev/socketClient.js';
+import { afterAll, beforeAll, describe, it } from 'vitest';
 import { routes } from '../../routes/index.js';
 import { startDatabaseProxy } from '../support/operations/databaseProxy.js';
-import { listUnfinishedJobs, lockTable, startBlockedJobs } from '../support/operations/locks.js';
+import {
+  beginTransaction,
+  fillJobSlots,
+  listUnfinishedJobs,
+  startBlockedJobs,
+} from '../support/operations/locks.js';
 import {
   scrapeMetrics,
   sendAsUser,
@@ -59,74 +65,86 @@ async function finishAbandonedJobs() {
   await drainJobs();
 }
 
+/** Interrupts a write and a full set of jobs with `startFault`, and returns what the server answers. */
+async function runOutage(server, user, startFault) {
+  await finishAbandonedJobs();
+  const jobLock = await beginTransaction('LOCK photos IN EXCLUSIVE MODE');
+  await fillJobSlots(jobLock);
+  const reportLock = await beginTransaction('LOCK reports IN EXCLUSIVE MODE');
+  const interruptedWrite = sendAsUser(server, user, 'POST', '/reports', {
+    body: { ...createUniquePosition(), type: 'empty' },
+    headers: { 'idempotency-key': 'key-1' },
+  });
+  await reportLock.waitForBlockedStatements(1);
+  startFault();
+  await Promise.all([jobLock.release(), reportLock.release()]);
+  const [writeResponse, routesWithout503, metrics] = await Promise.all([
+    interruptedWrite,
+    listRoutesWithout503(server, user),
+    scrapeMetrics(server),
+    server.waitForOutput('Failed to fail jobs'),
+  ]);
+  return { writeResponse, routesWithout503, metrics };
+}
+
 for (const [description, faultName] of [
   ['refuses connections', 'refuseConnections'],
   ['is silent', 'dropTraffic'],
 ]) {
-  it(`survives a database that ${description}`, async (testContext) => {
-    const proxy = await startDatabaseProxy(context.config.databaseUrl);
-    const server = await startServerProcess({ DATABASE_URL: proxy.url, DATABASE_TIMEOUT_MS: 3000 });
-    testContext.after(() => server.kill());
-    const user = await createTestUser();
-    const disconnection = once(await connectSocket(testContext, user, server.url), 'disconnect');
+  describe(`a server whose database ${description} for a while`, () => {
+    let server, user, disconnection, outageResults;
 
-    // The outage interrupts a write and a full set of jobs.
-    await finishAbandonedJobs();
-    const jobLock = await startBlockedJobs(testContext);
-    const reportLock = await lockTable(testContext, 'reports');
-    const interruptedWrite = sendAsUser(server, user, 'POST', '/reports', {
-      body: { ...createUniquePosition(), type: 'empty' },
-      headers: { 'idempotency-key': 'key-1' },
+    beforeAll(async () => {
+      const proxy = await startDatabaseProxy(context.config.databaseUrl);
+      server = await startServerProcess({ DATABASE_URL: proxy.url, DATABASE_TIMEOUT_MS: 3000 });
+      user = await createTestUser();
+      const socket = await openSocket(server.url, user.getSession().accessToken);
+      disconnection = once(socket, 'disconnect');
+      outageResults = await runOutage(server, user, proxy[faultName]);
+      await proxy.restoreService();
+      await waitUntil(
+        async () => (await sendAsUser(server, user, 'GET', '/health')).status === 200,
+      );
     });
-    await reportLock.waitForBlockedStatements(1);
-    proxy[faultName]();
-    await Promise.all([jobLock.release(), reportLock.release()]);
-    const routesWithout503 = listRoutesWithout503(server, user);
-    const metrics = scrapeMetrics(server);
 
-    await testContext.test('answers the interrupted write with 503 and Retry-After', async () => {
-      const { status, headers } = await interruptedWrite;
+    afterAll(() => server.kill());
+
+    it('answers the interrupted write with 503 and Retry-After', () => {
+      const { status, headers } = outageResults.writeResponse;
 
       assert.deepEqual([status, headers['retry-after']], [503, '2']);
     });
 
-    await testContext.test('answers 503 on every route that needs the database', async () => {
-      assert.deepEqual(await routesWithout503, []);
+    it('answers 503 on every route that needs the database', () => {
+      assert.deepEqual(outageResults.routesWithout503, []);
     });
 
-    await testContext.test('reports the outage in its metrics', async () => {
-      assert.match(await metrics, /^curbloop_database_up 0$/m);
+    it('reports the outage in its metrics', () => {
+      assert.match(outageResults.metrics, /^curbloop_database_up 0$/m);
     });
 
-    await server.waitForOutput('Failed to fail jobs');
-    await proxy.restoreService();
-    await waitUntil(async () => (await sendAsUser(server, user, 'GET', '/health')).status === 200);
-
-    await testContext.test("frees the interrupted write's locks and keeps none of it", async () => {
+    it("frees the interrupted write's locks and keeps none of it", async () => {
       const { body } = await user.patch('/me', { tutorialDone: true });
 
       assert.equal(body.points, 0);
     });
 
-    await testContext.test(
-      'makes phones reconnect, because they may have missed events',
-      async () => {
-        assert.equal((await disconnection)[0], 'transport close');
-      },
-    );
+    it('makes phones reconnect, because they may have missed events', async () => {
+      assert.equal((await disconnection)[0], 'transport close');
+    });
 
-    await testContext.test('relays events from another process again', async () => {
-      const change = waitForChange(await connectSocket(testContext, user, server.url), 'me');
+    it('relays events from another process again', async () => {
+      const change = waitForChange(await connectSocket(user, server.url), 'me');
 
       await user.patch('/me', { displayName: 'New Name' });
 
       assert.equal((await change).id, user.id);
     });
 
-    await testContext.test('runs jobs again', async () => {
+    it('runs jobs again', async () => {
       await finishAbandonedJobs();
 
-      await startBlockedJobs(testContext);
+      await startBlockedJobs();
 
       assert.equal(new Set((await listUnfinishedJobs()).map((job) => job.lockedBy)).size, 2);
     });

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { connect } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
-import { describe, it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { startDevServer } from '@curbloop/dev/server/devServer.js';
 import { DAY_MS } from '@curbloop/domain/time.js';
+import { describe, it, onTestFinished } from 'vitest';
 import { JOB_CONCURRENCY } from '../../jobs/worker.js';
 import { startDatabaseProxy } from '../support/operations/databaseProxy.js';
 import { lockTable, startBlockedJobs, TEST_TASK } from '../support/operations/locks.js';
@@ -22,9 +22,9 @@ const COMPLETED_JOB_PATTERN = new RegExp(`Completed task .*${TEST_TASK}`, 'g');
 
 const { context } = await startTestServer();
 
-async function startServerForTest(testContext, settings) {
+async function startServerForTest(settings) {
   const server = await startServerProcess(settings);
-  testContext.after(() => server.kill());
+  onTestFinished(() => server.kill());
   return server;
 }
 
@@ -33,8 +33,8 @@ async function startShutdown(server) {
   await server.waitForOutput('shutting down');
 }
 
-async function startBlockedRequest(testContext, server) {
-  const lock = await lockTable(testContext, 'reports');
+async function startBlockedRequest(server) {
+  const lock = await lockTable('reports');
   const response = sendAsUser(server, await createTestUser(), 'POST', '/reports', {
     body: { ...createUniquePosition(), type: 'empty' },
   });
@@ -52,7 +52,7 @@ async function sendPartialRequest(server) {
 }
 
 /** A WebSocket that, like a phone without a signal, does not answer a close frame. */
-async function openUnresponsiveSocket(testContext, server) {
+async function openUnresponsiveSocket(server) {
   const headers = {
     connection: 'Upgrade',
     upgrade: 'websocket',
@@ -61,7 +61,7 @@ async function openUnresponsiveSocket(testContext, server) {
   };
   const upgrade = request(`${server.url}/socket.io/?EIO=4&transport=websocket`, { headers }).end();
   const [, socket] = await once(upgrade, 'upgrade');
-  testContext.after(() => socket.destroy());
+  onTestFinished(() => socket.destroy());
 }
 
 describe('startup', () => {
@@ -79,9 +79,9 @@ describe('startup', () => {
     );
   });
 
-  it("restores the dev clock's offset", async (testContext) => {
+  it("restores the dev clock's offset", async () => {
     await advanceClock(DAY_MS);
-    testContext.after(() => advanceClock(-DAY_MS));
+    onTestFinished(() => advanceClock(-DAY_MS));
     const timeBeforeStartup = context.clock.now();
 
     const server = await startDevServer({
@@ -90,7 +90,7 @@ describe('startup', () => {
       DATABASE_URL: context.config.databaseUrl,
       DATA_DIRECTORY: context.config.dataDirectory,
     });
-    testContext.after(() => server.close());
+    onTestFinished(() => server.close());
 
     const restoredTime = server.context.clock.now();
     assert.ok(restoredTime >= timeBeforeStartup && restoredTime <= context.clock.now());
@@ -98,9 +98,9 @@ describe('startup', () => {
 });
 
 describe('SIGTERM', () => {
-  it('answers a running request', async (testContext) => {
-    const server = await startServerForTest(testContext);
-    const { lock, response } = await startBlockedRequest(testContext, server);
+  it('answers a running request', async () => {
+    const server = await startServerForTest();
+    const { lock, response } = await startBlockedRequest(server);
 
     await startShutdown(server);
     await lock.release();
@@ -109,9 +109,9 @@ describe('SIGTERM', () => {
     assert.equal(await server.waitForExitCode(), 0);
   });
 
-  it('finishes the running jobs', async (testContext) => {
-    const server = await startServerForTest(testContext, { LOG_LEVEL: 'debug' });
-    const lock = await startBlockedJobs(testContext);
+  it('finishes the running jobs', async () => {
+    const server = await startServerForTest({ LOG_LEVEL: 'debug' });
+    const lock = await startBlockedJobs();
 
     await startShutdown(server);
     await lock.release();
@@ -120,8 +120,8 @@ describe('SIGTERM', () => {
     assert.equal(server.getOutput().match(COMPLETED_JOB_PATTERN)?.length, JOB_CONCURRENCY);
   });
 
-  it('tells a proxy not to reuse its connection', async (testContext) => {
-    const server = await startServerForTest(testContext);
+  it('tells a proxy not to reuse its connection', async () => {
+    const server = await startServerForTest();
     const socket = await sendPartialRequest(server);
 
     await startShutdown(server);
@@ -130,19 +130,19 @@ describe('SIGTERM', () => {
     assert.match(await readText(socket), /^HTTP\/1.1 200 .*Connection: close/s);
   });
 
-  it('waits for neither an idle connection nor an unresponsive phone', async (testContext) => {
-    const server = await startServerForTest(testContext, { SHUTDOWN_TIMEOUT_MS: 20_000 });
+  it('waits for neither an idle connection nor an unresponsive phone', async () => {
+    const server = await startServerForTest({ SHUTDOWN_TIMEOUT_MS: 20_000 });
     await sendRequest(server.url, 'GET', '/health');
-    await openUnresponsiveSocket(testContext, server);
+    await openUnresponsiveSocket(server);
 
     await startShutdown(server);
 
     assert.equal(await server.waitForExitCode(), 0);
   });
 
-  it('abandons a request at SHUTDOWN_TIMEOUT_MS and exits with 1', async (testContext) => {
-    const server = await startServerForTest(testContext, { SHUTDOWN_TIMEOUT_MS: 1 });
-    const { response } = await startBlockedRequest(testContext, server);
+  it('abandons a request at SHUTDOWN_TIMEOUT_MS and exits with 1', async () => {
+    const server = await startServerForTest({ SHUTDOWN_TIMEOUT_MS: 1 });
+    const { response } = await startBlockedRequest(server);
 
     server.sendSignal('SIGTERM');
 

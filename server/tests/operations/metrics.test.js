@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
+import { afterAll, describe, it } from 'vitest';
 import { enqueueJob } from '../../services/jobQueue.js';
 import { postReport } from '../support/fixtures.js';
 import { startBlockedJobs, TEST_TASK } from '../support/operations/locks.js';
@@ -15,7 +15,7 @@ import { createTestUser, startTestServer } from '../support/testServer.js';
 
 const { context } = await startTestServer();
 const server = await startServerProcess();
-after(() => server.kill());
+afterAll(() => server.kill());
 
 async function getMetricValue(series) {
   const lines = (await scrapeMetrics(server)).split('\n');
@@ -56,20 +56,20 @@ describe('metrics', () => {
     assert.doesNotMatch(await scrapeMetrics(server), /unknown-path/);
   });
 
-  it('count the connected sockets', async (testContext) => {
-    await connectSocket(testContext, await createTestUser(), server.url);
+  it('count the connected sockets', async () => {
+    await connectSocket(await createTestUser(), server.url);
 
     assert.equal(await getMetricValue('curbloop_sockets'), 1);
   });
 
-  it('count the connections that are in use', async (testContext) => {
-    await startBlockedJobs(testContext);
+  it('count the connections that are in use', async () => {
+    await startBlockedJobs();
 
     assert.ok((await getMetricValue('curbloop_pool_connections{state="busy"}')) >= 4);
   });
 
-  it('count the jobs that wait for a worker', async (testContext) => {
-    await startBlockedJobs(testContext);
+  it('count the jobs that wait for a worker', async () => {
+    await startBlockedJobs();
 
     await enqueueJob(context, TEST_TASK, { photoId: randomUUID() });
 

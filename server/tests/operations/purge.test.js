@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { decideOpenCase } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { PURGE_BATCH_SIZE, PURGE_INTERVAL_MS } from '../../services/purge.js';
 import { getPointsBalance, postReport } from '../support/fixtures.js';
 import { createHiddenReport } from '../support/moderation.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
-import { describe, it } from 'node:test';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { describe, it } from 'vitest';
 import { getPointsBalance } from '../support/fixtures.js';
 import { lockTable } from '../support/operations/locks.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
@@ -13,8 +13,8 @@ describe('a terminated connection', () => {
   const headers = { 'idempotency-key': 'key-1' };
 
   /** Terminates the connection after the report and its points are written, before the commit. */
-  async function postInterruptedReport(testContext, user) {
-    const lock = await lockTable(testContext, 'idempotency_records');
+  async function postInterruptedReport(user) {
+    const lock = await lockTable('idempotency_records');
     const response = user.post('/reports', report, headers);
     const processIds = await lock.waitForBlockedStatements(1);
     await db.execute('SELECT pg_terminate_backend(unnest($1::integer[]))', [processIds]);
@@ -23,15 +23,15 @@ describe('a terminated connection', () => {
     return response;
   }
 
-  it('gives its request a 503', async (testContext) => {
-    const { status } = await postInterruptedReport(testContext, await createTestUser());
+  it('gives its request a 503', async () => {
+    const { status } = await postInterruptedReport(await createTestUser());
 
     assert.equal(status, 503);
   });
 
-  it('lets a retry with the same key apply the write once', async (testContext) => {
+  it('lets a retry with the same key apply the write once', async () => {
     const user = await createTestUser();
-    await postInterruptedReport(testContext, user);
+    await postInterruptedReport(user);
 
     await user.post('/reports', report, headers);
 

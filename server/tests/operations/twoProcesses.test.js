@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { after, describe, it } from 'node:test';
 import { uploadTestPhoto } from '@curbloop/dev/fixtures/listings.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
+import { afterAll, describe, it } from 'vitest';
 import {
   recordWorkerHeartbeat,
   recoverAbandonedJobs,
@@ -24,7 +24,7 @@ import { createTestUser, drainJobs, startTestServer } from '../support/testServe
 
 const firstServer = await startTestServer();
 const secondServer = await startServerProcess();
-after(() => secondServer.kill());
+afterAll(() => secondServer.kill());
 const servers = [firstServer, secondServer];
 const { context } = firstServer;
 
@@ -55,21 +55,19 @@ async function insertLockedJob(workerId) {
 }
 
 describe('sockets', () => {
-  it('sends a change to a phone that is connected to the other process', async (testContext) => {
+  it('sends a change to a phone that is connected to the other process', async () => {
     const user = await createTestUser();
-    const change = waitForChange(await connectSocket(testContext, user, secondServer.url), 'me');
+    const change = waitForChange(await connectSocket(user, secondServer.url), 'me');
 
     await user.patch('/me', { displayName: 'New Name' });
 
     assert.equal((await change).id, user.id);
   });
 
-  it('pushes a nearby report to phones on both processes', async (testContext) => {
+  it('pushes a nearby report to phones on both processes', async () => {
     const user = await createUserAt();
     await user.put('/me/push-token', { pushToken: 'token' });
-    const sockets = await Promise.all(
-      servers.map(({ url }) => connectSocket(testContext, user, url)),
-    );
+    const sockets = await Promise.all(servers.map(({ url }) => connectSocket(user, url)));
     const pushes = Promise.all(sockets.map((socket) => once(socket, 'push')));
 
     await postReport(await createTestUser(), user.position);
@@ -83,9 +81,9 @@ describe('sockets', () => {
 });
 
 describe('sign-out', () => {
-  it('disconnects a socket on the other process', async (testContext) => {
+  it('disconnects a socket on the other process', async () => {
     const user = await createTestUser();
-    const socket = await connectSocket(testContext, user, secondServer.url);
+    const socket = await connectSocket(user, secondServer.url);
     const disconnection = once(socket, 'disconnect');
 
     await signOut(user.getSession());
@@ -116,9 +114,9 @@ describe('Idempotency-Key', () => {
     assert.equal(await getPointsBalance(user), 5);
   });
 
-  it('gives one answer to an upload that both processes are running', async (testContext) => {
+  it('gives one answer to an upload that both processes are running', async () => {
     const user = await createTestUser();
-    const lock = await lockTable(testContext, 'idempotency_records');
+    const lock = await lockTable('idempotency_records');
     const uploads = servers.map((server) =>
       uploadTestPhoto({
         post: (path, body, headers) =>
@@ -134,16 +132,16 @@ describe('Idempotency-Key', () => {
 });
 
 describe('jobs', () => {
-  it('shares one queue between the processes', async (testContext) => {
-    await startBlockedJobs(testContext);
+  it('shares one queue between the processes', async () => {
+    await startBlockedJobs();
 
     const workerIds = (await listUnfinishedJobs()).map((job) => job.lockedBy);
 
     assert.equal(new Set(workerIds).size, 2);
   });
 
-  it('runs the jobs of a killed process again', async (testContext) => {
-    const lock = await startBlockedJobs(testContext);
+  it('runs the jobs of a killed process again', async () => {
+    const lock = await startBlockedJobs();
     await secondServer.kill();
 
     await ageHeartbeatsAndLocks();

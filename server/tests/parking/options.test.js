@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
 import { getRoute } from '@curbloop/dev/fixtures/mapData.js';
 import { blockAuthor } from '@curbloop/dev/fixtures/offers.js';
@@ -9,6 +8,7 @@ import { seedMapData } from '@curbloop/dev/server/demo/mapData.js';
 import { calculateDistanceMeters, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { encodePolyline } from '@curbloop/domain/mapData/polyline.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { isPublicLot } from '../../services/mapData/import/tags.js';
 import { estimateTravelTime } from '../../services/mapData/routing/estimates.js';
 import { listParkingOptions, SHORTLIST_SIZE } from '../../services/parking/options.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MAX_OUTCOMES_PER_DAY } from '@curbloop/domain/parking/outcomes.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { getMapAround, postReport, runConcurrently } from '../support/fixtures.js';
 import { advanceClock, createTestUser, setClock, startTestServer } from '../support/testServer.js';
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
 import { setUpPayouts } from '@curbloop/dev/fixtures/bookings.js';
 import { DAY_MS, MINUTE_MS } from '@curbloop/domain/time.js';
 import fc from 'fast-check';
+import { it } from 'vitest';
 import { getStartAfterHours, postDispute, setProcessorFault } from '../support/bookings.js';
 import { runConcurrently } from '../support/fixtures.js';
 import { createVerifiedListing } from '../support/listings.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { sendRequest } from '@curbloop/dev/apiClient.js';
 import { getCheckoutUrl, submitHostedPage } from '@curbloop/dev/fixtures/bookings.js';
 import { createSignedWebhook } from '@curbloop/dev/server/payments/webhooks.js';
 import { HOUR_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookings.js';
 import { describeProcessorContract } from '../support/processorContract.js';
 import {

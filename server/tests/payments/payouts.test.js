@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
 import { bookListing, payBooking, setUpPayouts } from '@curbloop/dev/fixtures/bookings.js';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
+import { describe, it } from 'vitest';
 import {
   createConfirmedBooking,
   createDisputedBooking,

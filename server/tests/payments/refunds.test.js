@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { afterEach, describe, it } from 'node:test';
 import { getBooking } from '@curbloop/dev/fixtures/bookings.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
+import { afterEach, describe, it, vi } from 'vitest';
 import {
   assertPaymentRecords,
   createConfirmedBooking,
@@ -134,9 +134,9 @@ describe('the refund job', () => {
     await assertPaymentRecords(booking, REFUNDED);
   });
 
-  it('polls a pending refund until it succeeds', async ({ mock }) => {
+  it('polls a pending refund until it succeeds', async () => {
     const { driver, booking } = await createConfirmedBooking();
-    mock.method(processor, 'refundPayment', async () => ({ status: 'pending' }), { times: 1 });
+    vi.spyOn(processor, 'refundPayment').mockResolvedValueOnce({ status: 'pending' });
     await cancelBooking(driver, booking);
     await drainJobs();
     const { refund } = await getBooking(driver, booking);
@@ -147,11 +147,11 @@ describe('the refund job', () => {
     await assertPaymentRecords(booking, REFUNDED);
   });
 
-  it('uses a new reference after the processor fails a refund', async ({ mock }) => {
+  it('uses a new reference after the processor fails a refund', async () => {
     const { driver, booking } = await createConfirmedBooking();
     const { refundPayment } = processor;
     let failedReference;
-    mock.method(processor, 'refundPayment', async (request) => {
+    vi.spyOn(processor, 'refundPayment').mockImplementation(async (request) => {
       failedReference ??= request.reference;
       return request.reference === failedReference ? { status: 'failed' } : refundPayment(request);
     });
@@ -162,9 +162,9 @@ describe('the refund job', () => {
     await assertPaymentRecords(booking, REFUNDED);
   });
 
-  it('refunds a payment whose id came only by webhook', async ({ mock }) => {
+  it('refunds a payment whose id came only by webhook', async () => {
     const { getCheckout } = processor;
-    mock.method(processor, 'getCheckout', async (request) => {
+    vi.spyOn(processor, 'getCheckout').mockImplementation(async (request) => {
       const state = await getCheckout(request);
       return { ...state, payment: state.payment && { ...state.payment, id: null } };
     });

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { afterEach, describe, it } from 'node:test';
 import {
   bookListing,
   getBooking,
@@ -9,6 +8,7 @@ import {
 } from '@curbloop/dev/fixtures/bookings.js';
 import { createSignedWebhook, sendWebhook } from '@curbloop/dev/server/payments/webhooks.js';
 import { HOUR_MS, MINUTE_MS } from '@curbloop/domain/time.js';
+import { afterEach, describe, it } from 'vitest';
 import {
   assertPaymentRecords,
   createConfirmedBooking,

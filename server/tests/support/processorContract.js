@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
 import { ValidationError } from '@curbloop/domain/errors.js';
+import { describe, it } from 'vitest';
 
 /**
  * Registers the tests that every `PaymentProcessor` adapter must pass.

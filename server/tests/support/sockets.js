@@ -1,19 +1,12 @@
-import { io } from 'socket.io-client';
+import { openSocket } from '@curbloop/dev/socketClient.js';
+import { onTestFinished } from 'vitest';
 import { getTestServer } from './testServer.js';
 
 /** Connects as `user` until the test ends. Rejects if the server refuses the connection. */
-export function connectSocket(testContext, user, url = getTestServer().url) {
-  const socket = io(url, {
-    auth: { token: user.getSession().accessToken },
-    transports: ['websocket'],
-    reconnection: false,
-    forceNew: true,
-  });
-  testContext.after(() => socket.close());
-  return new Promise((resolve, reject) => {
-    socket.once('connect', () => resolve(socket));
-    socket.once('connect_error', reject);
-  });
+export async function connectSocket(user, url = getTestServer().url) {
+  const socket = await openSocket(url, user.getSession().accessToken);
+  onTestFinished(() => socket.close());
+  return socket;
 }
 
 export function waitForChange(socket, topic) {

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after } from 'node:test';
 import { createApiUser, requireSuccess, sendRequest } from '@curbloop/dev/apiClient.js';
 import { findRoute } from '@curbloop/dev/server/findRoute.js';
 import { startScratchServer } from '@curbloop/dev/server/scratchServer.js';
+import { afterAll, inject } from 'vitest';
 
 let server;
 
@@ -18,8 +18,8 @@ function assertDocumentedResponse(method, url, { status, body }) {
  * tests. Call it once, at the top level. The parameters are those of `startDevServer`.
  */
 export async function startTestServer(settings, options) {
-  server = await startScratchServer(settings, options);
-  after(() => server.close());
+  server = await startScratchServer(settings, { ...options, templateUrl: inject('templateUrl') });
+  afterAll(() => server.close());
   return server;
 }
 

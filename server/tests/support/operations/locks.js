@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { requireSuccess } from '@curbloop/dev/apiClient.js';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
 import { JOB_CONCURRENCY } from '../../../jobs/worker.js';
 import { enqueueJob } from '../../../services/jobQueue.js';
 import { runConcurrently } from '../fixtures.js';
@@ -10,15 +11,14 @@ import { waitUntil } from './serverProcess.js';
 
 export const TEST_TASK = 'deletePhotoIfUnattached';
 
-/** Runs `statement`, and holds its locks until `release`, `commit` or the end of the test. */
-export async function holdTransaction(testContext, statement, values) {
+/** Runs `statement`, and holds its locks until `release` or `commit`. */
+export async function beginTransaction(statement, values) {
   const client = await new pg.Client(getTestServer().context.config.databaseUrl).connect();
-  testContext.after(() => client.end());
   await client.query('BEGIN');
   await client.query(statement, values);
 
   return {
-    release: () => client.query('ROLLBACK'),
+    release: () => client.end(),
     commit: () => client.query('COMMIT'),
     /**
      * @param {number} [blockingPid] The backend that they wait for; by default, this transaction's.
@@ -36,9 +36,16 @@ export async function holdTransaction(testContext, statement, values) {
   };
 }
 
+/** `beginTransaction` that is released when the test ends, at the latest. */
+export async function holdTransaction(statement, values) {
+  const transaction = await beginTransaction(statement, values);
+  onTestFinished(transaction.release);
+  return transaction;
+}
+
 /** Blocks writes to `table` until `release` is called or the test ends. */
-export function lockTable(testContext, table) {
-  return holdTransaction(testContext, `LOCK ${table} IN EXCLUSIVE MODE`);
+export function lockTable(table) {
+  return holdTransaction(`LOCK ${table} IN EXCLUSIVE MODE`);
 }
 
 /**
@@ -46,8 +53,8 @@ export function lockTable(testContext, table) {
  *
  * @returns The response to the second request.
  */
-export async function overlapRequests(testContext, { table, sendFirst, sendSecond }) {
-  const lock = await lockTable(testContext, table);
+export async function overlapRequests({ table, sendFirst, sendSecond }) {
+  const lock = await lockTable(table);
   const firstResponse = sendFirst();
   const [firstPid] = await lock.waitForBlockedStatements(1);
   const secondResponse = sendSecond();
@@ -57,15 +64,20 @@ export async function overlapRequests(testContext, { table, sendFirst, sendSecon
   return secondResponse;
 }
 
-/** Fills every job slot of two processes with a job that runs until the returned lock is released. */
-export async function startBlockedJobs(testContext) {
+/** Fills every job slot of two processes with a job that waits for `photosLock`. */
+export async function fillJobSlots(photosLock) {
   const jobCount = 2 * JOB_CONCURRENCY;
-  await drainJobs();
-  const lock = await lockTable(testContext, 'photos');
   await runConcurrently(jobCount, () =>
     enqueueJob(getTestServer().context, TEST_TASK, { photoId: randomUUID() }),
   );
-  await lock.waitForBlockedStatements(jobCount);
+  await photosLock.waitForBlockedStatements(jobCount);
+}
+
+/** Keeps every job slot busy until the returned lock is released or the test ends. */
+export async function startBlockedJobs() {
+  await drainJobs();
+  const lock = await lockTable('photos');
+  await fillJobSlots(lock);
   return lock;
 }
 

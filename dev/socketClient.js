@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 
-export function connectSocket(url, token) {
+/** Connects with an access token, and never reconnects. Rejects if the server refuses. */
+export function openSocket(url, token) {
   const socket = io(url, {
     auth: { token },
     transports: ['websocket'],
