@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'vitest';
 import { decodeCellBbox, listCells } from '@curbloop/domain/map/cells.js';
 import { createBboxAround, isInsideBbox, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
