@@ -5,8 +5,9 @@ import { formatDistance, formatDuration, formatTime } from '../../utils/format.j
 import { AppText } from '../content/AppText.js';
 import { Chip } from '../controls/Chip.js';
 
-function describeRemainder({ distanceMeters, durationSeconds }, nowMs) {
+function describeRemainder({ distanceMeters, durationSeconds }, nowMs, isRouteLoading) {
   const distance = formatDistance(distanceMeters);
+  if (isRouteLoading) return { headline: distance, detail: 'Finding a route…' };
   if (durationSeconds === null) return { headline: distance, detail: 'In a straight line' };
   const durationMs = durationSeconds * SECOND_MS;
   return {
@@ -16,9 +17,9 @@ function describeRemainder({ distanceMeters, durationSeconds }, nowMs) {
 }
 
 /** The time and distance left, and the time of arrival. Without `remainder` it shows `title`. */
-export function TripSummary({ title, remainder, nowMs, onOpenMaps }) {
+export function TripSummary({ title, remainder, isRouteLoading, nowMs, onOpenMaps }) {
   const { headline, detail } = remainder
-    ? describeRemainder(remainder, nowMs)
+    ? describeRemainder(remainder, nowMs, isRouteLoading)
     : { headline: title };
   return (
     <View style={styles.row}>

@@ -2,17 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { BAR_FONT_SCALE_LIMIT, colors, spacing } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
 import { Icon } from '../content/Icon.js';
+import { useIsShortScreen } from '../layout/useIsShortScreen.js';
 import { ManeuverIcon } from './ManeuverIcon.js';
 
 const TEXT_PROPS = { color: colors.onPrimary, maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT };
 
 /** Shows a `maneuver` in large type, or a status with an `icon`. */
 export function TurnBanner({ maneuver, icon, headline, instruction, followingStep }) {
+  const isShortScreen = useIsShortScreen();
+  const maneuverVariant = isShortScreen ? 'button' : 'title';
   return (
     <View accessible>
-      <View style={styles.banner}>
+      <View style={[styles.banner, isShortScreen && styles.shortBanner]}>
         {maneuver ? (
-          <ManeuverIcon maneuver={maneuver} size={56} />
+          <ManeuverIcon maneuver={maneuver} size={isShortScreen ? 40 : 56} />
         ) : (
           <Icon name={icon} size={40} color={colors.onPrimary} />
         )}
@@ -20,7 +23,11 @@ export function TurnBanner({ maneuver, icon, headline, instruction, followingSte
           <AppText {...TEXT_PROPS} variant={maneuver ? 'display' : 'title'}>
             {headline}
           </AppText>
-          <AppText {...TEXT_PROPS} variant={maneuver ? 'title' : 'body'} numberOfLines={3}>
+          <AppText
+            {...TEXT_PROPS}
+            variant={maneuver ? maneuverVariant : 'body'}
+            numberOfLines={isShortScreen ? 2 : 3}
+          >
             {instruction}
           </AppText>
         </View>
@@ -50,6 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
     backgroundColor: colors.primary,
   },
+  shortBanner: { minHeight: 64, paddingVertical: 6 },
   text: { flex: 1 },
   followingStep: {
     flexDirection: 'row',

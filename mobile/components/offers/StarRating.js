@@ -4,13 +4,12 @@ import { formatCount } from '../../utils/format.js';
 import { AppText } from '../content/AppText.js';
 import { Icon } from '../content/Icon.js';
 import { Touchable } from '../controls/Touchable.js';
-import { Card } from '../layout/Card.js';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 export function StarRating({ title, value, disabled, onChange }) {
   return (
-    <Card>
+    <View>
       <AppText variant="strong" aria-live="polite" isCentered>
         {title}
       </AppText>
@@ -29,7 +28,7 @@ export function StarRating({ title, value, disabled, onChange }) {
           </Touchable>
         ))}
       </View>
-    </Card>
+    </View>
   );
 }
 

@@ -13,15 +13,17 @@ export function VehicleSummary({ vehicle, caption }) {
         <AppText variant="strong">
           {vehicle ? formatVehicleName(vehicle) : 'Vehicle not given'}
         </AppText>
-        <AppText variant="secondary">{caption}</AppText>
-      </View>
-      {vehicle?.plateLast3 && (
-        <View style={styles.plate}>
-          <AppText variant="strong" aria-label={`Plate ends in ${vehicle.plateLast3}`}>
-            …{vehicle.plateLast3}
-          </AppText>
+        <View style={styles.captionRow}>
+          <AppText variant="secondary">{caption}</AppText>
+          {vehicle?.plateLast3 && (
+            <View style={styles.plate}>
+              <AppText variant="strong" aria-label={`Plate ends in ${vehicle.plateLast3}`}>
+                …{vehicle.plateLast3}
+              </AppText>
+            </View>
+          )}
         </View>
-      )}
+      </View>
     </View>
   );
 }
@@ -29,9 +31,16 @@ export function VehicleSummary({ vehicle, caption }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   text: { flex: 1, gap: 2 },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
   plate: {
     paddingHorizontal: 6,
-    paddingVertical: spacing.tiny,
+    paddingVertical: 2,
     borderWidth: 1.5,
     borderRadius: 6,
     borderColor: colors.title,

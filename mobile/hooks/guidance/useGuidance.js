@@ -39,7 +39,7 @@ function useCourseQuery({ destination, mode, fix }) {
 /** Follows one trip: `destination` and `mode` must not change while the caller is mounted. */
 export function useGuidance({ destination, mode, fix }) {
   const [directCourse] = useState(() => createCourse({ destination, mode }));
-  const { data, failureCount, refetch } = useCourseQuery({ destination, mode, fix });
+  const { data, isLoading, failureCount, refetch } = useCourseQuery({ destination, mode, fix });
   const course = data ?? directCourse;
   const [tracked, setTracked] = useState({ course, fix: null, progress: createProgress(course) });
 
@@ -55,5 +55,6 @@ export function useGuidance({ destination, mode, fix }) {
     if (shouldReroute) refetch({ cancelRefetch: false });
   }, [shouldReroute, course, refetch]);
 
-  return { progress, isRouteFailing: failureCount > 0 };
+  const isRouteFailing = failureCount > 0;
+  return { progress, isRouteFailing, isRouteLoading: isLoading && !isRouteFailing };
 }

@@ -12,7 +12,7 @@ export function GuidanceMap({ title, progress, remainder, isMuted, onToggleMute 
   const camera = useGuidanceCamera({ destination, mode, remainder });
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, progress.hasArrived && styles.arrivedFrame]}>
       <BaseMap {...camera.mapProps} testID="guidance-map">
         {remainder && !progress.hasArrived && (
           // The key makes a new native line, so that no dash pattern is left over.
@@ -43,6 +43,8 @@ export function GuidanceMap({ title, progress, remainder, isMuted, onToggleMute 
 
 const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 3 * sizes.touchTarget, backgroundColor: colors.input },
+  // After arrival the panel below needs the room more than the map does.
+  arrivedFrame: { minHeight: 96 },
   controls: {
     position: 'absolute',
     top: spacing.medium,

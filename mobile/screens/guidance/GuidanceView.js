@@ -13,6 +13,7 @@ import { BottomPanel } from '../../components/layout/BottomPanel.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useGuidance } from '../../hooks/guidance/useGuidance.js';
 import { useSpokenGuidance } from '../../hooks/guidance/useSpokenGuidance.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { colors } from '../../theme.js';
 import { getBannerContent } from '../../utils/guidance/bannerContent.js';
@@ -33,7 +34,8 @@ function Trip({
 }) {
   const nowMs = useServerTime(MINUTE_MS);
   const { permission, fix } = usePosition();
-  const { progress, isRouteFailing } = useGuidance({ destination, mode, fix });
+  const isOnline = useIsOnline();
+  const { progress, isRouteFailing, isRouteLoading } = useGuidance({ destination, mode, fix });
   const { isMuted, toggleMute } = useSpokenGuidance(progress, announcement);
   const remainder = fix && calculateRemainder(progress, fix);
   const { hasArrived } = progress;
@@ -52,7 +54,7 @@ function Trip({
 
   return (
     <View style={styles.screen}>
-      <TurnBanner {...getBannerContent({ progress, remainder, permission, title })} />
+      <TurnBanner {...getBannerContent({ progress, remainder, permission, title, isOnline })} />
       <GuidanceMap
         title={title}
         progress={progress}
@@ -66,6 +68,7 @@ function Trip({
             <TripSummary
               title={title}
               remainder={remainder}
+              isRouteLoading={isRouteLoading}
               nowMs={nowMs}
               onOpenMaps={() => Linking.openURL(createMapsUrl(destination, mode))}
             />

@@ -33,6 +33,9 @@ export function HandoffActions({ offer }) {
     };
   }
 
+  if (isSpotGone && !isSeeker) {
+    return <Button {...getButtonProps(cancelOffer)} label="Cancel handoff" />;
+  }
   return (
     <View style={styles.row}>
       <Button {...getButtonProps(cancelOffer)} label="Cancel" variant="destructive" />
@@ -44,15 +47,13 @@ export function HandoffActions({ offer }) {
           style={styles.wideButton}
         />
       )}
-      {(isSeeker || !isSpotGone) && (
-        <Button
-          {...getButtonProps(completeOffer)}
-          label="Complete"
-          variant={isSpotGone ? 'secondary' : 'primary'}
-          style={styles.wideButton}
-        />
-      )}
-      {isSeeker && isSpotGone && (
+      <Button
+        {...getButtonProps(completeOffer)}
+        label="Complete"
+        variant={isSpotGone ? 'secondary' : 'primary'}
+        style={styles.wideButton}
+      />
+      {isSpotGone && (
         <Button
           label="Find another spot"
           icon="search-outline"

@@ -11,9 +11,6 @@ import { formatDuration } from '../../utils/format.js';
 import { describeLeaveTime } from '../../utils/offers/labels.js';
 
 export function OfferStatusPanel({ offer, nowMs }) {
-  const isOnline = useIsOnline();
-  const cancelOffer = useCancelOffer(offer);
-
   return (
     <>
       <AppText variant="secondary">
@@ -27,8 +24,18 @@ export function OfferStatusPanel({ offer, nowMs }) {
         label="Offer ends in"
         value={formatDuration(toEpochMs(offer.expiresAt) - nowMs)}
       />
+    </>
+  );
+}
+
+export function OfferStatusFooter({ offer, refreshError }) {
+  const isOnline = useIsOnline();
+  const cancelOffer = useCancelOffer(offer);
+
+  return (
+    <>
       {isOnline ? (
-        <ErrorNotice error={cancelOffer.error} />
+        <ErrorNotice error={cancelOffer.error ?? refreshError} />
       ) : (
         <OfflineNotice action="see who accepts" />
       )}

@@ -1,3 +1,4 @@
+import { findAcceptWarning } from '@curbloop/domain/offers/handoff.js';
 import { COMPLETION_POINTS } from '@curbloop/domain/offers/lifecycle.js';
 import {
   ESCROW_POINTS,
@@ -5,20 +6,18 @@ import {
   MIN_POINTS_TO_ACCEPT,
 } from '@curbloop/domain/offers/limits.js';
 import { POINTS_AWARDS } from '@curbloop/domain/points.js';
+import { SECOND_MS } from '@curbloop/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { AppText } from '../../components/content/AppText.js';
-import { ListRow } from '../../components/content/ListRow.js';
 import { Button } from '../../components/controls/Button.js';
-import { ChipGroup } from '../../components/controls/ChipGroup.js';
-import { Field } from '../../components/controls/Field.js';
 import { ErrorNotice, Notice, OfflineNotice } from '../../components/feedback/Notice.js';
+import { usePosition } from '../../context/PositionContext.js';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.js';
+import { useOfferRoute } from '../../hooks/offers/useOfferRoute.js';
 import { useAcceptOffer } from '../../hooks/offers/useOffers.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useVehiclesQuery } from '../../hooks/vehicles/useVehicles.js';
+import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatCount, formatDuration } from '../../utils/format.js';
-import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 
 const HOLD_TEXT = `A handoff ends ${formatDuration(HOLD_DURATION_MS)} after you accept`;
 const WARNING_MESSAGES = {
@@ -45,23 +44,28 @@ function PointsRequirement({ spendablePoints }) {
   );
 }
 
-/** @param {string | null} props.warning The result of `findAcceptWarning`. */
-export function AcceptForm({ offerId, warning }) {
+function TimingWarning({ offer }) {
+  const nowMs = useServerTime(10 * SECOND_MS);
+  const route = useOfferRoute(offer, usePosition().fix);
+  const warning = findAcceptWarning(offer, nowMs, route?.durationSeconds);
+  return (
+    warning && <Notice tone="warning" icon="time-outline" message={WARNING_MESSAGES[warning]} />
+  );
+}
+
+/** Without `vehicleId` the server uses the seeker's default vehicle. */
+export function AcceptForm({ offer, vehicleId }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { spendablePoints } = useCurrentUser();
-  const { data: vehicles } = useVehiclesQuery();
-  const [vehicleId, setVehicleId] = useState();
-  const acceptOffer = useAcceptOffer(offerId, openOffer);
+  const acceptOffer = useAcceptOffer(offer.id, () =>
+    navigation.navigate('Offer', { offerId: offer.id }, { merge: true }),
+  );
 
-  function openOffer() {
-    navigation.navigate('Offer', { offerId }, { merge: true });
-  }
-
-  // The map's sheet closes behind the editor, so the editor returns to the offer's own screen.
-  function addVehicle() {
-    openOffer();
-    navigation.navigate('VehicleEditor');
+  function renderNotice() {
+    if (!isOnline) return <OfflineNotice action="accept" />;
+    if (acceptOffer.error) return <ErrorNotice error={acceptOffer.error} />;
+    return <TimingWarning offer={offer} />;
   }
 
   // The balance can drop by the escrow before the response to the accept arrives.
@@ -70,26 +74,7 @@ export function AcceptForm({ offerId, warning }) {
   }
   return (
     <>
-      {vehicles?.length === 0 && (
-        <ListRow
-          icon="add-circle-outline"
-          title="Add your vehicle"
-          subtitle="So the driver can recognise you"
-          onPress={addVehicle}
-        />
-      )}
-      {vehicles?.length > 1 && (
-        <Field label="You're driving">
-          <ChipGroup
-            label="Vehicle"
-            options={listVehicleOptions(vehicles)}
-            value={vehicleId ?? vehicles[0].id}
-            onChange={setVehicleId}
-          />
-        </Field>
-      )}
-      {warning && <Notice tone="warning" icon="time-outline" message={WARNING_MESSAGES[warning]} />}
-      {isOnline ? <ErrorNotice error={acceptOffer.error} /> : <OfflineNotice action="accept" />}
+      {renderNotice()}
       <Button
         label="Accept"
         disabled={!isOnline}
@@ -97,8 +82,8 @@ export function AcceptForm({ offerId, warning }) {
         onPress={() => acceptOffer.mutate(vehicleId)}
       />
       <AppText variant="caption" isCentered>
-        Costs {ESCROW_POINTS} points, refunded if the driver cancels or time runs out. You get the
-        exact spot once you accept.
+        Costs {ESCROW_POINTS} points, refunded if the driver cancels or time runs out. Accept to see
+        the exact spot.
       </AppText>
     </>
   );

@@ -1,5 +1,4 @@
 import { calculateDistanceMeters } from '@curbloop/domain/map/geometry.js';
-import { findAcceptWarning } from '@curbloop/domain/offers/handoff.js';
 import { SECOND_MS } from '@curbloop/domain/time.js';
 import { DetailRow } from '../../components/content/DetailRow.js';
 import { Rows } from '../../components/layout/Rows.js';
@@ -9,12 +8,12 @@ import { useOfferRoute } from '../../hooks/offers/useOfferRoute.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { formatCount, formatDistance, formatDuration, formatNumber } from '../../utils/format.js';
 import { describeLeaveTime } from '../../utils/offers/labels.js';
-import { FlagButton } from '../moderation/FlagButton.js';
-import { AcceptForm } from './AcceptForm.js';
 
-function describeDrive({ durationSeconds, isEstimate }) {
-  const duration = formatDuration(durationSeconds * SECOND_MS);
-  return isEstimate ? `${duration} (straight-line estimate)` : duration;
+function describeDistance(distanceMeters, route) {
+  const distance = `About ${formatDistance(distanceMeters)}`;
+  if (!route) return distance;
+  const duration = formatDuration(route.durationSeconds * SECOND_MS);
+  return `${distance}\n${duration} ${route.isEstimate ? '(straight-line estimate)' : 'drive'}`;
 }
 
 /** An open offer, for a driver who can accept it. A map pin, which has no rating, also works. */
@@ -32,11 +31,8 @@ export function OfferDetails({ offer }) {
           <DetailRow
             icon="navigate-outline"
             label="Distance"
-            value={`About ${formatDistance(calculateDistanceMeters(fix, offer))}`}
+            value={describeDistance(calculateDistanceMeters(fix, offer), route)}
           />
-        )}
-        {fix && (
-          <DetailRow icon="car-outline" label="Drive" value={route ? describeDrive(route) : '–'} />
         )}
         {average && (
           <DetailRow
@@ -46,11 +42,6 @@ export function OfferDetails({ offer }) {
           />
         )}
       </Rows>
-      <AcceptForm
-        offerId={offer.id}
-        warning={findAcceptWarning(offer, nowMs, route?.durationSeconds)}
-      />
-      <FlagButton label="Flag or block" targetType="offer" targetId={offer.id} />
     </>
   );
 }

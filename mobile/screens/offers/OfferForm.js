@@ -82,10 +82,7 @@ export function OfferForm({ spot, vehicles, suggestedMinutes = 5, onMoveSpot }) 
 
   return (
     <ScrollScreen footer={footer}>
-      <Field
-        label="Where are you parked?"
-        hint="Others see only the rough area until one of them accepts."
-      >
+      <Field label="Where are you parked?" hint="Others see only the rough area until one accepts.">
         <PinPicker value={spot} caption="Drag the map to your spot" onChange={onMoveSpot} />
       </Field>
       <Field label="When are you leaving?">

@@ -20,7 +20,7 @@ function getScreenTitle(offer, nowMs) {
   return `Handoff · ${formatDuration(toEpochMs(offer.expiresAt) - nowMs)} left`;
 }
 
-function PartyView({ offer, nowMs }) {
+function PartyView({ offer, refreshError, nowMs }) {
   // The server erases the exact position when the offer ends, but the next step can still use it.
   const [spot] = useState(offer.isApproximate ? undefined : { lat: offer.lat, lng: offer.lng });
 
@@ -34,8 +34,10 @@ function PartyView({ offer, nowMs }) {
       />
     );
   }
-  if (offer.role === 'leaver') return <LeaverView offer={offer} nowMs={nowMs} />;
-  return <SeekerView offer={offer} spot={spot} nowMs={nowMs} />;
+  if (offer.role === 'leaver') {
+    return <LeaverView offer={offer} refreshError={refreshError} nowMs={nowMs} />;
+  }
+  return <SeekerView offer={offer} spot={spot} refreshError={refreshError} nowMs={nowMs} />;
 }
 
 /** A driver who chose the offer in Find parking has a `trip`, which continues with its next option. */
@@ -59,7 +61,11 @@ export function OfferScreen({ navigation, route }) {
   }, [navigation, title]);
 
   function renderOffer(offer) {
-    if (offer.role) return <PartyView key={offer.id} offer={offer} nowMs={nowMs} />;
+    if (offer.role) {
+      return (
+        <PartyView key={offer.id} offer={offer} refreshError={offerQuery.error} nowMs={nowMs} />
+      );
+    }
     if (offer.status === 'open') return <OfferDetailPage key={offer.id} offer={offer} />;
     return <LostOffer offerId={offerId} status={offer.status} trip={trip} />;
   }

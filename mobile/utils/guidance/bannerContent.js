@@ -35,7 +35,7 @@ function describeNextStep({ course, offsetMeters }) {
 }
 
 /** The props of `TurnBanner`. `remainder` is null while there is no fix. */
-export function getBannerContent({ progress, remainder, permission, title }) {
+export function getBannerContent({ progress, remainder, permission, title, isOnline }) {
   const { course } = progress;
   if (progress.hasArrived) {
     return { maneuver: 'arrive', headline: "You've arrived", instruction: title };
@@ -69,7 +69,8 @@ export function getBannerContent({ progress, remainder, permission, title }) {
     };
   }
   if (progress.needsNewRoute) {
-    return { icon: 'sync-outline', headline: 'Off the route', instruction: 'Finding a new one' };
+    const instruction = isOnline ? 'Finding a new one' : 'Head back to the line';
+    return { icon: 'sync-outline', headline: 'Off the route', instruction };
   }
   if (!progress.hasJoinedCourse) {
     return {
