@@ -21,6 +21,7 @@ import { sizes, spacing } from '../../theme.js';
 import { fromLatLng } from '../../utils/map/regions.js';
 import { ActiveOfferBanner } from '../offers/ActiveOfferBanner.js';
 import { ReportSheet } from '../reports/ReportSheet.js';
+import { EmptyAreaHint } from './EmptyAreaHint.js';
 import { MapActions } from './MapActions.js';
 import { LocationBanner, OfflineBanner } from './MapBanners.js';
 import { MapContent } from './MapContent.js';
@@ -66,6 +67,7 @@ export function MapScreen({ navigation, route }) {
     left: spacing.small,
   });
   const { viewport, isFailing, isLoading, retryLoading } = useViewport(camera.bbox);
+  const isLive = isOnline && !isFailing;
   const publicLots = usePublicLots(camera.bbox);
   useSearchedCenter(destination, permission, camera.showPosition);
   useFocusPin(focusPin, camera, (pin) => {
@@ -133,21 +135,24 @@ export function MapScreen({ navigation, route }) {
           onChangeLayers={setHiddenLayers}
         />
         <View style={[styles.bottomControls, { bottom: tabInsets.paddingBottom }]}>
-          {fix && (
-            <IconButton
-              icon="locate-outline"
-              label="Show my location"
-              variant="floating"
-              onPress={camera.followUser}
-              style={styles.locateButton}
-            />
-          )}
+          <View style={styles.locateRow}>
+            {isLive && !isLoading && <EmptyAreaHint viewport={viewport} />}
+            {fix && (
+              <IconButton
+                icon="locate-outline"
+                label="Show my location"
+                variant="floating"
+                onPress={camera.followUser}
+                style={styles.locateButton}
+              />
+            )}
+          </View>
           <View
             onLayout={({ nativeEvent }) => setPanelsHeight(nativeEvent.layout.height)}
             style={styles.panels}
           >
             <ActiveOfferBanner />
-            {isOnline && !isFailing ? (
+            {isLive ? (
               <LocationBanner />
             ) : (
               <OfflineBanner isOnline={isOnline} viewport={viewport} onRetry={retryLoading} />
@@ -179,6 +184,12 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     pointerEvents: 'box-none',
   },
-  locateButton: { alignSelf: 'flex-end' },
+  locateRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.small,
+    pointerEvents: 'box-none',
+  },
+  locateButton: { marginLeft: 'auto' },
   panels: { gap: spacing.small, pointerEvents: 'box-none' },
 });

@@ -11,7 +11,27 @@ import { colors, radii, shadows, spacing } from '../../theme.js';
 import { getDestinationTitle } from '../../utils/search/labels.js';
 import { MAP_LAYERS } from './mapLayers.js';
 
-/** The search, the layer chips and the tools. On a short screen a button reveals the chips. */
+function MapTools({ center, isRow }) {
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.tools, isRow && styles.toolRow]}>
+      <MapAction
+        icon="calendar-outline"
+        label="Reserve"
+        accessibilityLabel="Reserve a driveway"
+        onPress={() => navigation.navigate('RentalSearch', { position: center })}
+      />
+      <MapAction
+        icon="camera-outline"
+        label="Add info"
+        accessibilityLabel="Add Parking Info"
+        onPress={() => navigation.navigate('ParkingInfoEditor', { position: center })}
+      />
+    </View>
+  );
+}
+
+/** The search, the layer chips and the tools. On a short screen the chips replace the tools. */
 export function MapTopControls({ center, destination, isLoading, hiddenLayers, onChangeLayers }) {
   const navigation = useNavigation();
   const { switchOffersEnabled } = useConfig();
@@ -48,20 +68,7 @@ export function MapTopControls({ center, destination, isLoading, hiddenLayers, o
           onChange={onChangeLayers}
         />
       )}
-      <View style={styles.tools}>
-        <MapAction
-          icon="calendar-outline"
-          label="Reserve"
-          accessibilityLabel="Reserve a driveway"
-          onPress={() => navigation.navigate('RentalSearch', { position: center })}
-        />
-        <MapAction
-          icon="camera-outline"
-          label="Add info"
-          accessibilityLabel="Add Parking Info"
-          onPress={() => navigation.navigate('ParkingInfoEditor', { position: center })}
-        />
-      </View>
+      {!(areChipsRevealed && isShortScreen) && <MapTools center={center} isRow={isShortScreen} />}
     </View>
   );
 }
@@ -78,11 +85,18 @@ const styles = StyleSheet.create({
   tools: {
     alignSelf: 'flex-end',
     marginTop: spacing.small,
-    marginRight: spacing.medium,
+    marginHorizontal: spacing.medium,
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radii.card,
     backgroundColor: colors.card,
     ...shadows.button,
+  },
+  // At the right edge, two banners would push the locate button over the tools.
+  toolRow: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    gap: spacing.medium,
+    paddingHorizontal: spacing.medium,
   },
 });
