@@ -1,4 +1,3 @@
-import { formatVehicleName } from '@curbloop/domain/offers/vehicles.js';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/controls/Button.js';
 import { SwitchRow } from '../../components/controls/SwitchRow.js';
@@ -32,7 +31,7 @@ export function VehicleEditorScreen({ navigation, route }) {
 
   async function confirmDeletion() {
     const isConfirmed = await showDialog({
-      title: `Delete ${formatVehicleName(vehicle)}?`,
+      title: 'Delete this vehicle?',
       message: 'Anyone who is already expecting it still sees its description.',
       confirmLabel: 'Delete',
       cancelLabel: 'Keep vehicle',
@@ -65,7 +64,7 @@ export function VehicleEditorScreen({ navigation, route }) {
       {vehicle && !vehicle.isDefault && (
         <SwitchRow
           title="Make this my default"
-          subtitle="Chosen first for offers and bookings"
+          subtitle="Used unless you pick another"
           value={isNewDefault}
           onChange={setIsNewDefault}
         />
