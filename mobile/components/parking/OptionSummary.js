@@ -21,7 +21,9 @@ export function OptionSummary({ option, rank, isNext, nowMs }) {
         )}
       </View>
       <View style={styles.text}>
-        <AppText variant="strong">{isNext ? `Next: ${title}` : title}</AppText>
+        <AppText variant="strong" numberOfLines={2}>
+          {isNext ? `Next: ${title}` : title}
+        </AppText>
         <AppText variant="secondary">
           <AppText variant="label" color={isFreeOption(option) ? colors.green : colors.title}>
             {cost}

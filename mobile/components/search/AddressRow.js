@@ -17,7 +17,7 @@ export function AddressRow({ result, icon = TYPE_ICONS[result.type], distanceMet
     <ListRow
       icon={icon}
       title={title}
-      subtitle={[subtitle, remark].filter(Boolean).join(' · ')}
+      subtitle={[subtitle, remark].filter(Boolean).join('\n')}
       trailing={
         distanceMeters != null && (
           <AppText variant="secondary">{formatDistance(distanceMeters)}</AppText>

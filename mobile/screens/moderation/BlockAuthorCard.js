@@ -1,7 +1,8 @@
 import { ListRow } from '../../components/content/ListRow.js';
-import { ErrorNotice } from '../../components/feedback/Notice.js';
+import { Spinner } from '../../components/feedback/Spinner.js';
 import { RowCard } from '../../components/layout/Card.js';
 import { useDialog } from '../../context/DialogContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { useBlockAuthor } from '../../hooks/moderation/useBlocks.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { FLAG_TARGETS } from '../../utils/moderation/flagTargets.js';
@@ -12,6 +13,7 @@ export function BlockAuthorCard({ target }) {
   const blockAuthor = useBlockAuthor();
   const isOnline = useIsOnline();
   const showDialog = useDialog();
+  const showError = useErrorToast();
   const { author } = FLAG_TARGETS[target.targetType];
 
   async function confirmBlock() {
@@ -22,29 +24,27 @@ export function BlockAuthorCard({ target }) {
       confirmLabel: 'Block',
       cancelLabel: 'Cancel',
     });
-    if (isConfirmed) blockAuthor.mutate(target);
+    if (isConfirmed) blockAuthor.mutate(target, { onError: showError });
   }
 
   return (
-    <>
-      <RowCard>
-        {blockAuthor.isSuccess ? (
-          <ListRow
-            icon="checkmark-circle-outline"
-            title={`You blocked ${author}`}
-            subtitle="You can undo this in Settings, under Blocked users."
-          />
-        ) : (
-          <ListRow
-            isDestructive={isOnline}
-            icon="ban-outline"
-            title={`Block ${author}`}
-            subtitle={isOnline ? BLOCK_EFFECT : 'Reconnect to block.'}
-            onPress={isOnline && !blockAuthor.isPending ? confirmBlock : undefined}
-          />
-        )}
-      </RowCard>
-      <ErrorNotice error={blockAuthor.error} />
-    </>
+    <RowCard>
+      {blockAuthor.isSuccess ? (
+        <ListRow
+          icon="checkmark-circle-outline"
+          title={`You blocked ${author}`}
+          subtitle="You can undo this in Settings, under Blocked users."
+        />
+      ) : (
+        <ListRow
+          isDestructive={isOnline}
+          icon="ban-outline"
+          title={`Block ${author}`}
+          subtitle={isOnline ? BLOCK_EFFECT : 'Reconnect to block.'}
+          trailing={blockAuthor.isPending && <Spinner label="Blocking" />}
+          onPress={isOnline && !blockAuthor.isPending ? confirmBlock : undefined}
+        />
+      )}
+    </RowCard>
   );
 }

@@ -10,7 +10,6 @@ import { RadioList } from '../../components/controls/RadioList.js';
 import { FormTextField } from '../../components/controls/TextField.js';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
-import { Card } from '../../components/layout/Card.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { usePostFlag } from '../../hooks/moderation/usePostFlag.js';
 import { useConfig } from '../../hooks/useConfig.js';
@@ -76,15 +75,13 @@ export function FlagScreen({ navigation, route }) {
             value={summaryField.value}
             onChange={summaryField.onChange}
           />
-          <Card>
-            <FormTextField
-              multiline
-              control={control}
-              name="details"
-              label="Details (optional)"
-              hint="Only our team sees your flag and who sent it."
-            />
-          </Card>
+          <FormTextField
+            multiline
+            control={control}
+            name="details"
+            label="Details (optional)"
+            hint="Only our team sees your flag and who sent it."
+          />
         </>
       )}
       {switchOffersEnabled && <BlockAuthorCard target={{ targetType, targetId }} />}

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryView } from '../../components/feedback/QueryView.js';
-import { OfflineNotice } from '../../components/feedback/Notice.js';
+import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { ItemList } from '../../components/layout/ItemList.js';
 import { Hairline } from '../../components/layout/Rows.js';
@@ -36,12 +36,12 @@ function useNewIds(notifications) {
   return newIds;
 }
 
-function InboxHeader() {
+function InboxHeader({ error }) {
   const isOnline = useIsOnline();
-  if (isOnline) return <PermissionPrompt style={styles.header} />;
+  if (isOnline && !error) return <PermissionPrompt style={styles.header} />;
   return (
     <View style={styles.header}>
-      <OfflineNotice action="see what is new" />
+      {isOnline ? <ErrorNotice error={error} /> : <OfflineNotice action="see what is new" />}
     </View>
   );
 }
@@ -71,7 +71,9 @@ function NotificationList({ notifications, nowMs, pagedQuery }) {
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
       ItemSeparatorComponent={Hairline}
-      ListHeaderComponent={InboxHeader}
+      ListHeaderComponent={
+        <InboxHeader error={pagedQuery.isRefetchError ? pagedQuery.error : null} />
+      }
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       pagedQuery={pagedQuery}
     />

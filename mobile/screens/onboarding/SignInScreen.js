@@ -5,12 +5,14 @@ import { AppText } from '../../components/content/AppText.js';
 import { Logo } from '../../components/content/Logo.js';
 import { Button } from '../../components/controls/Button.js';
 import { ErrorNotice } from '../../components/feedback/Notice.js';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
 import { StreetScene } from '../../components/onboarding/StreetScene.js';
 import { useSignIn } from '../../hooks/account/useSignIn.js';
 import { colors, spacing } from '../../theme.js';
 
 export function SignInScreen() {
   const { signIn, isPending, error } = useSignIn();
+  const isShortScreen = useIsShortScreen();
   return (
     <LinearGradient
       colors={[colors.pinBorder, colors.card]}
@@ -25,7 +27,7 @@ export function SignInScreen() {
               Curbloop
             </AppText>
           </View>
-          <StreetScene scene="offers" />
+          {!(error && isShortScreen) && <StreetScene scene="offers" />}
           <View style={styles.text}>
             <AppText role="heading" variant="display" isCentered>
               Stop circling.
@@ -39,7 +41,7 @@ export function SignInScreen() {
           <ErrorNotice error={error} />
           <Button label={error ? 'Retry' : 'Sign in'} isLoading={isPending} onPress={signIn} />
           <AppText variant="caption" isCentered>
-            New here? You can create an account on the next page.
+            New here? Create an account on the next page.
           </AppText>
         </View>
       </SafeAreaView>

@@ -44,7 +44,16 @@ function CarActions({ position, walkMs, isWalkLoading }) {
     disabled: !isOnline || isWalkLoading,
     onPress: () => navigation.navigate('CreateOffer', { position, leaveInMinutes }),
   };
-  return <ButtonPair first={leaveButton} second={walkButton} />;
+  return (
+    <>
+      <ButtonPair first={leaveButton} second={walkButton} />
+      {!isOnline && (
+        <AppText variant="caption" isCentered>
+          You&apos;re offline. Reconnect to offer your spot.
+        </AppText>
+      )}
+    </>
+  );
 }
 
 export function ParkedCarDetails({ car }) {
@@ -88,15 +97,17 @@ export function ParkedCarDetails({ car }) {
           {walkMs > 0 && ` · ${formatDuration(walkMs)} walk`}
         </AppText>
       </View>
+      <CarReminder remindAtMs={car.remindAtMs} nowMs={nowMs} />
       <TextField
         label="Note"
-        placeholder="Level 2, bay 14"
+        placeholder="e.g. Level 2, bay 14"
         maxLength={MAX_CAR_NOTE_LENGTH}
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         defaultValue={car.note}
         onChangeText={saveNote}
       />
-      <CarReminder remindAtMs={car.remindAtMs} nowMs={nowMs} />
       <NearbyParkingInfo position={position} />
       <View>
         <Button

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ButtonPair } from '../../components/controls/ButtonPair.js';
+import { Notice } from '../../components/feedback/Notice.js';
 import { OptionSummary } from '../../components/parking/OptionSummary.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useIsReportGone } from '../../hooks/map/useIsReportGone.js';
@@ -13,7 +14,6 @@ import { useMapEvents } from '../../hooks/map/useMapEvents.js';
 import { useParkedCar } from '../../hooks/parking/useParkedCar.js';
 import { usePostOutcome } from '../../hooks/parking/usePostOutcome.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
-import { colors } from '../../theme.js';
 import { describeOption } from '../../utils/parking/optionLabels.js';
 import { GuidanceView } from '../guidance/GuidanceView.js';
 import { NextOption } from './NextOption.js';
@@ -76,11 +76,7 @@ export function ParkingTripScreen({ navigation, route }) {
     if (isTaken || isGone) {
       return (
         <>
-          {!isTaken && (
-            <AppText role="alert" variant="strong" color={colors.destructive}>
-              {GONE_MESSAGE}
-            </AppText>
-          )}
+          {!isTaken && <Notice tone="error" icon="alert-circle-outline" message={GONE_MESSAGE} />}
           <NextOption lostOption={option} trip={trip} />
         </>
       );

@@ -21,11 +21,6 @@ export function SaveCarForm({ suggestedPosition, isReplacing, onSave }) {
     <ScrollScreen
       footer={<Button label="I parked here" icon="car-outline" onPress={() => onSave(position)} />}
     >
-      {isReplacing && <Notice message="This replaces your saved spot." />}
-      <PinPicker value={position} caption="Drag the map to your car" onChange={setChosenPosition} />
-      {!chosenPosition && (
-        <Notice tone="warning" message="We don't have your location, so check the pin first." />
-      )}
       <AppText role="heading" variant="title">
         Remember where you parked
       </AppText>
@@ -33,6 +28,11 @@ export function SaveCarForm({ suggestedPosition, isReplacing, onSave }) {
         Get a walking route back and a reminder to move your car. The spot is saved on this phone
         only.
       </AppText>
+      {isReplacing && <Notice message="This replaces your saved spot." />}
+      {!chosenPosition && (
+        <Notice tone="warning" message="We don't have your location, so check the pin first." />
+      )}
+      <PinPicker value={position} caption="Drag the map to your car" onChange={setChosenPosition} />
     </ScrollScreen>
   );
 }

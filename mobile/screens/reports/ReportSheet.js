@@ -68,7 +68,7 @@ export function ReportSheet({ onClose }) {
         onPress={handleSubmit((values) => postReport.mutate(values, { onSuccess: handlePosted }))}
       />
       <AppText variant="caption" isCentered>
-        Shown at your location for {formatDuration(REPORT_LIFETIME_MS)}, without your name.
+        Shown anonymously where you are for {formatDuration(REPORT_LIFETIME_MS)}.
       </AppText>
     </Sheet>
   );
