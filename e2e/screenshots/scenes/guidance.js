@@ -1,13 +1,14 @@
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
+import { lengthenPlaceNames, LONG_STREET_NAME } from '../../support/longNames.js';
 import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { stallRequests } from '../../support/queryStates.js';
 
-const LONG_STREET_NAME = 'North Lakeshore Memorial Boulevard Service Road';
+const ROUTES_URL = '**/routes?*';
 
-/** Serves each route with `changeRoute` applied to it. */
-async function changeRoutes(page, changeRoute) {
-  await page.route('**/routes?*', async (route) => {
+async function markRoutesAsEstimates(page) {
+  await page.route(ROUTES_URL, async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, json: changeRoute(await response.json()) });
+    await route.fulfill({ response, json: { ...(await response.json()), isEstimate: true } });
   });
 }
 
@@ -28,7 +29,10 @@ export async function captureScene({ mapCenter, createUser, openPhone, savePhone
   await openGuidance(page);
   await savePhoneScreen(page, 'location-off');
 
-  await pressControl(page, 'Allow location');
+  await stallRequests(page, ROUTES_URL, async () => {
+    await pressControl(page, 'Allow location');
+    await savePhoneScreen(page, 'loading');
+  });
   await waitForText(page, 'Turn left');
   await savePhoneScreen(page, 'drive');
 
@@ -39,20 +43,18 @@ export async function captureScene({ mapCenter, createUser, openPhone, savePhone
   await pressControl(page, 'Show the whole route');
   await savePhoneScreen(page, 'offline-off-route');
 
-  await page.route('**/routes?*', (route) => route.abort());
+  await page.route(ROUTES_URL, (route) => route.abort());
   await movePhone(page, origin);
   await setAirplaneMode(page, false);
   await pressControl(page, 'Walk', 'radio');
   await waitForText(page, "We couldn't get a route");
   await savePhoneScreen(page, 'error');
 
-  await changeRoutes(page, (route) => ({ ...route, isEstimate: true }));
+  await markRoutesAsEstimates(page);
   await waitForText(page, 'no street directions');
   await savePhoneScreen(page, 'estimate');
 
-  await changeRoutes(page, (route) =>
-    JSON.parse(JSON.stringify(route).replace(/(Main|Chestnut) Street/g, LONG_STREET_NAME)),
-  );
+  await lengthenPlaceNames(page);
   await pressControl(page, 'Drive', 'radio');
   await waitForText(page, LONG_STREET_NAME);
   await savePhoneScreen(page, 'long-names');

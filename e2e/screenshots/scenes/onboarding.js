@@ -1,4 +1,5 @@
 import { openPopup, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { stallRequests } from '../../support/queryStates.js';
 
 export async function captureScene({ openPhone, savePhoneScreen }) {
   const page = await openPhone();
@@ -10,12 +11,18 @@ export async function captureScene({ openPhone, savePhoneScreen }) {
   await savePhoneScreen(page, 'sign-in-unreachable');
 
   await setAirplaneMode(page, false);
-  const popup = await openPopup(page, 'Retry');
-  await pressControl(popup, /Demo New Driver/);
+  await stallRequests(page, '**/auth/session', async () => {
+    await pressControl(await openPopup(page, 'Retry'), /Demo New Driver/);
+    await savePhoneScreen(page, 'sign-in-loading');
+  });
   await waitForText(page, 'Skip');
   for (const pageName of ['reports', 'offers', 'rentals']) {
     await savePhoneScreen(page, `tutorial-${pageName}`);
     await pressControl(page, 'Next');
   }
   await savePhoneScreen(page, 'tutorial-safety');
+
+  await setAirplaneMode(page, true);
+  await pressControl(page, 'Finish');
+  await savePhoneScreen(page, 'tutorial-unreachable');
 }

@@ -1,9 +1,11 @@
+import { lengthenPlaceNames, LONG_PLACE_NAME } from '../../support/longNames.js';
 import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
 
 export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
   const page = await openPhone({ user: await createUser() });
   const searchField = page.getByLabel('Where are you going?');
   await pressControl(page, 'Search for an address');
+  await savePhoneScreen(page, 'empty');
 
   // A request that the handler does not answer stays pending.
   await page.route('**/geocode?query=Oak*', () => {});
@@ -18,6 +20,18 @@ export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
   await searchField.fill('9999 Maple St');
   await waitForText(page, 'House number not found');
   await savePhoneScreen(page, 'unknown-number');
+
+  await searchField.fill('qqqq');
+  await waitForText(page, 'No matches');
+  await savePhoneScreen(page, 'no-matches');
+
+  await lengthenPlaceNames(page);
+  await searchField.fill('sta');
+  await waitForText(page, LONG_PLACE_NAME);
+  await savePhoneScreen(page, 'long-names');
+  await page.getByText(LONG_PLACE_NAME).first().click();
+  await pressControl(page, /^Destination/);
+  await savePhoneScreen(page, 'recent');
 
   await page.route('**/geocode?*', (route) => route.abort());
   await searchField.fill('Central');
