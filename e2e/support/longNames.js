@@ -11,6 +11,14 @@ export const LONG_NOTE =
 
 export const LONG_STREET_NAME = 'North Lakeshore Memorial Boulevard Service Road';
 export const LONG_PLACE_NAME = 'Donaudampfschifffahrtsgesellschaftsparkhaus';
+export const LONG_DISPLAY_NAME = 'DemoWolfeschlegelsteinhausenJr';
+
+export const LONG_NAMED_LISTING = {
+  title: `Demo: covered carport behind the ${LONG_PLACE_NAME}`,
+  address: `12480 ${LONG_STREET_NAME}, Upper Arlington Heights`,
+  rules: LONG_NOTE,
+  instructions: LONG_NOTE,
+};
 
 /** Gives every street and car park in the page's responses a long name. */
 export async function lengthenPlaceNames(page) {

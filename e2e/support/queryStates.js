@@ -60,3 +60,10 @@ export async function saveOfflineState(page, savePhoneScreen, name) {
   await savePhoneScreen(page, `${name}-offline`);
   await setAirplaneMode(page, false);
 }
+
+/** Restarts the app without its stored queries, and opens the tab `tabName`. */
+export async function openUncachedTab(page, tabName) {
+  await page.addInitScript(() => localStorage.removeItem('queryCache'));
+  await page.reload();
+  await pressControl(page, tabName, 'tab');
+}

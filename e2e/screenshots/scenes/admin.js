@@ -8,13 +8,21 @@ import {
   submitAction,
   waitUntilLoaded,
 } from '../../support/adminSite.js';
+import { LONG_DISPLAY_NAME, LONG_NOTE, LONG_PLACE_NAME } from '../../support/longNames.js';
+import { pressControl } from '../../support/phone.js';
 import { seedStaffQueues } from '../../support/staffQueues.js';
 
 const MAP_DRAWING_DELAY_MS = 700;
 const TEXTS = {
-  name: 'Demo Author With A Long Name',
-  title: 'Demo: gated space behind the old bakery by the station',
-  note: 'Demo text. The gate is locked after 6 pm, and the sign beside it says residents only.',
+  name: LONG_DISPLAY_NAME,
+  title: `Demo: behind the ${LONG_PLACE_NAME}`,
+  note: LONG_NOTE,
+};
+const DIALOG_BUTTONS = {
+  Verification: 'Reject',
+  'Flagged content': 'Remove',
+  Disputes: 'Refund driver',
+  Partners: 'Add codes',
 };
 
 export async function captureScene({ server, browser, createUser, savePage }) {
@@ -30,7 +38,7 @@ export async function captureScene({ server, browser, createUser, savePage }) {
   await saveState('sign in');
   await signInAs(page, 'demo-seeker');
   await saveState('not staff');
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressControl(page, 'Sign out');
   await signInAs(page, admin.login);
   await openSection(page, 'Disputes');
   await saveState('empty');
@@ -45,10 +53,15 @@ export async function captureScene({ server, browser, createUser, savePage }) {
   await waitUntilLoaded(page);
   await saveState('user');
 
-  await openSection(page, 'Partners');
+  for (const [sectionName, buttonName] of Object.entries(DIALOG_BUTTONS)) {
+    await openSection(page, sectionName);
+    await pressControl(page, buttonName);
+    await saveState(`${sectionName} dialog`);
+    await pressControl(page, 'Cancel');
+  }
   await submitAction(page, 'Add partner', { Name: 'Demo Garage' });
   await saveState('form errors');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressControl(page, 'Cancel');
 
   await page.context().setOffline(true);
   await openSection(page, 'Verification');
@@ -58,12 +71,15 @@ export async function captureScene({ server, browser, createUser, savePage }) {
   await page.route('**/moderation/audit-log*', () => {});
   await page.goto(`${server.url}/admin/audit-log`);
   await saveState('loading');
+  await page.unrouteAll();
   await page.goto(`${server.url}/admin/users?query=unknown`);
   await saveState('no match');
   await page.goto(`${server.url}/admin/missing`);
   await saveState('not found');
 
   await page.setViewportSize({ width: 390, height: 844 });
-  await openSection(page, 'Flagged content');
-  await saveState('narrow');
+  for (const name of SECTION_NAMES) {
+    await openSection(page, name);
+    await saveState(`narrow ${name}`);
+  }
 }

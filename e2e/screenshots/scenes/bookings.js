@@ -5,72 +5,106 @@ import { MINUTE_MS } from '@curbloop/domain/time.js';
 import {
   choosePhotos,
   openPopup,
+  pressBack,
   pressControl,
-  setAirplaneMode,
   waitForText,
 } from '../../support/phone.js';
-import { stallRequests } from '../../support/queryStates.js';
+import {
+  saveMutationStates,
+  saveOfflineState,
+  saveQueryStates,
+} from '../../support/queryStates.js';
+import { createLongNamedListing } from '../../support/rentals.js';
+import { postDevRoute } from '../../support/staffQueues.js';
 
-async function seedBookings(driver, mapCenter) {
-  const bbox = formatBbox(createBboxAround(mapCenter, 1000));
-  const { items } = (await driver.get(`/listings?bbox=${bbox}&durationMinutes=1440`)).body;
+async function seedBookings(driver, listing) {
+  const bbox = formatBbox(createBboxAround(listing, 1000));
   const tomorrow = { start: '2027-03-11T18:00:00-05:00', durationMinutes: 840 };
-  await bookListing(driver, items[0], { applyPointsDiscount: true });
-  await bookListing(driver, items[1], tomorrow);
-  await holdListing(driver, items[2]);
+  await bookListing(driver, listing, { applyPointsDiscount: true });
+  await bookListing(driver, listing, tomorrow);
   await driver.post('/dev/clock', { advanceMs: 12 * MINUTE_MS });
+  const { items } = (await driver.get(`/listings?bbox=${bbox}&durationMinutes=1440`)).body;
+  await holdListing(driver, items[0]);
 }
 
 async function captureExtension(page, savePhoneScreen) {
-  await stallRequests(page, '**/extension-options', async () => {
-    await pressControl(page, 'Extend');
-    await savePhoneScreen(page, '04-extend-loading');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'extension',
+    urlPattern: '**/extension-options',
+    openScreen: () => pressControl(page, 'Extend'),
   });
-  await savePhoneScreen(page, '04-extend');
+  await savePhoneScreen(page, 'extension');
   await pressControl(page, /^Extend for/);
-  await savePhoneScreen(page, '05-extension-pay');
+  await savePhoneScreen(page, 'extension-pay');
   const popup = await openPopup(page, /^Pay \$/);
   await pressControl(popup, 'Pay with the test card');
   await waitForText(page, 'Payment received');
   await popup.close();
-  await savePhoneScreen(page, '06-confirmation');
+  await savePhoneScreen(page, 'booking-confirmation');
 }
 
 async function captureDispute(page, savePhoneScreen) {
-  await page.getByText('Cancel booking').scrollIntoViewIfNeeded();
-  await savePhoneScreen(page, '07-booking-bottom');
+  function sendDispute() {
+    return pressControl(page, 'Send and find another spot');
+  }
+
   await pressControl(page, "Can't park here");
+  await savePhoneScreen(page, 'dispute');
+  await sendDispute();
+  await savePhoneScreen(page, 'dispute-invalid');
   await choosePhotos(page, (await drawDrivewayPictures(0)).slice(0, 1));
-  await savePhoneScreen(page, '08-dispute');
-  await pressControl(page, 'Send and find another spot');
-  await waitForText(page, 'Driveways available nearby');
-  await savePhoneScreen(page, '09-alternatives');
+  await page.getByLabel('Photo 1', { exact: true }).waitFor();
+  await saveMutationStates(page, savePhoneScreen, {
+    name: 'dispute',
+    urlPattern: '**/disputes',
+    submit: sendDispute,
+  });
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'alternatives',
+    urlPattern: '**/listings?*',
+    openScreen: sendDispute,
+  });
+  await savePhoneScreen(page, 'alternatives');
 }
 
-export async function captureScene({ mapCenter, createUser, openPhone, savePhoneScreen }) {
-  await (await createUser()).post('/dev/clock', { now: '2027-03-10T12:01:00-05:00' });
+async function captureCancellation(page, savePhoneScreen) {
+  await pressControl(page, /Confirmed/);
+  await saveOfflineState(page, savePhoneScreen, 'booking');
+  await pressControl(page, 'Cancel booking');
+  await savePhoneScreen(page, 'booking-cancel');
+  await pressControl(page, 'Cancel and refund');
+  await savePhoneScreen(page, 'booking-cancelled');
+}
+
+export async function captureScene(scene) {
+  const { server, createUser, openPhone, savePhoneScreen } = scene;
+  await postDevRoute(server, '/clock', { now: '2027-03-10T12:01:00-05:00' });
+  const host = await createUser();
+  const listing = await createLongNamedListing(scene, host);
   const driver = await createUser({ initialPoints: 200 });
   const page = await openPhone({ user: driver });
-  await stallRequests(page, '**/bookings?*', async () => {
-    await pressControl(page, 'Bookings', 'tab');
-    await savePhoneScreen(page, '00-loading');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'list',
+    urlPattern: '**/bookings?*',
+    openScreen: () => pressControl(page, 'Bookings', 'tab'),
   });
-  await savePhoneScreen(page, '01-empty');
-  await seedBookings(driver, mapCenter);
-  await savePhoneScreen(page, '02-list');
-  await pressControl(page, /In progress/);
-  await savePhoneScreen(page, '03-booking');
-  await captureExtension(page, savePhoneScreen);
-  await captureDispute(page, savePhoneScreen);
+  await savePhoneScreen(page, 'list-empty');
+  await seedBookings(driver, listing);
+  await waitForText(page, 'In progress');
+  await savePhoneScreen(page, 'list');
+  await saveOfflineState(page, savePhoneScreen, 'list');
+  await savePhoneScreen(page, 'list-end', { isScrolledToEnd: true });
 
-  await page.reload();
-  await pressControl(page, 'Bookings', 'tab');
-  await setAirplaneMode(page, true);
-  await pressControl(page, /Confirmed/);
-  await savePhoneScreen(page, '10-offline');
-  await setAirplaneMode(page, false);
-  await pressControl(page, 'Cancel booking');
-  await savePhoneScreen(page, '11-cancel');
-  await pressControl(page, 'Cancel and refund');
-  await savePhoneScreen(page, '12-cancelled');
+  await pressControl(page, /In progress/);
+  await savePhoneScreen(page, 'booking');
+  await captureExtension(page, savePhoneScreen);
+  await savePhoneScreen(page, 'booking-end', { isScrolledToEnd: true });
+  await captureDispute(page, savePhoneScreen);
+  await pressBack(page);
+  await pressBack(page);
+  await captureCancellation(page, savePhoneScreen);
+
+  await host.post(`/listings/${listing.id}/pause`);
+  await pressControl(page, 'Book again');
+  await savePhoneScreen(page, 'listing-unavailable');
 }

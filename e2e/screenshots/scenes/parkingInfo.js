@@ -1,6 +1,7 @@
 import { postFlag } from '@curbloop/dev/fixtures/moderation.js';
 import { drawSignPicture } from '@curbloop/dev/server/demo/signPictures.js';
 import { FLAGS_TO_HIDE } from '@curbloop/domain/moderation/flags.js';
+import { lengthenPlaceNames, LONG_NOTE } from '../../support/longNames.js';
 import {
   choosePhotos,
   pressBack,
@@ -19,6 +20,7 @@ const SIGNS = [
 export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
   const user = await createUser();
   const page = await openPhone({ user });
+  await lengthenPlaceNames(page);
   await pressControl(page, 'Profile', 'tab');
   await saveQueryStates(page, savePhoneScreen, {
     name: 'list',
@@ -34,9 +36,9 @@ export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
 
   await page
     .getByLabel('What should drivers know?')
-    .fill('Demo: one hour by day. After 6 pm this side of the street is for permit B only.');
-  await choosePhotos(page, await Promise.all(SIGNS.map(drawSignPicture)));
-  await page.getByLabel('Photo 2', { exact: true }).waitFor();
+    .fill(`Demo: one hour by day, and permit B only after 6 pm. ${LONG_NOTE}`);
+  await choosePhotos(page, await Promise.all([...SIGNS, ...SIGNS].map(drawSignPicture)));
+  await page.getByLabel('Photo 4', { exact: true }).waitFor();
   await savePhoneScreen(page, 'editor-filled');
   await page.route('**/parking-info', (route) => route.abort());
   await pressControl(page, 'Post to the map');
@@ -45,7 +47,7 @@ export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
   await pressControl(page, 'Post to the map');
   await waitForText(page, 'Edit or delete');
   await savePhoneScreen(page, 'details');
-  await pressControl(page, 'View photo 1 of 2');
+  await pressControl(page, 'View photo 1 of 4');
   await savePhoneScreen(page, 'photo');
   await pressControl(page, 'Close photo');
   await page.reload();

@@ -1,12 +1,12 @@
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
+import { LONG_DISPLAY_NAME } from '../../support/longNames.js';
+import { pressBack, pressControl, scrollToEnd, waitForText } from '../../support/phone.js';
 import {
-  pressBack,
-  pressControl,
-  scrollToEnd,
-  setAirplaneMode,
-  waitForText,
-} from '../../support/phone.js';
-import { saveQueryStates } from '../../support/queryStates.js';
+  openUncachedTab,
+  saveMutationStates,
+  saveOfflineState,
+  saveQueryStates,
+} from '../../support/queryStates.js';
 
 async function seedRankedUsers({ context }) {
   await context.db.execute(
@@ -21,16 +21,21 @@ async function seedRankedUsers({ context }) {
 async function captureNewUser({ server, createUser, openPhone, savePhoneScreen }) {
   await server.context.db.execute('UPDATE users SET xp = 0');
   const page = await openPhone({ user: await createUser() });
-  await page.addInitScript(() => localStorage.removeItem('queryCache'));
   await saveQueryStates(page, savePhoneScreen, {
     name: 'profile',
     urlPattern: '**/me/badges',
-    async openScreen() {
-      await page.reload();
-      await pressControl(page, 'Profile', 'tab');
-    },
+    openScreen: () => openUncachedTab(page, 'Profile'),
   });
   await savePhoneScreen(page, 'profile-empty');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'badges',
+    urlPattern: '**/me/badges',
+    async openScreen() {
+      await openUncachedTab(page, 'Profile');
+      await pressControl(page, 'All badges');
+    },
+  });
+  await pressBack(page);
   await saveQueryStates(page, savePhoneScreen, {
     name: 'leaderboard',
     urlPattern: '**/leaderboard',
@@ -41,11 +46,24 @@ async function captureNewUser({ server, createUser, openPhone, savePhoneScreen }
   await page.close();
 }
 
+async function captureNameEditor(page, savePhoneScreen) {
+  await pressControl(page, /^Edit name/);
+  await savePhoneScreen(page, 'name');
+  await saveMutationStates(page, savePhoneScreen, {
+    name: 'name',
+    urlPattern: '**/me',
+    submit: () => pressControl(page, 'Save name'),
+  });
+  await page.getByLabel('Display name').fill('');
+  await pressControl(page, 'Save name');
+  await savePhoneScreen(page, 'name-invalid');
+}
+
 export async function captureScene(scene) {
   const { server, mapCenter, createUser, openPhone, savePhoneScreen } = scene;
   await captureNewUser(scene);
   await seedRankedUsers(server);
-  const user = await createUser({ displayName: 'Demo Driver With A Longer Name' });
+  const user = await createUser({ displayName: LONG_DISPLAY_NAME });
   const report = { ...mapCenter, type: 'empty' };
   await postParkingInfo(user, mapCenter);
   await Promise.all(Array.from({ length: 9 }, () => user.post('/reports', report)));
@@ -62,7 +80,6 @@ export async function captureScene(scene) {
 
   for (const [label, name] of [
     ['All badges', 'badges'],
-    [/^Edit name/, 'name'],
     ['Settings', 'settings'],
     ['Credits', 'credits'],
   ]) {
@@ -76,6 +93,9 @@ export async function captureScene(scene) {
 
   await pressControl(page, 'Leaderboard', 'tab');
   await savePhoneScreen(page, 'leaderboard');
-  await setAirplaneMode(page, true);
-  await savePhoneScreen(page, 'leaderboard-offline');
+  await saveOfflineState(page, savePhoneScreen, 'leaderboard');
+  await savePhoneScreen(page, 'leaderboard-end', { isScrolledToEnd: true });
+
+  await pressControl(page, 'Profile', 'tab');
+  await captureNameEditor(page, savePhoneScreen);
 }

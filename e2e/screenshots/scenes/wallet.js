@@ -1,7 +1,12 @@
 import { addPartner, postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
-import { pressControl, scrollToEnd, setAirplaneMode, waitForText } from '../../support/phone.js';
-import { saveQueryStates } from '../../support/queryStates.js';
+import { LONG_NAMED_LISTING } from '../../support/longNames.js';
+import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import {
+  saveMutationStates,
+  saveOfflineState,
+  saveQueryStates,
+} from '../../support/queryStates.js';
 
 export async function captureScene({ server, mapCenter, createUser, openPhone, savePhoneScreen }) {
   const emptyPage = await openPhone({ user: await createUser() });
@@ -29,17 +34,24 @@ export async function captureScene({ server, mapCenter, createUser, openPhone, s
   await addPartner(admin, {
     name: 'Demo Riverside Convention Centre Multi-Storey Garage',
     description: 'Free parking from Friday evening until Monday morning',
-    codes: [],
+    address: LONG_NAMED_LISTING.address,
+    pointsCost: 50,
+    codes: ['DEMOWEEKEND'.padEnd(40, '0')],
   });
-  const user = await createUser({ initialPoints: 120 });
+  const user = await createUser({ initialPoints: 12_480 });
   await user.post('/reports', { ...mapCenter, type: 'empty' });
   await postParkingInfo(user, mapCenter);
   const page = await openPhone({ user });
   await pressControl(page, 'Wallet', 'tab');
   await pressControl(page, 'Vouchers', 'radio');
   await savePhoneScreen(page, 'vouchers');
-  await pressControl(page, /^Redeem First hour/);
+  await pressControl(page, /^Redeem Free parking from Friday/);
   await savePhoneScreen(page, 'redeem');
+  await saveMutationStates(page, savePhoneScreen, {
+    name: 'redeem',
+    urlPattern: '**/vouchers',
+    submit: () => pressControl(page, 'Spend 50 points'),
+  });
   await pressControl(page, 'Spend 50 points');
   await waitForText(page, 'Your code is ready');
   await savePhoneScreen(page, 'redeemed');
@@ -48,11 +60,13 @@ export async function captureScene({ server, mapCenter, createUser, openPhone, s
   await postOfferAction(user, await postOffer(admin, mapCenter), 'accept');
   await pressControl(page, 'Activity', 'radio');
   await savePhoneScreen(page, 'ledger');
+  await saveOfflineState(page, savePhoneScreen, 'ledger');
+  await savePhoneScreen(page, 'ledger-end', { isScrolledToEnd: true });
 
   await pressControl(page, 'Vouchers', 'radio');
   await setAirplaneMode(page, true);
-  await scrollToEnd(page);
   await savePhoneScreen(page, 'vouchers-offline');
+  await savePhoneScreen(page, 'vouchers-end', { isScrolledToEnd: true });
   await pressControl(page, 'My codes');
   await savePhoneScreen(page, 'codes');
 }
