@@ -8,6 +8,7 @@ import { useQuoteQuery, useStay } from '../../hooks/bookings/useStay.js';
 import { BookingFooter, FreeTimesFooter } from './BookingFooter.js';
 import { PointsSwitch } from './PointsSwitch.js';
 import { RentalLayout } from './RentalLayout.js';
+import { UnavailableRental } from './UnavailableRental.js';
 import { VehicleChoice } from './VehicleChoice.js';
 
 export function BookingForm({ listing, initialChoice }) {
@@ -24,6 +25,8 @@ export function BookingForm({ listing, initialChoice }) {
   const isQuotable = Boolean(stay?.isFree) && !freeTimesQuery.isPlaceholderData;
   const quoteQuery = useQuoteQuery(request, { isEnabled: isQuotable, nowMs });
 
+  // A driver with a paid booking can read an unpublished listing, but not its free times.
+  if (freeTimesQuery.error?.code === 'not_found') return <UnavailableRental />;
   if (!stay) {
     return <RentalLayout listing={listing} footer={<FreeTimesFooter query={freeTimesQuery} />} />;
   }

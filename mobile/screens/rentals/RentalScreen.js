@@ -2,13 +2,13 @@ import { roundUpToDuration } from '@curbloop/domain/rentals/bookingRules.js';
 import { Button } from '../../components/controls/Button.js';
 import { Notice } from '../../components/feedback/Notice.js';
 import { QueryView } from '../../components/feedback/QueryView.js';
-import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { useRentalQuery } from '../../hooks/bookings/useRentals.js';
 import { useConfig } from '../../hooks/useConfig.js';
 import { DEFAULT_DURATION_MINUTES } from '../../utils/bookings/stay.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
 import { BookingForm } from './BookingForm.js';
 import { RentalLayout } from './RentalLayout.js';
+import { UnavailableRental } from './UnavailableRental.js';
 
 /** Parameters: `listingId`, and any fields of a `Stay` to start from. */
 export function RentalScreen({ navigation, route }) {
@@ -33,16 +33,6 @@ export function RentalScreen({ navigation, route }) {
     return <BookingForm key={listing.id} listing={listing} initialChoice={initialChoice} />;
   }
 
-  if (listingQuery.error?.code === 'not_found') {
-    return (
-      <StateMessage
-        icon="home-outline"
-        title="This driveway isn't available"
-        message="It has been paused or taken off the map."
-        actionLabel="Find another driveway"
-        onAction={() => navigation.popTo('RentalSearch')}
-      />
-    );
-  }
+  if (listingQuery.error?.code === 'not_found') return <UnavailableRental />;
   return <QueryView query={listingQuery}>{renderListing}</QueryView>;
 }

@@ -20,7 +20,7 @@ async function renderWithBooking(fields) {
     applyPointsDiscount: true,
     ...fields,
   });
-  return { ...fixture, booking, ...(await renderApp({ user: driver })) };
+  return { ...fixture, driver, booking, ...(await renderApp({ user: driver })) };
 }
 
 async function openBooking() {
@@ -61,6 +61,19 @@ describe('a booking', () => {
     await host.post(`/listings/${listing.id}/pause`);
     await advanceClock(3 * HOUR_MS);
     await openBooking();
+
+    await pressControl('Book again');
+
+    expect(await screen.findByText('Find another driveway')).toBeOnTheScreen();
+  });
+
+  it('offers another driveway to a driver who still has a booking at the paused one', async () => {
+    const { host, driver, listing, booking } = await renderWithBooking(AT_TWO);
+    await bookListing(driver, listing, { start: booking.end });
+    await driver.post(`/bookings/${booking.id}/cancel`);
+    await host.post(`/listings/${listing.id}/pause`);
+    await pressControl('Bookings', 'tab');
+    await pressControl(/Cancelled/);
 
     await pressControl('Book again');
 
