@@ -1,7 +1,7 @@
 import { Tag } from '../content/Tag.js';
 
 const STATUS_TAGS = {
-  pending_payment: { label: 'Awaiting payment', tone: 'warning' },
+  pending_payment: { label: 'Unpaid', tone: 'warning' },
   confirmed: { label: 'Confirmed', tone: 'info' },
   active: { label: 'In progress', tone: 'success' },
   completed: { label: 'Completed', tone: 'neutral' },

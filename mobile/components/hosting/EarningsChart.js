@@ -28,7 +28,9 @@ export function EarningsChart({ weeks, currency }) {
 
   return (
     <View aria-hidden style={styles.chart}>
-      <AppText variant="caption">{formatMoney(maxCents, currency, { isCompact: true })}</AppText>
+      <AppText variant="caption">
+        Best week: {formatMoney(maxCents, currency, { isCompact: true })}
+      </AppText>
       <View style={styles.plot}>
         {weeks.map((week) => (
           <View key={week.weekStart} style={styles.track}>

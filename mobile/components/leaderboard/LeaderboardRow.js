@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     paddingVertical: spacing.medium,
   },
-  rank: { minWidth: 26, fontVariant: ['tabular-nums'] },
+  rank: { minWidth: 30, fontVariant: ['tabular-nums'] },
   text: { flex: 1, gap: 2 },
   figures: {
     flexDirection: 'row',

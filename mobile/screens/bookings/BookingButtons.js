@@ -15,7 +15,6 @@ export function ContinuePaymentButton({ booking }) {
   return (
     <Button
       label={booking.confirmedAt ? 'Pay for extra time' : 'Continue to payment'}
-      icon="card-outline"
       onPress={() => navigation.navigate('Pay', getPayParams(booking))}
     />
   );

@@ -39,7 +39,7 @@ export function DisputeForm({ bookingId }) {
     <>
       {isOnline ? <ErrorNotice error={dispute.error} /> : <OfflineNotice action="send this" />}
       <AppText variant="caption" isCentered>
-        If we approve your report, you get a full refund.
+        An approved report gets a full refund.
       </AppText>
       <Button
         label="Send and find another spot"

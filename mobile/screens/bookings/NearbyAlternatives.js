@@ -47,7 +47,6 @@ export function NearbyAlternatives({ booking, position }) {
   const footer = (
     <Button
       label="Street spots and car parks"
-      icon="search-outline"
       variant="secondary"
       onPress={() => navigation.navigate('FindParking', { destination: position, durationMinutes })}
     />

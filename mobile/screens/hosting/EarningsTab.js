@@ -29,6 +29,11 @@ function describeHold({ heldCents, currency, holdReasons }) {
   return `${formatMoney(heldCents, currency)} is on hold until ${conditions}.`;
 }
 
+function describePayout({ pendingCents, paidCents }, currency) {
+  if (pendingCents === 0) return 'Paid';
+  return paidCents === 0 ? 'All pending' : `${formatMoney(pendingCents, currency)} pending`;
+}
+
 function Total({ label, amount, color }) {
   return (
     <View accessible aria-label={`${label}: ${amount}`} role="group" style={styles.total}>
@@ -62,9 +67,7 @@ function WeeklyEarnings({ weeks, currency }) {
           <ListRow
             key={week.weekStart}
             title={week === weeks.at(-1) ? 'This week' : `Week of ${formatWeekStart(week)}`}
-            subtitle={
-              week.pendingCents > 0 ? `${formatMoney(week.pendingCents, currency)} pending` : 'Paid'
-            }
+            subtitle={describePayout(week, currency)}
             trailing={
               <AppText variant="strong">
                 {formatMoney(week.pendingCents + week.paidCents, currency)}

@@ -10,7 +10,7 @@ import { ItemList } from '../../components/layout/ItemList.js';
 import { useHostBookingsQuery } from '../../hooks/hosting/useHostBookings.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
-import { spacing } from '../../theme.js';
+import { colors, spacing } from '../../theme.js';
 import { HostBookingCard } from './HostBookingCard.js';
 
 const PERIODS = [
@@ -65,8 +65,9 @@ const styles = StyleSheet.create({
   periods: {
     gap: spacing.small,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.medium,
-    paddingBottom: spacing.tiny,
+    paddingVertical: spacing.small,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
   },
   list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.small },
 });

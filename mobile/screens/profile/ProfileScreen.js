@@ -76,9 +76,11 @@ export function ProfileScreen({ navigation }) {
       <LevelCard level={level} xp={xp} statistics={statistics} />
       <Section title="Badges">
         <RowCard>
-          <QueryView query={badgesQuery}>
-            {(badges) => <BadgeGrid badges={selectFeaturedBadges(badges)} />}
-          </QueryView>
+          <View style={!badgesQuery.data && styles.badgesStatus}>
+            <QueryView query={badgesQuery}>
+              {(badges) => <BadgeGrid badges={selectFeaturedBadges(badges)} />}
+            </QueryView>
+          </View>
           <ListRow
             icon="ribbon-outline"
             title="All badges"
@@ -102,6 +104,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.medium,
   },
+  badgesStatus: { paddingVertical: spacing.medium },
   name: { flexShrink: 1 },
   joinDate: { marginTop: -spacing.small },
 });

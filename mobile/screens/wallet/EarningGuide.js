@@ -19,9 +19,8 @@ function Award({ points }) {
   );
 }
 
-function describeDailyAward(points, remainingCount) {
-  const quota = remainingCount === undefined ? '' : `, ${remainingCount} left today`;
-  return `${points} points each${quota}`;
+function describeQuota(remainingCount) {
+  return remainingCount === undefined ? 'Limited each day' : `${remainingCount} left today`;
 }
 
 export function EarningGuide() {
@@ -35,7 +34,7 @@ export function EarningGuide() {
         <ListRow
           icon="megaphone-outline"
           title="Report an empty spot"
-          subtitle={describeDailyAward(POINTS_AWARDS.report, quotas?.remainingRewardedReports)}
+          subtitle={describeQuota(quotas?.remainingRewardedReports)}
           trailing={<Award points={POINTS_AWARDS.report} />}
           onPress={() => navigate('Map')}
         />
@@ -43,7 +42,7 @@ export function EarningGuide() {
           <ListRow
             icon="swap-horizontal-outline"
             title="Hand over your spot"
-            subtitle={`${POINTS_AWARDS.offer_completed} points, plus ${ESCROW_POINTS} from the other driver`}
+            subtitle={`${ESCROW_POINTS} come from the other driver`}
             trailing={<Award points={COMPLETION_POINTS} />}
             onPress={() => navigate('Map')}
           />
@@ -51,14 +50,14 @@ export function EarningGuide() {
         <ListRow
           icon="information-circle-outline"
           title="Share Parking Info"
-          subtitle={describeDailyAward(POINTS_AWARDS.parking_info, quotas?.remainingParkingInfo)}
+          subtitle={describeQuota(quotas?.remainingParkingInfo)}
           trailing={<Award points={POINTS_AWARDS.parking_info} />}
           onPress={() => navigate('ParkingInfoEditor')}
         />
         <ListRow
           icon="home-outline"
           title="List your driveway"
-          subtitle={`${POINTS_AWARDS.listing_verified} points once it is verified`}
+          subtitle="Once it is verified"
           trailing={<Award points={POINTS_AWARDS.listing_verified} />}
           onPress={() => navigate('ListingEditor')}
         />

@@ -74,7 +74,7 @@ export function WalletScreen() {
         </CardCell>
       )}
       ListHeaderComponent={header}
-      pagedQuery={isLedgerShown ? ledgerQuery : null}
+      pagedQuery={entries.length > 0 ? ledgerQuery : null}
       contentContainerStyle={{ ...tabInsets, paddingHorizontal: spacing.gutter }}
     />
   );
