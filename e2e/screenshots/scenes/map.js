@@ -1,6 +1,12 @@
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { lengthenPlaceNames, LONG_PLACE_NAME } from '../../support/longNames.js';
-import { movePhone, pressControl, waitForText } from '../../support/phone.js';
+import {
+  movePhone,
+  PHONE_SIZES,
+  pressControl,
+  setPhoneSize,
+  waitForText,
+} from '../../support/phone.js';
 import { saveOfflineState, stallRequests } from '../../support/queryStates.js';
 import { seedStreetActivity } from '../../support/streetActivity.js';
 
@@ -12,6 +18,14 @@ async function captureSheets({ savePhoneScreen }, page, markerLabels) {
     await savePhoneScreen(page, name);
     await pressControl(page, 'Close');
   }
+}
+
+async function captureLayerChips({ savePhoneScreen }, page) {
+  // Only the smaller phone has the button that reveals the chips.
+  await setPhoneSize(page, PHONE_SIZES[0]);
+  await pressControl(page, 'Choose map layers');
+  await pressControl(page, 'Reports', 'checkbox');
+  await savePhoneScreen(page, 'layers');
 }
 
 async function captureLoadStates({ savePhoneScreen, mapCenter }, page) {
@@ -56,6 +70,7 @@ export async function captureScene(scene) {
   });
   await saveOfflineState(page, savePhoneScreen, 'map');
   await captureLoadStates(scene, page);
+  await captureLayerChips(scene, page);
   await page.close();
 
   await captureWithoutLocation(scene);

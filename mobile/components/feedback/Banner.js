@@ -11,14 +11,16 @@ import {
 import { AppText } from '../content/AppText.js';
 import { Icon } from '../content/Icon.js';
 import { Touchable } from '../controls/Touchable.js';
+import { useIsShortScreen } from '../layout/useIsShortScreen.js';
 
 const TEXT_PROPS = { color: colors.onPrimary, maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT };
 
 /** A status that floats over the map, with one action. */
 export function Banner({ icon, title, message, actionLabel, onAction }) {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.banner}>
-      <Icon name={icon} color={colors.onPrimary} />
+      {!isShortScreen && <Icon name={icon} color={colors.onPrimary} />}
       <View accessible style={styles.text}>
         <AppText {...TEXT_PROPS} variant="strong">
           {title}

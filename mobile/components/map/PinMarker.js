@@ -30,7 +30,8 @@ export const PinMarker = memo(function PinMarker({ id, kind, lat, lng, label, on
       anchor={TIP_ANCHOR}
       centerOffset={TIP_OFFSET}
       tracksViewChanges={false}
-      zIndex={2}
+      // A car is never part of a cluster, so a pin or a price at its position would hide it.
+      zIndex={kind === 'car' ? 4 : 2}
       onPress={() => onPress?.(id)}
     />
   );

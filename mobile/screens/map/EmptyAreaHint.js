@@ -12,7 +12,7 @@ export function EmptyAreaHint({ viewport }) {
   return (
     <View style={styles.hint}>
       <AppText variant="tag" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
-        No recent reports here. Be the first!
+        No recent reports. Add one!
       </AppText>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button.js';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen.js';
 import { MapAction } from '../../components/map/MapAction.js';
 import { usePosition } from '../../context/PositionContext.js';
 import { useConfig } from '../../hooks/useConfig.js';
@@ -13,6 +14,8 @@ export function MapActions({ destination, onReport }) {
   const { switchOffersEnabled } = useConfig();
   const { permission } = usePosition();
   const canPost = useIsOnline() && permission === 'precise';
+  // With icons, enlarged text wraps the buttons, and a second row would cover a short screen's map.
+  const hasIcons = !useIsShortScreen();
 
   const actions = [
     { label: 'Report', icon: 'megaphone-outline', disabled: !canPost, onPress: onReport },
@@ -34,13 +37,13 @@ export function MapActions({ destination, onReport }) {
       <View style={styles.mainRow}>
         <Button
           label={destination ? 'Find parking here' : 'Find parking'}
-          icon={destination ? undefined : 'navigate-outline'}
+          icon={hasIcons && !destination ? 'navigate-outline' : undefined}
           onPress={() => navigation.navigate('FindParking', { destination })}
           style={styles.findButton}
         />
         <Button
           label="My car"
-          icon="car-outline"
+          icon={hasIcons ? 'car-outline' : undefined}
           variant="text"
           onPress={() => navigation.navigate('MyCar')}
           style={styles.carButton}
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   mainRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  findButton: { flexGrow: 4 },
+  findButton: { flexGrow: 4, paddingHorizontal: spacing.medium },
   carButton: {
     flexGrow: 1,
     paddingHorizontal: spacing.medium,

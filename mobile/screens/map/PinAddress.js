@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.tiny,
-    marginTop: -spacing.medium,
+    marginTop: -spacing.small,
   },
   text: { flex: 1 },
 });

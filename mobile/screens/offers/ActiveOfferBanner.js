@@ -13,7 +13,7 @@ export function ActiveOfferBanner() {
   if (!offer) return null;
 
   const seekerStatus = offer.spotGoneAt ? 'Waiting for your refund' : 'A driver is waiting';
-  const subject = offer.status === 'open' ? 'Your offer' : 'Your handoff';
+  const subject = offer.status === 'open' ? 'Offer' : 'Handoff';
   return (
     <Banner
       icon="swap-horizontal-outline"

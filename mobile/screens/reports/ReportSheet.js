@@ -68,7 +68,7 @@ export function ReportSheet({ onClose }) {
         onPress={handleSubmit((values) => postReport.mutate(values, { onSuccess: handlePosted }))}
       />
       <AppText variant="caption" isCentered>
-        Shown anonymously where you are for {formatDuration(REPORT_LIFETIME_MS)}.
+        Anonymous. On the map for {formatDuration(REPORT_LIFETIME_MS)}.
       </AppText>
     </Sheet>
   );

@@ -188,6 +188,12 @@ describe('Map', () => {
     expect(screen.getByText("Can't reach Curbloop")).toBeOnTheScreen();
   });
 
+  it('says that an area has no recent reports', async () => {
+    await openMapWithReports([]);
+
+    expect(await screen.findByText(/^No recent reports/)).toBeOnTheScreen();
+  });
+
   it('opens a list for pins at one position', async () => {
     await openMapWithReports(['empty', 'busy']);
 
