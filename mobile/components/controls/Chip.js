@@ -5,12 +5,21 @@ import { Icon } from '../content/Icon.js';
 import { Touchable } from './Touchable.js';
 
 /** @param {'radio' | 'checkbox' | 'button'} [props.role] */
-export function Chip({ label, icon, role = 'radio', isSelected, disabled, onPress, style }) {
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  icon,
+  role = 'radio',
+  isSelected,
+  disabled,
+  onPress,
+  style,
+}) {
   const unselectedColor = disabled ? colors.secondary : colors.body;
   const color = isSelected ? colors.onPrimary : unselectedColor;
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       role={role}
       aria-checked={isSelected}
       disabled={disabled}

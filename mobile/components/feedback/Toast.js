@@ -33,6 +33,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.medium,
     padding: spacing.large,
+    // The border separates the toast from the turn banner, which is also dark.
+    borderWidth: 1,
+    borderColor: colors.card,
     borderRadius: radii.card,
     pointerEvents: 'none',
     ...shadows.floating,

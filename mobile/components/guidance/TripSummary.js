@@ -4,6 +4,7 @@ import { spacing } from '../../theme.js';
 import { formatDistance, formatDuration, formatTime } from '../../utils/format.js';
 import { AppText } from '../content/AppText.js';
 import { Chip } from '../controls/Chip.js';
+import { useIsShortScreen } from '../layout/useIsShortScreen.js';
 
 function describeRemainder({ distanceMeters, durationSeconds }, nowMs, isRouteLoading) {
   const distance = formatDistance(distanceMeters);
@@ -18,6 +19,7 @@ function describeRemainder({ distanceMeters, durationSeconds }, nowMs, isRouteLo
 
 /** The time and distance left, and the time of arrival. Without `remainder` it shows `title`. */
 export function TripSummary({ title, remainder, isRouteLoading, nowMs, onOpenMaps }) {
+  const isShortScreen = useIsShortScreen();
   const { headline, detail } = remainder
     ? describeRemainder(remainder, nowMs, isRouteLoading)
     : { headline: title };
@@ -29,7 +31,13 @@ export function TripSummary({ title, remainder, isRouteLoading, nowMs, onOpenMap
         </AppText>
         {detail && <AppText variant="secondary">{detail}</AppText>}
       </View>
-      <Chip role="button" icon="open-outline" label="Open in Maps" onPress={onOpenMaps} />
+      <Chip
+        role="button"
+        icon="open-outline"
+        label={isShortScreen ? 'Maps' : 'Open in Maps'}
+        accessibilityLabel="Open in Maps"
+        onPress={onOpenMaps}
+      />
     </View>
   );
 }

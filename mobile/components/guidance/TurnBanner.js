@@ -57,7 +57,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
     backgroundColor: colors.primary,
   },
-  shortBanner: { minHeight: 64, paddingVertical: 6 },
+  shortBanner: {
+    gap: spacing.medium,
+    minHeight: 64,
+    paddingHorizontal: spacing.large,
+    paddingVertical: 6,
+  },
   text: { flex: 1 },
   followingStep: {
     flexDirection: 'row',

@@ -27,5 +27,5 @@ export function QuickMessages({ lastSentCode, disabled, onSend }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
   cell: { flexGrow: 1 },
-  chip: { paddingHorizontal: spacing.small },
+  chip: { paddingHorizontal: spacing.tiny },
 });

@@ -10,7 +10,7 @@ export function VehicleSummary({ vehicle, caption }) {
     <View accessible style={styles.row}>
       <CarPicture colour={vehicle?.colour} />
       <View style={styles.text}>
-        <AppText variant="strong">
+        <AppText variant="strong" numberOfLines={3}>
           {vehicle ? formatVehicleName(vehicle) : 'Vehicle not given'}
         </AppText>
         <View style={styles.captionRow}>

@@ -26,6 +26,7 @@ function Trip({
   title,
   mode,
   announcement,
+  isDestinationGone,
   onFix,
   onArrive,
   onRestart,
@@ -63,7 +64,7 @@ function Trip({
         onToggleMute={toggleMute}
       />
       <BottomPanel footer={footer}>
-        {!hasArrived && (
+        {!hasArrived && !isDestinationGone && (
           <>
             <TripSummary
               title={title}
@@ -94,6 +95,7 @@ function Trip({
  *
  * @param {'drive' | 'walk'} [props.mode]
  * @param {string | null} [props.announcement] Spoken once when it appears, unless muted.
+ * @param {boolean} [props.isDestinationGone] Hides the time and distance to the destination.
  * @param {() => void} [props.onArrive] Called once for each trip.
  * @param {React.ReactNode} [props.children] The bottom panel's content, shown in every state.
  * @param {React.ReactNode} [props.footer] The part of the bottom panel that does not scroll.

@@ -101,6 +101,7 @@ export function ParkingTripScreen({ navigation, route }) {
       destination={option}
       title={title}
       announcement={isGone && !isTaken ? GONE_MESSAGE : null}
+      isDestinationGone={isGone || isTaken}
       onArrive={() => setHasRouteEnded(true)}
     >
       {renderPanel()}

@@ -154,6 +154,15 @@ describe('Guidance', () => {
     expect(await screen.findByText(/no street directions here/)).toBeOnTheScreen();
   });
 
+  it('says that the route is loading', async () => {
+    await openReport();
+    device.getNetworkFault = ({ path }) => path === '/routes' && 'stalled';
+
+    await pressControl('Navigate');
+
+    expect(await screen.findByText('Finding a route…')).toBeOnTheScreen();
+  });
+
   it('starts once the user allows location', async () => {
     await openReport({ permission: 'denied' });
     await pressControl('Navigate');

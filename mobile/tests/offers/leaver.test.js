@@ -153,6 +153,15 @@ describe("the leaver's Handoff", () => {
     expect(await screen.findByText(/we asked them to confirm/)).toBeOnTheScreen();
   });
 
+  it('says when the handoff cannot be refreshed', async () => {
+    const { seeker, offer } = await openHandoff();
+    device.getNetworkFault = ({ path }) => path === `/offers/${offer.id}` && 'unreachable';
+
+    await postOfferAction(seeker, offer, 'messages', { code: 'on_way' });
+
+    expect(await screen.findByText(/We can't reach Curbloop/)).toBeOnTheScreen();
+  });
+
   it('offers the same spot again after a cancellation', async () => {
     const { leaver, spot } = await openHandoff();
     await pressControl('Cancel');
