@@ -65,8 +65,8 @@ export async function captureScene(scene) {
   await pressControl(page, 'Find parking');
   await waitForText(page, 'Go to best free spot');
   await savePhoneScreen(page, 'options');
-  await savePhoneScreen(page, 'options-end', { isScrolledToEnd: true });
   await saveOfflineState(page, savePhoneScreen, 'options');
+  await savePhoneScreen(page, 'options-end', { isScrolledToEnd: true });
 
   await captureListStates(scene, page);
   await captureTrip(scene, page, reports);

@@ -4,17 +4,34 @@ import { Touchable } from '../controls/Touchable.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
-/** `leading` and `trailing` are elements. With `onPress`, the row is a button with a chevron. */
-export function ListRow({ icon, leading, title, subtitle, trailing, isDestructive, onPress }) {
+/**
+ * `leading` and `trailing` are elements. With `onPress`, the row is a button with a chevron.
+ *
+ * @param {number} [props.numberOfLines] The limit for each of `title` and `subtitle`.
+ */
+export function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  numberOfLines,
+  trailing,
+  isDestructive,
+  onPress,
+}) {
   const color = isDestructive ? colors.destructive : undefined;
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
-        <AppText variant="strong" color={color}>
+        <AppText variant="strong" color={color} numberOfLines={numberOfLines}>
           {title}
         </AppText>
-        {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" numberOfLines={numberOfLines}>
+            {subtitle}
+          </AppText>
+        )}
       </View>
       {trailing}
     </>

@@ -7,6 +7,7 @@ import { describeOption } from '../../utils/parking/optionLabels.js';
 import { AppText } from '../content/AppText.js';
 import { Button } from '../controls/Button.js';
 import { Card } from '../layout/Card.js';
+import { useIsShortScreen } from '../layout/useIsShortScreen.js';
 import { OptionSummary } from './OptionSummary.js';
 
 function TravelTime({ label, seconds, isEstimate }) {
@@ -19,12 +20,13 @@ function TravelTime({ label, seconds, isEstimate }) {
 }
 
 export function OptionCard({ option, rank, nowMs, hasDriveTime, onChoose }) {
+  const isShortScreen = useIsShortScreen();
   const { title, actionLabel } = describeOption(option, nowMs);
   const { driveSeconds, walkSeconds, isEstimate } = option;
   return (
     <Card style={styles.card}>
       <OptionSummary option={option} rank={rank} nowMs={nowMs} />
-      <View style={styles.footer}>
+      <View style={[styles.footer, !isShortScreen && styles.indentedFooter]}>
         {hasDriveTime && (
           <TravelTime label="drive" seconds={driveSeconds} isEstimate={isEstimate} />
         )}
@@ -51,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.large,
     rowGap: spacing.tiny,
-    paddingLeft: 52,
   },
+  indentedFooter: { paddingLeft: 52 },
   action: { flexShrink: 1, minWidth: 84, minHeight: sizes.touchTarget, marginLeft: 'auto' },
 });

@@ -4,7 +4,7 @@ import { MapThumbnail } from '../map/MapThumbnail.js';
 import { PinMarker } from '../map/PinMarker.js';
 
 const FRAMED_OPTION_COUNT = 4;
-const MARGIN_METERS = 60;
+const MARGIN_METERS = 120;
 
 /** Where the options are, by rank. The frame fits the best few, so that their markers stay apart. */
 export function OptionsMap({ destination, options }) {

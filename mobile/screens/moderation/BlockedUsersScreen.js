@@ -47,6 +47,7 @@ function BlockList({ blocks }) {
             key={block.id}
             title={describeBlockedUser(block)}
             subtitle={`Blocked ${formatDate(block.createdAt)}`}
+            numberOfLines={3}
             trailing={
               <Button
                 label="Unblock"

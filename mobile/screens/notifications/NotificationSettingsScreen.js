@@ -69,8 +69,7 @@ export function NotificationSettingsScreen() {
   return (
     <QueryView query={query}>
       {({ enabledTypes, savedPosition }) => (
-        <ScrollScreen>
-          {!isOnline && <OfflineNotice action="change your alerts" />}
+        <ScrollScreen footer={!isOnline && <OfflineNotice action="change your alerts" />}>
           <PermissionPrompt />
           <TypeSection title="Nearby" types={nearbyTypes} enabledTypes={enabledTypes} />
           <TypeSection title="Your activity" types={personalTypes} enabledTypes={enabledTypes} />

@@ -1,3 +1,4 @@
+import { PARKING_INFO_CATEGORY_LABELS } from '@curbloop/domain/community/parkingInfo.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppText } from '../../components/content/AppText.js';
@@ -29,8 +30,9 @@ export function NearbyParkingInfo({ position }) {
           <ListRow
             key={item.id}
             icon={parkingInfoLayer.icon}
-            title={`${parkingInfoLayer.getTitle(item)} · ${formatDistance(item.distanceMeters)}`}
+            title={`${PARKING_INFO_CATEGORY_LABELS[item.category]} · ${formatDistance(item.distanceMeters)}`}
             subtitle={item.text}
+            numberOfLines={3}
             onPress={() => setSelection({ pin: { ...item, layer: 'parkingInfo' } })}
           />
         ))}

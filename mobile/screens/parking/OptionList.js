@@ -80,7 +80,7 @@ export function OptionList({ search, fix, onSearch }) {
         />
       ))}
       <Button
-        label="Reserve a driveway for later"
+        label="Reserve a driveway"
         icon="calendar-outline"
         variant="text"
         onPress={() => navigation.navigate('RentalSearch', { position: destination })}

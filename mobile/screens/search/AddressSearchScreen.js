@@ -1,8 +1,9 @@
 import { MAX_QUERY_LENGTH } from '@curbloop/domain/mapData/geocoding.js';
 import { useState } from 'react';
-import { AppText } from '../../components/content/AppText.js';
+import { View } from 'react-native';
 import { Button } from '../../components/controls/Button.js';
 import { TextField } from '../../components/controls/TextField.js';
+import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Rows } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
@@ -14,7 +15,16 @@ import { AddressSuggestions } from './AddressSuggestions.js';
 function RecentSearches({ onSelect }) {
   const { recentSearches, clearRecentSearches } = useRecentSearches();
   if (recentSearches.length === 0) {
-    return <AppText variant="secondary">Places you search for will be listed here.</AppText>;
+    // The wrapper keeps the message under the field, where the keyboard does not cover it.
+    return (
+      <View>
+        <StateMessage
+          icon="search-outline"
+          title="No recent searches"
+          message="Places you choose are listed here."
+        />
+      </View>
+    );
   }
 
   return (

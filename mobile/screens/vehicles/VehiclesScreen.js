@@ -45,6 +45,7 @@ export function VehiclesScreen({ navigation }) {
               leading={<CarPicture colour={vehicle.colour} />}
               title={formatVehicleName(vehicle)}
               subtitle={describeVehicleDetails(vehicle)}
+              numberOfLines={3}
               onPress={() => openEditor(vehicle)}
             />
           ))}
