@@ -61,7 +61,19 @@ body {
   text-align: left;
 }
 
-input:focus,
+/* As on a phone, text in a row shrinks only if its style says so, and then breaks a long word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+input:not([role='switch']):focus,
 textarea:focus {
   outline: 2px solid #512da8;
 }
