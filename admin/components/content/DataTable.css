@@ -28,3 +28,37 @@
 .data-table [data-kind='number'] {
   font-variant-numeric: tabular-nums;
 }
+/* Each row becomes a list of labelled values, so that no column is out of view. */
+@media (max-width: 800px) {
+  .data-table thead,
+  .data-table td:empty {
+    display: none;
+  }
+  .data-table tr {
+    display: grid;
+    gap: 6px;
+    padding: 12px 0;
+  }
+  .data-table tr + tr {
+    border-top: 1px solid var(--hairline);
+  }
+  .data-table td[data-header] {
+    position: relative;
+    min-width: 0;
+    height: auto;
+    padding: 0 0 0 88px;
+    border: none;
+    text-align: start;
+    white-space: normal;
+  }
+  .data-table td:not([data-kind='actions'])::before {
+    content: attr(data-header);
+    position: absolute;
+    left: 0;
+    color: var(--secondary);
+  }
+  .data-table td[data-kind='actions'] {
+    padding: 0;
+    text-align: end;
+  }
+}

@@ -24,7 +24,7 @@ export function DataTable({ label, columns, rows }) {
           {rows.map((row) => (
             <tr key={row.id}>
               {columns.map(({ header, kind, render }) => (
-                <td key={header} data-kind={kind}>
+                <td key={header} data-kind={kind} data-header={header}>
                   {render(row)}
                 </td>
               ))}

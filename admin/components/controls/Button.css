@@ -34,7 +34,7 @@
 .button-destructive {
   color: var(--destructive);
 }
-td .button {
+td .button:not(dialog *) {
   padding: 0 10px;
   border-color: transparent;
 }

@@ -8,7 +8,7 @@ import { CaseReview } from './CaseReview.jsx';
 function summarizeCase({ targetType, flagCount, flaggedText, authorName, createdAt }) {
   return {
     title: `${TARGET_LABELS[targetType]} · ${formatCount(flagCount, 'flag')}`,
-    detail: flaggedText || `By ${authorName ?? DELETED_DISPLAY_NAME}`,
+    detail: flaggedText.replaceAll('\n', ' · ') || `By ${authorName ?? DELETED_DISPLAY_NAME}`,
     time: createdAt,
   };
 }

@@ -9,7 +9,7 @@ import {
   waitUntilLoaded,
 } from '../../support/adminSite.js';
 import { LONG_DISPLAY_NAME, LONG_NOTE, LONG_PLACE_NAME } from '../../support/longNames.js';
-import { pressControl } from '../../support/phone.js';
+import { pressControl, scrollToEnd } from '../../support/phone.js';
 import { seedStaffQueues } from '../../support/staffQueues.js';
 
 const MAP_DRAWING_DELAY_MS = 700;
@@ -52,6 +52,14 @@ export async function captureScene({ server, browser, createUser, savePage }) {
   await page.getByRole('link', { name: 'Demo Suspended Host' }).click();
   await waitUntilLoaded(page);
   await saveState('user');
+
+  for (const name of ['Verification', 'Flagged content']) {
+    await openSection(page, name);
+    await page.getByRole('navigation', { name: 'Queue' }).getByRole('link').last().click();
+    await saveState(`${name} newest`);
+    await scrollToEnd(page);
+    await saveState(`${name} end`);
+  }
 
   for (const [sectionName, buttonName] of Object.entries(DIALOG_BUTTONS)) {
     await openSection(page, sectionName);
