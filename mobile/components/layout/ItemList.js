@@ -10,7 +10,8 @@ export function ItemList({ pagedQuery, ...listProps }) {
     <FlashList
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListFooterComponent={pagedQuery && <NextPageStatus query={pagedQuery} />}
-      onEndReached={pagedQuery?.loadMore}
+      // Each new `data` array fires this again, which would repeat a failed request without end.
+      onEndReached={pagedQuery?.isError ? undefined : pagedQuery?.loadMore}
       {...listProps}
     />
   );

@@ -1,6 +1,6 @@
 import { bookListing } from '@curbloop/dev/fixtures/bookings.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
-import { HOUR_MS } from '@curbloop/domain/time.js';
+import { HOUR_MS, SECOND_MS } from '@curbloop/domain/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
 import { createVerifiedListing, resetClock, setPaymentAttempt } from '../support/bookings.js';
@@ -46,14 +46,16 @@ describe('a booking', () => {
     }
   });
 
-  it('is listed with a Retry when the past bookings fail to load', async () => {
+  it('is listed with a Retry that stays when the past bookings fail to load', async () => {
     const { localNotifications } = await renderWithBooking(AT_TWO);
     await waitFor(() => expect(localNotifications.reminders.size).toBe(3));
     device.getNetworkFault = ({ path }) => (path === '/bookings' ? 'unreachable' : null);
 
     await pressControl('Bookings', 'tab');
+    const retryLabel = await screen.findByText("Couldn't load more. Retry");
+    await advanceClock(SECOND_MS);
 
-    expect(await screen.findByText("Couldn't load more. Retry")).toBeOnTheScreen();
+    expect(retryLabel).toBeOnTheScreen();
   });
 
   it('offers another driveway on "Book again" when its listing is paused', async () => {
