@@ -1,17 +1,13 @@
-import { timeoutManager } from '@tanstack/react-query';
 // The library's own cleanup would unmount the app before the check below.
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { resetDevice } from '../native/device.js';
 import { listUnnamedControls } from './accessibility.js';
+import { stopServerProcess } from './testServer.js';
 
-// A cached query's timer outlives its test by minutes, and must not keep the process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// A closed app's timers, such as a cached query's, must not keep the process alive.
+const startTimer = setTimeout;
+globalThis.setTimeout = (...timerArguments) => startTimer(...timerArguments).unref();
 
 // React captures a stack for each element that it creates, and Jest raises this limit to 100.
 Error.stackTraceLimit = 10;
@@ -29,3 +25,5 @@ afterEach(async () => {
   await cleanupAsync();
   expect(unnamedControls).toEqual([]);
 });
+
+afterAll(stopServerProcess);

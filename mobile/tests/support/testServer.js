@@ -7,24 +7,31 @@ import { createApiUser, requireSuccess, sendRequest } from '@curbloop/dev/apiCli
 /** Has `url` and `mapCenter` once the file's tests run. */
 export const testServer = {};
 
+let serverProcess;
+
+async function sendCommand(name, options) {
+  serverProcess ??= fork(path.join(__dirname, 'serverProcess.mjs'));
+  serverProcess.send({ name, options });
+  const [{ result }] = await once(serverProcess, 'message');
+  return result;
+}
+
 /**
  * Runs the real server on a scratch database for this file. Call it once, at the top level.
  *
  * @param {{ settings?: object, hasDemoTown?: boolean, pinCount?: number }} [options]
  */
 export function startTestServer(options = {}) {
-  let serverProcess;
-
   beforeAll(async () => {
-    serverProcess = fork(path.join(__dirname, 'serverProcess.mjs'), [JSON.stringify(options)]);
-    const [address] = await once(serverProcess, 'message');
-    Object.assign(testServer, address);
+    Object.assign(testServer, await sendCommand('startServer', options));
   });
+  afterAll(() => sendCommand('stopServer'));
+}
 
-  afterAll(async () => {
-    serverProcess.disconnect();
-    await once(serverProcess, 'exit');
-  });
+export async function stopServerProcess() {
+  if (!serverProcess) return;
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
 }
 
 /** A user who has done the tutorial, with an API client for arranging and checking state. */
