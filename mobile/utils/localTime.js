@@ -52,12 +52,15 @@ export function formatLocalTime(localTimestamp) {
   return formatWallClockTime(readWallClock(localTimestamp).time);
 }
 
-/** "Today", "Tomorrow" or the date. */
-function formatLocalDay(localTimestamp, nowMs) {
-  const { date } = readWallClock(localTimestamp);
-  const today = readClockAtOffset(nowMs, getOffsetMs(localTimestamp)).date;
+/** "Today", "Tomorrow" or the date. Both parameters are `YYYY-MM-DD`. */
+export function formatRelativeDate(date, today) {
   const dayCount = (toEpochMs(date) - toEpochMs(today)) / DAY_MS;
   return RELATIVE_DAYS[dayCount] ?? formatLocalDate(date);
+}
+
+function formatLocalDay(localTimestamp, nowMs) {
+  const today = readClockAtOffset(nowMs, getOffsetMs(localTimestamp)).date;
+  return formatRelativeDate(readWallClock(localTimestamp).date, today);
 }
 
 function formatZoneSuffix(localTimestamp) {

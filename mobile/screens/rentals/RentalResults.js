@@ -34,7 +34,7 @@ export function RentalResults({ query, onSelect, onWidenArea }) {
       <StateMessage
         icon="home-outline"
         title="No driveways available"
-        message="Try another time, or look further away."
+        message="Try another time or area."
         actionLabel="Search a wider area"
         onAction={onWidenArea}
       />

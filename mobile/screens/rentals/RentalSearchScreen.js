@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   fieldFrame: { flexGrow: 0 },
   field: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.medium },
-  map: { flex: 3 },
-  results: { flex: 4 },
+  // The height is fixed, because a resize by the address suggestions would start a new search.
+  map: { height: '35%' },
+  results: { flex: 1 },
 });

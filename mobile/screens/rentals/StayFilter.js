@@ -10,16 +10,20 @@ import { Touchable } from '../../components/controls/Touchable.js';
 import { Sheet } from '../../components/layout/Sheet.js';
 import { BAR_FONT_SCALE_LIMIT, colors, radii, shadows, sizes, spacing } from '../../theme.js';
 import { formatDuration } from '../../utils/format.js';
-import { formatLocalDate, formatWallClockTime, readDeviceClock } from '../../utils/localTime.js';
+import { formatRelativeDate, formatWallClockTime, readDeviceClock } from '../../utils/localTime.js';
 
-function describeStay({ isNow, date, time, durationMinutes }) {
-  const arrival = isNow ? 'Now' : `${formatLocalDate(date)}, ${formatWallClockTime(time)}`;
+function describeStay({ isNow, date, time, durationMinutes }, today) {
+  const arrival = isNow
+    ? 'Now'
+    : `${formatRelativeDate(date, today)}, ${formatWallClockTime(time)}`;
   return `${arrival} for ${formatDuration(durationMinutes * MINUTE_MS)}`;
 }
 
 /** The searched time, as a pill that floats over the map and opens a sheet. */
 export function StayFilter({ stay, nowMs, onChange }) {
   const [isEditing, setIsEditing] = useState(false);
+  const today = readDeviceClock(nowMs).date;
+  const description = describeStay(stay, today);
 
   function openSheet() {
     Keyboard.dismiss();
@@ -28,11 +32,7 @@ export function StayFilter({ stay, nowMs, onChange }) {
 
   return (
     <>
-      <Touchable
-        label={`Change time, ${describeStay(stay)}`}
-        onPress={openSheet}
-        style={styles.pill}
-      >
+      <Touchable label={`Change time, ${description}`} onPress={openSheet} style={styles.pill}>
         <Icon name="time-outline" size={18} color={colors.onPrimary} />
         <AppText
           variant="label"
@@ -40,7 +40,7 @@ export function StayFilter({ stay, nowMs, onChange }) {
           maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
           style={styles.label}
         >
-          {describeStay(stay)}
+          {description}
         </AppText>
         <Icon name="chevron-down-outline" size={16} color={colors.onPrimary} />
       </Touchable>
@@ -48,7 +48,7 @@ export function StayFilter({ stay, nowMs, onChange }) {
         <Sheet title="When do you need it?" onClose={() => setIsEditing(false)}>
           <StayFields
             stay={stay}
-            firstDate={readDeviceClock(nowMs).date}
+            firstDate={today}
             lastDate={readDeviceClock(nowMs + MAX_ADVANCE_MS - DAY_MS).date}
             onChange={onChange}
           />
