@@ -10,6 +10,7 @@ import {
   waitForText,
 } from '../../support/phone.js';
 import {
+  openUncachedTab,
   saveMutationStates,
   saveOfflineState,
   saveQueryStates,
@@ -104,6 +105,12 @@ export async function captureScene(scene) {
   await pressBack(page);
   await captureCancellation(page, savePhoneScreen);
 
+  await openUncachedTab(page, 'Bookings');
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'booking',
+    urlPattern: '**/bookings/*',
+    openScreen: () => pressControl(page, /Cancelled/),
+  });
   await host.post(`/listings/${listing.id}/pause`);
   await pressControl(page, 'Book again');
   await savePhoneScreen(page, 'listing-unavailable');

@@ -6,7 +6,6 @@ import {
   choosePhotos,
   pressBack,
   pressControl,
-  scrollToEnd,
   setAirplaneMode,
   waitForText,
 } from '../../support/phone.js';
@@ -55,11 +54,14 @@ export async function captureScene({ createUser, openPhone, savePhoneScreen }) {
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'My Parking Info');
   await savePhoneScreen(page, 'list');
-  await pressControl(page, /^Sign: /);
+  await saveQueryStates(page, savePhoneScreen, {
+    name: 'item',
+    urlPattern: '**/parking-info/*',
+    openScreen: () => pressControl(page, /^Sign: /),
+  });
   await waitForText(page, 'Save changes');
-  await scrollToEnd(page);
   await setAirplaneMode(page, true);
-  await savePhoneScreen(page, 'editor-offline');
+  await savePhoneScreen(page, 'editor-offline', { isScrolledToEnd: true });
 
   const [item] = (await user.get('/me/parking-info')).body.items;
   for (let count = 0; count < FLAGS_TO_HIDE; count += 1) {

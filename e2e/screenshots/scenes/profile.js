@@ -1,6 +1,6 @@
 import { postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { LONG_DISPLAY_NAME } from '../../support/longNames.js';
-import { pressBack, pressControl, scrollToEnd, waitForText } from '../../support/phone.js';
+import { pressBack, pressControl, waitForText } from '../../support/phone.js';
 import {
   openUncachedTab,
   saveMutationStates,
@@ -71,9 +71,12 @@ export async function captureScene(scene) {
   const page = await openPhone({ user });
   await pressControl(page, 'Profile', 'tab');
   await savePhoneScreen(page, 'profile');
-  await scrollToEnd(page);
+  await savePhoneScreen(page, 'profile-end', { isScrolledToEnd: true });
+  await pressControl(page, 'Sign out');
+  await savePhoneScreen(page, 'sign-out');
+  await pressControl(page, 'Stay signed in');
   await user.post('/reports', report);
-  await savePhoneScreen(page, 'links');
+  await savePhoneScreen(page, 'level-up-pill');
   await pressControl(page, 'Level up: Level 2');
   await savePhoneScreen(page, 'level-up');
   await pressControl(page, 'Nice!');
