@@ -8,6 +8,7 @@ import { Icon } from './Icon.js';
  * `leading` and `trailing` are elements. With `onPress`, the row is a button with a chevron.
  *
  * @param {number} [props.numberOfLines] The limit for each of `title` and `subtitle`.
+ * @param {string} [props.trailingLabel] Describes `trailing` in the button's accessibility label.
  */
 export function ListRow({
   icon,
@@ -16,6 +17,7 @@ export function ListRow({
   subtitle,
   numberOfLines,
   trailing,
+  trailingLabel,
   isDestructive,
   onPress,
 }) {
@@ -40,7 +42,7 @@ export function ListRow({
 
   return (
     <Touchable
-      label={[title, subtitle].filter(Boolean).join(', ')}
+      label={[title, subtitle, trailingLabel].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >

@@ -11,12 +11,13 @@ import { useConfig } from '../../hooks/useConfig.js';
 import { useDailyQuotasQuery } from '../../hooks/wallet/usePoints.js';
 import { colors } from '../../theme.js';
 
-function Award({ points }) {
-  return (
+function AwardRow({ points, ...rowProps }) {
+  const award = (
     <AppText variant="button" color={colors.green}>
       +{points}
     </AppText>
   );
+  return <ListRow {...rowProps} trailing={award} trailingLabel={`earns ${points} points`} />;
 }
 
 function describeQuota(remainingCount) {
@@ -31,34 +32,34 @@ export function EarningGuide() {
   return (
     <>
       <RowCard>
-        <ListRow
+        <AwardRow
           icon="megaphone-outline"
           title="Report an empty spot"
           subtitle={describeQuota(quotas?.remainingRewardedReports)}
-          trailing={<Award points={POINTS_AWARDS.report} />}
+          points={POINTS_AWARDS.report}
           onPress={() => navigate('Map')}
         />
         {switchOffersEnabled && (
-          <ListRow
+          <AwardRow
             icon="swap-horizontal-outline"
             title="Hand over your spot"
             subtitle={`${ESCROW_POINTS} come from the other driver`}
-            trailing={<Award points={COMPLETION_POINTS} />}
+            points={COMPLETION_POINTS}
             onPress={() => navigate('Map')}
           />
         )}
-        <ListRow
+        <AwardRow
           icon="information-circle-outline"
           title="Share Parking Info"
           subtitle={describeQuota(quotas?.remainingParkingInfo)}
-          trailing={<Award points={POINTS_AWARDS.parking_info} />}
+          points={POINTS_AWARDS.parking_info}
           onPress={() => navigate('ParkingInfoEditor')}
         />
-        <ListRow
+        <AwardRow
           icon="home-outline"
           title="List your driveway"
           subtitle="Once it is verified"
-          trailing={<Award points={POINTS_AWARDS.listing_verified} />}
+          points={POINTS_AWARDS.listing_verified}
           onPress={() => navigate('ListingEditor')}
         />
       </RowCard>

@@ -117,7 +117,7 @@ describe('Wallet', () => {
 
     await openWallet(user, 'Earn');
 
-    expect(await screen.findByText('9 left today')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/9 left today, earns 5 points$/)).toBeOnTheScreen();
   });
 });
 
