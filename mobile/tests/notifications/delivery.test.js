@@ -181,6 +181,19 @@ describe('badge', () => {
   });
 });
 
+describe('inbox', () => {
+  it('says when it cannot be refreshed', async () => {
+    const { position } = await openApp();
+    await postReports(position);
+    await pressControl('Inbox, 1 unread');
+    device.getNetworkFault = ({ path }) => path === '/notifications' && 'unreachable';
+
+    await postReports(position);
+
+    expect(await screen.findByText(/We can't reach Curbloop/)).toBeOnTheScreen();
+  });
+});
+
 describe('permission prompt', () => {
   it('asks again after a denial', async () => {
     resetNotificationCenter('denied');
