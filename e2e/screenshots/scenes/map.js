@@ -69,8 +69,8 @@ export async function captureScene(scene) {
     zone: 'Zone: Spaces free',
   });
   await saveOfflineState(page, savePhoneScreen, 'map');
-  await captureLoadStates(scene, page);
   await captureLayerChips(scene, page);
+  await captureLoadStates(scene, page);
   await page.close();
 
   await captureWithoutLocation(scene);
