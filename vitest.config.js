@@ -13,8 +13,8 @@ export default defineConfig({
         },
       },
     ],
-    // Each worker's servers can open about 30 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 3,
+    // These workers' servers share PostgreSQL's default 100 connections with the phone tests'.
+    maxWorkers: 2,
     // A worker loads the server's modules once for all of its files, so each test undoes its stubs.
     isolate: false,
     restoreMocks: true,

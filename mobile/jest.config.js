@@ -1,8 +1,3 @@
-const { availableParallelism } = require('node:os');
-
-// Each worker's server can open about 20 connections, and PostgreSQL allows 100 by default.
-const MAX_WORKER_COUNT = 4;
-
 function createProject(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [untransformedPackages, ...otherPatterns] = transformIgnorePatterns;
@@ -24,6 +19,6 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 60_000,
-  // Tests often wait for their server, and Jest's default on two cores is one worker.
-  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
+  // Each worker has a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 2,
 };

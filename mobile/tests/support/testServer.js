@@ -9,11 +9,13 @@ export const testServer = {};
 
 let serverProcess;
 
-async function sendCommand(name, options) {
-  serverProcess ??= fork(path.join(__dirname, 'serverProcess.mjs'));
-  serverProcess.send({ name, options });
-  const [{ result }] = await once(serverProcess, 'message');
-  return result;
+function forkServerProcess() {
+  const child = fork(path.join(__dirname, 'serverProcess.mjs'));
+  // The error rejects a pending `once`, which would otherwise wait for the hook's timeout.
+  return child.once('exit', (exitCode) => {
+    if (exitCode !== 0)
+      child.emit('error', new Error(`the server process exited with ${exitCode}`));
+  });
 }
 
 /**
@@ -23,13 +25,15 @@ async function sendCommand(name, options) {
  */
 export function startTestServer(options = {}) {
   beforeAll(async () => {
-    Object.assign(testServer, await sendCommand('startServer', options));
+    serverProcess ??= forkServerProcess();
+    serverProcess.send(options);
+    const [address] = await once(serverProcess, 'message');
+    Object.assign(testServer, address);
   });
-  afterAll(() => sendCommand('stopServer'));
 }
 
 export async function stopServerProcess() {
-  if (!serverProcess) return;
+  if (!serverProcess?.connected) return;
   serverProcess.disconnect();
   await once(serverProcess, 'exit');
 }
