@@ -13,8 +13,9 @@ function forkServerProcess() {
   const child = fork(path.join(__dirname, 'serverProcess.mjs'));
   // The error rejects a pending `once`, which would otherwise wait for the hook's timeout.
   return child.once('exit', (exitCode) => {
-    if (exitCode !== 0)
+    if (exitCode !== 0) {
       child.emit('error', new Error(`the server process exited with ${exitCode}`));
+    }
   });
 }
 
