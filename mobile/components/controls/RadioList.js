@@ -5,23 +5,27 @@ import { ListRow } from '../content/ListRow.js';
 import { RowCard } from '../layout/Card.js';
 import { Touchable } from './Touchable.js';
 
-/** A single choice among texts that are too long for a `ChipGroup`. */
+/**
+ * A single choice among labels that are too long for a `ChipGroup`.
+ *
+ * @param {{ value: string, label: string }[]} props.options
+ */
 export function RadioList({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label}>
       <RowCard>
         {options.map((option) => (
           <Touchable
-            key={option}
+            key={option.value}
             role="radio"
-            label={option}
-            aria-checked={option === value}
-            onPress={() => onChange(option)}
+            label={option.label}
+            aria-checked={option.value === value}
+            onPress={() => onChange(option.value)}
           >
             <ListRow
-              title={option}
+              title={option.label}
               leading={
-                option === value ? (
+                option.value === value ? (
                   <Icon name="radio-button-on" />
                 ) : (
                   <Icon name="radio-button-off" color={colors.secondary} />

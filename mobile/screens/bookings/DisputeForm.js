@@ -15,9 +15,10 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { PhotoField } from '../photos/PhotoField.js';
 
 const formSchema = createDisputeSchema.omit({ photoId: true });
-const REASONS_BY_LABEL = Object.fromEntries(
-  Object.entries(DISPUTE_REASON_LABELS).map(([reason, label]) => [label, reason]),
-);
+const REASON_OPTIONS = Object.entries(DISPUTE_REASON_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 export function DisputeForm({ bookingId }) {
   const isOnline = useIsOnline();
@@ -55,15 +56,15 @@ export function DisputeForm({ bookingId }) {
       <Field label="What is wrong?">
         <RadioList
           label="What is wrong?"
-          options={Object.keys(REASONS_BY_LABEL)}
-          value={DISPUTE_REASON_LABELS[reasonField.value]}
-          onChange={(label) => reasonField.onChange(REASONS_BY_LABEL[label])}
+          options={REASON_OPTIONS}
+          value={reasonField.value}
+          onChange={reasonField.onChange}
         />
       </Field>
       <PhotoField
         queue={photoQueue}
         label="Photo"
-        hint="Stop somewhere safe before you take it."
+        hint="Stop somewhere safe first. The host sees your photo and note."
         error={
           formState.isSubmitted && !hasPhoto ? 'Add a photo that shows the problem.' : undefined
         }

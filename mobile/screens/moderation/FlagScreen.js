@@ -71,7 +71,7 @@ export function FlagScreen({ navigation, route }) {
           </AppText>
           <RadioList
             label={question}
-            options={[...reasons, 'Something else']}
+            options={[...reasons, 'Something else'].map((label) => ({ value: label, label }))}
             value={summaryField.value}
             onChange={summaryField.onChange}
           />

@@ -68,7 +68,7 @@ export function ReportSheet({ onClose }) {
         onPress={handleSubmit((values) => postReport.mutate(values, { onSuccess: handlePosted }))}
       />
       <AppText variant="caption" isCentered>
-        Anonymous. On the map for {formatDuration(REPORT_LIFETIME_MS)}.
+        Shown for {formatDuration(REPORT_LIFETIME_MS)}, without your name.
       </AppText>
     </Sheet>
   );

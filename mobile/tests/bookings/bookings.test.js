@@ -174,6 +174,15 @@ describe('reminders', () => {
 });
 
 describe("Can't park here", () => {
+  it('says that the host sees the photo and note', async () => {
+    await renderWithBooking();
+    await openBooking();
+
+    await pressControl("Can't park here");
+
+    expect(await screen.findByText(/The host sees your photo and note/)).toBeOnTheScreen();
+  });
+
   it('lists the nearest alternatives at once', async () => {
     const { listing } = await renderWithBooking();
     await createVerifiedListing({ ...offsetPosition(listing, 400, 0), title: 'Corner carport' });
