@@ -10,6 +10,7 @@ export default defineConfig({
           name: 'server',
           include: ['server/tests/**/*.test.js'],
           globalSetup: 'server/tests/support/globalSetup.js',
+          setupFiles: 'server/tests/support/setup.js',
         },
       },
     ],

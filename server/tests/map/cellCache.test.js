@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { beforeEach, describe, it } from 'vitest';
 import { setImmediate } from 'node:timers/promises';
+import { beforeEach, describe, it } from 'vitest';
 import { systemClock } from '../../adapters/systemClock.js';
 import { createCellCache, MAX_CONCURRENT_CELL_QUERIES } from '../../services/map/cellCache.js';
 

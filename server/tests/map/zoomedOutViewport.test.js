@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, it } from 'vitest';
 import { decodeCellBbox, listCells } from '@curbloop/domain/map/cells.js';
 import { createBboxAround, isInsideBbox, offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { PIN_LAYERS } from '@curbloop/domain/map/layers.js';
 import { REPORT_LIFETIME_MS } from '@curbloop/domain/map/reports.js';
 import { addMilliseconds, MINUTE_MS } from '@curbloop/domain/time.js';
 import fc from 'fast-check';
+import { beforeEach, describe, it } from 'vitest';
 import { sumBy } from '../../services/collections.js';
 import { removeMapPin, saveMapPin } from '../../services/map/mapPins.js';
 import { readViewport } from '../../services/map/viewport.js';
