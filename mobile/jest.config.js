@@ -8,6 +8,7 @@ function createProject(platform) {
     resolver: '<rootDir>/tests/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/native/index.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    clearMocks: true,
     // supercluster and kdbush ship only as ES modules, and the sheet's worklets need compiling.
     transformIgnorePatterns: [
       untransformedPackages.replace('(?!(', '(?!(supercluster|kdbush|@gorhom|'),

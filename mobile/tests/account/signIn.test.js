@@ -11,7 +11,7 @@ import {
   setAirplaneMode,
   setAppState,
 } from '../native/device.js';
-import { locationService, resetLocationService } from '../native/location.js';
+import { locationService } from '../native/location.js';
 import { notificationCenter, resetNotificationCenter } from '../native/notifications.js';
 import { closeApp, pressControl, renderApp } from '../support/renderApp.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
@@ -199,7 +199,6 @@ describe('launch and resume', () => {
   });
 
   it('notices a location permission that was withdrawn in the background', async () => {
-    resetLocationService();
     await renderApp({ user: await createTestUser(), adapters: { location: deviceLocation } });
     act(() => setAppState('background'));
     locationService.permission = { status: 'denied', canAskAgain: false };

@@ -5,7 +5,7 @@ import { deviceLocation } from '../../adapters/deviceLocation.js';
 import { localNotifications } from '../../adapters/localNotifications.js';
 import { secureTokenStore } from '../../adapters/secureTokenStore.js';
 import { device } from '../native/device.js';
-import { emitLocation, locationService, resetLocationService } from '../native/location.js';
+import { emitLocation, locationService } from '../native/location.js';
 import {
   notificationCenter,
   resetNotificationCenter,
@@ -13,10 +13,7 @@ import {
 } from '../native/notifications.js';
 
 describe('deviceLocation', () => {
-  beforeEach(() => {
-    resetLocationService();
-    jest.useFakeTimers();
-  });
+  beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
   async function startWatch() {
@@ -157,8 +154,6 @@ describe('localNotifications', () => {
     subject: { type: 'my_car' },
     date: new Date('2027-03-10T12:00:00Z'),
   };
-
-  beforeEach(() => resetNotificationCenter());
 
   async function tapReminder() {
     await localNotifications.scheduleReminder(REMINDER);

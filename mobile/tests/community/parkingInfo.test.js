@@ -4,12 +4,11 @@ import { findOpenCase } from '@curbloop/dev/fixtures/moderation.js';
 import { createUniquePosition } from '@curbloop/dev/fixtures/positions.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { device, setAirplaneMode } from '../native/device.js';
-import { camera, resetCamera } from '../native/photos.js';
+import { camera } from '../native/photos.js';
 import { dragPin, pressControl, pressMarker, renderApp, typeText } from '../support/renderApp.js';
 import { createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
-beforeEach(resetCamera);
 
 const TEXT_FIELD = 'What should drivers know?';
 const ITEM_TEXT = 'Permit holders only after 6 pm.';

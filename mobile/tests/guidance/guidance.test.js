@@ -6,7 +6,7 @@ import { HOUR_MS } from '@curbloop/domain/time.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { device, setAirplaneMode } from '../native/device.js';
-import { keepAwakeTags, spokenTexts } from '../native/speech.js';
+import { keepAwakeTags, resetSpeech, spokenTexts } from '../native/speech.js';
 import { pressControl, pressMarker, renderApp } from '../support/renderApp.js';
 import { createTestUser, startTestServer, testServer } from '../support/testServer.js';
 
@@ -22,10 +22,6 @@ beforeAll(async () => {
   destination = offsetPosition(testServer.mapCenter, 160, 42);
   reporter = await createTestUser();
   await reporter.post('/reports', { ...destination, type: 'busy' });
-});
-
-beforeEach(() => {
-  spokenTexts.length = 0;
 });
 
 async function openReport(options) {
@@ -101,7 +97,7 @@ describe('Guidance', () => {
     const location = await startGuidance();
     await pressControl('Mute directions');
     await screen.findByLabelText('Unmute directions');
-    spokenTexts.length = 0;
+    resetSpeech();
 
     await driveThrough(location, [testServer.mapCenter, destination]);
 

@@ -7,7 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { convertPhoto, takePhoto } from '../../utils/photoPicker.js';
 import { device } from '../native/device.js';
-import { camera, resetCamera } from '../native/photos.js';
+import { camera } from '../native/photos.js';
 import {
   createVerifiedListing,
   openRentalSearch,
@@ -31,7 +31,6 @@ import {
 } from '../support/testServer.js';
 
 startTestServer({ hasDemoTown: true });
-beforeEach(resetCamera);
 
 async function openEditor(position) {
   const host = await createTestUser();

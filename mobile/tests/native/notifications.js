@@ -9,7 +9,6 @@ export const notificationCenter = {};
 export function resetNotificationCenter(permission = 'granted') {
   Object.assign(notificationCenter, { permission, requests: [], lastResponse: null });
 }
-resetNotificationCenter();
 
 /** Taps one of `notificationCenter.requests`, whether or not the app is running. */
 export function tapNotification(request) {

@@ -11,7 +11,6 @@ export function resetCamera() {
   /** Converted files are saved once this promise resolves. */
   camera.conversion = Promise.resolve();
 }
-resetCamera();
 
 async function pickPhoto() {
   return { canceled: false, assets: [{ uri: `file:///mock/cache/${randomUUID()}.heic` }] };

@@ -1,5 +1,9 @@
-/** Every sentence that the app has spoken. A test that reads it empties it first. */
+/** Every sentence that the app has spoken. */
 export const spokenTexts = [];
+
+export function resetSpeech() {
+  spokenTexts.length = 0;
+}
 
 /** The tags that keep the screen on. */
 export const keepAwakeTags = new Set();

@@ -19,7 +19,6 @@ import { closeApp, pressControl, renderApp, setSwitch } from '../support/renderA
 import { advanceClock, createTestUser, startTestServer } from '../support/testServer.js';
 
 startTestServer();
-beforeEach(() => resetNotificationCenter());
 
 function waitForSettings(user, expectedSettings) {
   return waitFor(async () =>

@@ -21,6 +21,6 @@ process.on('message', async ({ settings, hasDemoTown, pinCount }) => {
 });
 
 process.once('disconnect', async () => {
-  await server.close();
+  await server?.close();
   await template.drop();
 });

@@ -1,7 +1,12 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 // The library's own cleanup would unmount the app before the check below.
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { resetDevice } from '../native/device.js';
+import { resetLocationService } from '../native/location.js';
+import { resetNotificationCenter } from '../native/notifications.js';
+import { resetCamera } from '../native/photos.js';
+import { resetSpeech } from '../native/speech.js';
 import { listUnnamedControls } from './accessibility.js';
 import { stopServerProcess } from './testServer.js';
 
@@ -18,6 +23,13 @@ beforeEach(() => {
   // The app updates when the real server answers, which no act() call can enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetDevice();
+  resetCamera();
+  resetLocationService();
+  resetNotificationCenter();
+  resetSpeech();
+  // React Query keeps these after the app unmounts, and a new process starts with both true.
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
 });
 
 afterEach(async () => {
