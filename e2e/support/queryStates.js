@@ -61,9 +61,13 @@ export async function saveOfflineState(page, savePhoneScreen, name) {
   await setAirplaneMode(page, false);
 }
 
-/** Restarts the app without its stored queries, and opens the tab `tabName`. */
-export async function openUncachedTab(page, tabName) {
+/** Restarts the app without its stored queries. */
+export async function reloadWithoutCache(page) {
   await page.addInitScript(() => localStorage.removeItem('queryCache'));
   await page.reload();
+}
+
+export async function openUncachedTab(page, tabName) {
+  await reloadWithoutCache(page);
   await pressControl(page, tabName, 'tab');
 }

@@ -36,6 +36,8 @@ export async function captureScene({ server, browser, createUser, savePage }) {
   }
 
   await saveState('sign in');
+  await page.goto(`${server.url}/admin/sign-in?error=access_denied`);
+  await saveState('sign in refused');
   await signInAs(page, 'demo-seeker');
   await saveState('not staff');
   await pressControl(page, 'Sign out');
@@ -79,6 +81,9 @@ export async function captureScene({ server, browser, createUser, savePage }) {
   await page.route('**/moderation/audit-log*', () => {});
   await page.goto(`${server.url}/admin/audit-log`);
   await saveState('loading');
+  await page.route('**/moderation/audit-log*', (route) => route.abort());
+  await page.reload();
+  await saveState('error');
   await page.unrouteAll();
   await page.goto(`${server.url}/admin/users?query=unknown`);
   await saveState('no match');

@@ -1,6 +1,10 @@
 import { lengthenPlaceNames, LONG_STREET_NAME } from '../../support/longNames.js';
 import { pressControl, waitForText } from '../../support/phone.js';
-import { saveMutationStates, saveQueryStates } from '../../support/queryStates.js';
+import {
+  reloadWithoutCache,
+  saveMutationStates,
+  saveQueryStates,
+} from '../../support/queryStates.js';
 
 const SETTINGS_URL = '**/me/notification-settings';
 
@@ -26,12 +30,11 @@ export async function captureScene(scene) {
   const user = await createUser();
   await user.put('/me/saved-position', mapCenter);
   const page = await openPhone({ user });
-  await page.addInitScript(() => localStorage.removeItem('queryCache'));
   await saveQueryStates(page, savePhoneScreen, {
     name: 'settings',
     urlPattern: SETTINGS_URL,
     async openScreen() {
-      await page.reload();
+      await reloadWithoutCache(page);
       await pressControl(page, 'Inbox');
       await pressControl(page, 'Notification settings');
     },

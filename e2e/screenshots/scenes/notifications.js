@@ -1,7 +1,11 @@
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { pressControl, waitForText } from '../../support/phone.js';
-import { saveOfflineState, saveQueryStates } from '../../support/queryStates.js';
+import {
+  reloadWithoutCache,
+  saveOfflineState,
+  saveQueryStates,
+} from '../../support/queryStates.js';
 
 async function fillInbox({ mapCenter, createUser }, user) {
   const otherUser = await createUser({ initialPoints: 50 });
@@ -17,14 +21,13 @@ async function fillInbox({ mapCenter, createUser }, user) {
 async function captureEmptyInbox({ createUser, openPhone, savePhoneScreen }) {
   const page = await openPhone({ user: await createUser() });
   await page.addInitScript(() => {
-    localStorage.removeItem('queryCache');
     window.previewOptions.areNotificationsGranted = false;
   });
   await saveQueryStates(page, savePhoneScreen, {
     name: 'inbox',
     urlPattern: '**/notifications',
     async openScreen() {
-      await page.reload();
+      await reloadWithoutCache(page);
       await pressControl(page, 'Inbox');
     },
   });

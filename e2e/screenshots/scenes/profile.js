@@ -57,6 +57,8 @@ async function captureNameEditor(page, savePhoneScreen) {
   await page.getByLabel('Display name').fill('');
   await pressControl(page, 'Save name');
   await savePhoneScreen(page, 'name-invalid');
+  await pressBack(page);
+  await savePhoneScreen(page, 'name-discard');
 }
 
 export async function captureScene(scene) {
