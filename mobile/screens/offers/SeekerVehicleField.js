@@ -1,10 +1,11 @@
 import { MIN_POINTS_TO_ACCEPT } from '@curbloop/domain/offers/limits.js';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/content/ListRow.js';
-import { ChipGroup } from '../../components/controls/ChipGroup.js';
-import { Field } from '../../components/controls/Field.js';
+import { ChipStrip } from '../../components/controls/ChipStrip.js';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.js';
 import { useVehiclesQuery } from '../../hooks/vehicles/useVehicles.js';
+import { spacing } from '../../theme.js';
 import { listVehicleOptions } from '../../utils/vehicles/vehicleOptions.js';
 
 /** @param {string} [props.value] A vehicle id. Without it the default vehicle is selected. */
@@ -31,13 +32,15 @@ export function SeekerVehicleField({ offerId, value, onChange }) {
     );
   }
   return (
-    <Field label="You're driving">
-      <ChipGroup
-        label="Vehicle"
-        options={listVehicleOptions(vehicles)}
-        value={value ?? vehicles[0].id}
-        onChange={onChange}
-      />
-    </Field>
+    <ChipStrip
+      title="Your car"
+      label="Vehicle"
+      options={listVehicleOptions(vehicles)}
+      value={value ?? vehicles[0].id}
+      onChange={onChange}
+      style={styles.strip}
+    />
   );
 }
+
+const styles = StyleSheet.create({ strip: { marginHorizontal: -spacing.gutter } });

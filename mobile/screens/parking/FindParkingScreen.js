@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@curbloop/domain/time.js';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/content/AppText.js';
-import { ChipGroup } from '../../components/controls/ChipGroup.js';
+import { StyleSheet, View } from 'react-native';
+import { ChipStrip } from '../../components/controls/ChipStrip.js';
 import { StateMessage } from '../../components/feedback/StateMessage.js';
 import { Hairline } from '../../components/layout/Rows.js';
 import { SearchPill } from '../../components/search/SearchPill.js';
@@ -40,20 +39,14 @@ export function FindParkingScreen({ navigation, route }) {
         onClear={() => navigation.setParams({ destination: undefined })}
         style={styles.searchPill}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
+      <ChipStrip
+        title="Stay"
+        label="Length of stay"
+        options={listStayOptions(durationMinutes)}
+        value={durationMinutes}
+        onChange={(minutes) => navigation.setParams({ durationMinutes: minutes })}
         style={styles.stayStrip}
-        contentContainerStyle={styles.stayOptions}
-      >
-        <AppText variant="label">Stay</AppText>
-        <ChipGroup
-          label="Length of stay"
-          options={listStayOptions(durationMinutes)}
-          value={durationMinutes}
-          onChange={(minutes) => navigation.setParams({ durationMinutes: minutes })}
-        />
-      </ScrollView>
+      />
       <Hairline />
       {destination || fix ? (
         <OptionList search={{ destination, durationMinutes }} fix={fix} onSearch={openSearch} />
@@ -73,11 +66,5 @@ export function FindParkingScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   searchPill: { marginHorizontal: spacing.gutter, marginTop: spacing.medium },
-  stayStrip: { flexGrow: 0, flexShrink: 0 },
-  stayOptions: {
-    alignItems: 'center',
-    gap: spacing.medium,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.tiny,
-  },
+  stayStrip: { marginVertical: spacing.tiny },
 });
