@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, shadows, sizes, spacing } from '../../theme.js';
 import { AppText } from '../content/AppText.js';
 import { Icon } from '../content/Icon.js';
@@ -31,11 +31,13 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, disabled ? disabledStyles[variant] : enabledStyles[variant], style]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="button" color={color} isCentered style={styles.label}>
-        {label}
-      </AppText>
+      <View style={[styles.content, isLoading && styles.loadingContent]}>
+        {icon && <Icon name={icon} size={20} color={color} />}
+        <AppText variant="button" color={color} isCentered style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      {isLoading && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -45,12 +47,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.small,
     minHeight: sizes.button,
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.small,
     borderRadius: sizes.button / 2,
   },
+  content: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  // The content keeps its size under the spinner, so that a row of buttons does not reflow.
+  loadingContent: { opacity: 0 },
   label: { flexShrink: 1 },
 });
 
