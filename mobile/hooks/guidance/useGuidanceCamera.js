@@ -3,7 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { createRegion, toLatLng } from '../../utils/map/regions.js';
 
 const INITIAL_RADIUS_METERS = 250;
-const OVERVIEW_PADDING = { top: 56, right: 40, bottom: 24, left: 40 };
+// `right` keeps the destination's pin clear of the map's two buttons.
+const OVERVIEW_PADDING = { top: 56, right: 128, bottom: 24, left: 40 };
 // Google Maps reads `zoom`, and Apple Maps reads `altitude` in meters.
 const CAMERAS = {
   drive: { pitch: 45, zoom: 17, altitude: 450 },
