@@ -5,6 +5,7 @@ import { AppText } from '../../components/content/AppText.js';
 import { Button } from '../../components/controls/Button.js';
 import { ButtonPair } from '../../components/controls/ButtonPair.js';
 import { TextField } from '../../components/controls/TextField.js';
+import { OfflineNotice } from '../../components/feedback/Notice.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { MapThumbnail } from '../../components/map/MapThumbnail.js';
 import { PinMarker } from '../../components/map/PinMarker.js';
@@ -46,12 +47,8 @@ function CarActions({ position, walkMs, isWalkLoading }) {
   };
   return (
     <>
+      {!isOnline && <OfflineNotice action="offer your spot" />}
       <ButtonPair first={leaveButton} second={walkButton} />
-      {!isOnline && (
-        <AppText variant="caption" isCentered>
-          You&apos;re offline. Reconnect to offer your spot.
-        </AppText>
-      )}
     </>
   );
 }

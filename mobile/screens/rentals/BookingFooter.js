@@ -30,7 +30,7 @@ function FailedCheck({ query }) {
 export function FreeTimesFooter({ query }) {
   if (query.isPaused) return <OfflineNotice action="book" />;
   if (query.isError) return <FailedCheck query={query} />;
-  return <Button label="Checking times" disabled isLoading />;
+  return <Button label="Checking times…" disabled />;
 }
 
 /** The total and the button that holds the slot, or the way back to the driver's own unpaid hold. */
@@ -49,7 +49,15 @@ export function BookingFooter({ request, stay, quote, quoteQuery, isQuotable, no
     );
   }
 
-  if (!isOnline) return <OfflineNotice action="book" />;
+  const action = stay.isNow ? 'Park now' : 'Reserve';
+  if (!isOnline) {
+    return (
+      <>
+        <OfflineNotice action="book" />
+        <Button label={action} disabled />
+      </>
+    );
+  }
   if (ownHold) {
     return (
       <>
@@ -62,7 +70,6 @@ export function BookingFooter({ request, stay, quote, quoteQuery, isQuotable, no
   }
   if (isQuotable && quoteQuery.isError) return <FailedCheck query={quoteQuery} />;
 
-  const action = stay.isNow ? 'Park now' : 'Reserve';
   return (
     <>
       <ErrorNotice error={creation.error} />

@@ -2,7 +2,7 @@ import { bookListing, holdListing } from '@curbloop/dev/fixtures/bookings.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { screen } from '@testing-library/react-native';
-import { device } from '../native/device.js';
+import { device, setAirplaneMode } from '../native/device.js';
 import {
   createVerifiedListing,
   openRentalSearch,
@@ -138,6 +138,15 @@ describe('a listing', () => {
     await pressControl('Check again');
 
     expect(await screen.findByText('Park now for $6.00')).toBeOnTheScreen();
+  });
+
+  it('disables "Park now" while offline', async () => {
+    await openRental((await createVerifiedListing()).listing);
+    await screen.findByText('Park now for $6.00');
+
+    setAirplaneMode(true);
+
+    expect(await screen.findByRole('button', { name: 'Park now' })).toBeDisabled();
   });
 
   it('is found by widening an empty search', async () => {
