@@ -4,6 +4,7 @@ import {
   roundUpToDuration,
   roundUpToStartStep,
 } from '@curbloop/domain/rentals/bookingRules.js';
+import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { BookingNotices } from '../../components/bookings/BookingNotices.js';
 import { RentalRow } from '../../components/bookings/RentalRow.js';
@@ -14,6 +15,7 @@ import { Rows } from '../../components/layout/Rows.js';
 import { ScrollScreen } from '../../components/layout/ScrollScreen.js';
 import { Section } from '../../components/layout/Section.js';
 import { useRentalSearchQuery } from '../../hooks/bookings/useRentals.js';
+import { formatDuration } from '../../utils/format.js';
 
 const SEARCH_RADIUS_METERS = 1500;
 const MAX_ALTERNATIVE_COUNT = 5;
@@ -56,6 +58,7 @@ export function NearbyAlternatives({ booking, position }) {
     <ScrollScreen footer={footer}>
       <BookingNotices booking={booking} />
       <Section title="Driveways available nearby">
+        <AppText variant="secondary">Now for {formatDuration(durationMinutes * MINUTE_MS)}</AppText>
         <QueryView query={searchQuery}>{renderListings}</QueryView>
       </Section>
     </ScrollScreen>

@@ -196,5 +196,6 @@ describe("Can't park here", () => {
     expect(
       await screen.findByRole('button', { name: /^Corner carport, \$6.00 total/ }),
     ).toBeOnTheScreen();
+    expect(screen.getByText('Now for 2 h')).toBeOnTheScreen();
   });
 });
