@@ -16,7 +16,7 @@ export function StateMessage({ icon, title, message, actionLabel, onAction }) {
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
-      <AppText variant="secondary" isCentered>
+      <AppText variant="secondary" isCentered style={styles.message}>
         {message}
       </AppText>
       {actionLabel && <Button label={actionLabel} onPress={onAction} style={styles.action} />}
@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
   },
   compactContainer: { gap: spacing.small, paddingVertical: spacing.tiny },
+  message: { maxWidth: 300 },
   action: { minWidth: 180, marginTop: spacing.tiny },
 });

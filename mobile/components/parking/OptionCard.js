@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.large,
+    columnGap: spacing.medium,
     rowGap: spacing.tiny,
   },
   indentedFooter: { paddingLeft: 52 },

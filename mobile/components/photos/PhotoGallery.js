@@ -38,7 +38,7 @@ export function PhotoGallery({ photoIds }) {
       </PagerView>
       {photoIds.length > 1 && (
         <View aria-hidden style={styles.counter}>
-          <Tag icon="images-outline" label={`${pageIndex + 1} / ${photoIds.length}`} />
+          <Tag icon="images-outline" label={`${pageIndex + 1} of ${photoIds.length}`} />
         </View>
       )}
     </View>

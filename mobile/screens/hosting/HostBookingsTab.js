@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
   },
-  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.small },
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
 });

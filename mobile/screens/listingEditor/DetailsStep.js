@@ -9,7 +9,7 @@ export function DetailsStep({ control }) {
         control={control}
         name="rules"
         label="Rules (optional)"
-        placeholder="No vans. Keep the path clear."
+        placeholder="e.g. No vans. Keep the path clear."
         hint="Everyone can see these before they book."
       />
       <FormTextField

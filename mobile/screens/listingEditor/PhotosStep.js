@@ -22,7 +22,7 @@ export function PhotosStep({ control, photoQueue }) {
         control={control}
         name="title"
         label="Title"
-        placeholder="Wide driveway near the park"
+        placeholder="e.g. Wide driveway near the park"
         hint="Everyone can see this, so leave out your house number."
         returnKeyType="done"
       />
