@@ -4,7 +4,7 @@ import { postSuspension } from '@curbloop/dev/fixtures/moderation.js';
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { MINUTE_MS } from '@curbloop/domain/time.js';
 import { pressControl, waitForText } from '../../support/phone.js';
-import { saveQueryStates } from '../../support/queryStates.js';
+import { saveMutationStates, saveQueryStates } from '../../support/queryStates.js';
 import { postDevRoute } from '../../support/staffQueues.js';
 
 async function createHostWithGuests({ server, mapCenter, createUser }) {
@@ -34,10 +34,14 @@ export async function captureScene(scene) {
   });
   await waitForText(page, 'We owe you');
   await savePhoneScreen(page, 'delete-account');
-  await page.getByText('Your reports, Parking Info').scrollIntoViewIfNeeded();
-  await savePhoneScreen(page, 'delete-account-end');
+  await savePhoneScreen(page, 'delete-account-end', { isScrolledToEnd: true });
   await pressControl(page, 'Delete my account');
   await savePhoneScreen(page, 'delete-account-confirmation');
+  await saveMutationStates(page, savePhoneScreen, {
+    name: 'delete-account',
+    urlPattern: '**/me',
+    submit: () => pressControl(page, 'Delete for good'),
+  });
 
   await postSuspension(await createUser({ role: 'admin' }), 'users', host);
   await page.reload();
@@ -46,8 +50,8 @@ export async function captureScene(scene) {
   await savePhoneScreen(page, 'profile-suspended');
   await pressControl(page, 'Settings');
   await pressControl(page, 'Delete account');
-  await page.getByText('For up to a year').scrollIntoViewIfNeeded();
-  await savePhoneScreen(page, 'delete-account-suspended');
+  await waitForText(page, 'For up to a year');
+  await savePhoneScreen(page, 'delete-account-suspended', { isScrolledToEnd: true });
   await pressControl(page, 'Delete my account');
   await pressControl(page, 'Delete for good');
   await savePhoneScreen(page, 'account-deleted');

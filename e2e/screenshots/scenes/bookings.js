@@ -35,6 +35,11 @@ async function captureExtension(page, savePhoneScreen) {
     openScreen: () => pressControl(page, 'Extend'),
   });
   await savePhoneScreen(page, 'extension');
+  await saveMutationStates(page, savePhoneScreen, {
+    name: 'extension',
+    urlPattern: '**/extension',
+    submit: () => pressControl(page, /^Extend for/),
+  });
   await pressControl(page, /^Extend for/);
   await savePhoneScreen(page, 'extension-pay');
   const popup = await openPopup(page, /^Pay \$/);

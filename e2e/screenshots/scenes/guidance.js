@@ -1,6 +1,13 @@
 import { offsetPosition } from '@curbloop/domain/map/geometry.js';
 import { lengthenPlaceNames, LONG_STREET_NAME } from '../../support/longNames.js';
-import { movePhone, pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import {
+  movePhone,
+  PHONE_SIZES,
+  pressControl,
+  setAirplaneMode,
+  setPhoneSize,
+  waitForText,
+} from '../../support/phone.js';
 import { stallRequests } from '../../support/queryStates.js';
 
 const ROUTES_URL = '**/routes?*';
@@ -40,6 +47,8 @@ export async function captureScene({ mapCenter, createUser, openPhone, savePhone
   await setAirplaneMode(page, true);
   await movePhone(page, offsetPosition(mapCenter, 120, 200));
   await waitForText(page, 'Off the route');
+  // The route is fitted once, and a fit for the smaller phone suits both sizes.
+  await setPhoneSize(page, PHONE_SIZES[0]);
   await pressControl(page, 'Show the whole route');
   await savePhoneScreen(page, 'offline-off-route');
 

@@ -1,7 +1,7 @@
 import { addPartner, postParkingInfo } from '@curbloop/dev/fixtures/community.js';
 import { postOffer, postOfferAction } from '@curbloop/dev/fixtures/offers.js';
 import { LONG_NAMED_LISTING } from '../../support/longNames.js';
-import { pressControl, setAirplaneMode, waitForText } from '../../support/phone.js';
+import { pressControl, waitForText } from '../../support/phone.js';
 import {
   saveMutationStates,
   saveOfflineState,
@@ -64,9 +64,9 @@ export async function captureScene({ server, mapCenter, createUser, openPhone, s
   await savePhoneScreen(page, 'ledger-end', { isScrolledToEnd: true });
 
   await pressControl(page, 'Vouchers', 'radio');
-  await setAirplaneMode(page, true);
-  await savePhoneScreen(page, 'vouchers-offline');
+  await saveOfflineState(page, savePhoneScreen, 'vouchers');
   await savePhoneScreen(page, 'vouchers-end', { isScrolledToEnd: true });
   await pressControl(page, 'My codes');
   await savePhoneScreen(page, 'codes');
+  await saveOfflineState(page, savePhoneScreen, 'codes');
 }
