@@ -21,7 +21,8 @@ function describeReport({ spaces, street, evidenceAt }, nowMs) {
     icon: 'checkmark-outline',
     tone: 'success',
     title: appendStreet(spaces > 1 ? `${spaces} empty spots` : 'Empty spot', 'on', street),
-    cost: 'Free',
+    // A report does not say whether the space has a meter.
+    cost: 'Check signs',
     evidence: `Reported ${formatAge(evidenceAt, nowMs)}`,
     actionLabel: 'Go',
   };
