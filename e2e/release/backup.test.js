@@ -13,7 +13,7 @@ import { createTemporaryDirectory, runCommand } from '../support/processes.js';
 const original = await startScratchServer({}, { seedData: (server) => seedDemoData(server, {}) });
 const { databaseUrl, dataDirectory, mapCenter } = original.context.config;
 const photoId = await uploadTestPhoto(await createApiUser(original.url, { login: 'demo-seeker' }));
-const databases = await Promise.all([1, 2, 3].map(createScratchDatabase));
+const databases = await Promise.all([1, 2, 3].map(() => createScratchDatabase()));
 const [originalKeycloakDatabase, restoredDatabase, restoredKeycloakDatabase] = databases;
 
 const backupDirectory = path.join(await createTemporaryDirectory(), 'backup');
