@@ -1,6 +1,6 @@
 import { createTemplateDatabase } from '@curbloop/dev/server/databases.js';
 
-export async function setup(project) {
+export default async function provideTemplateDatabase(project) {
   const { url, drop } = await createTemplateDatabase();
   project.provide('templateUrl', url);
   return drop;
